@@ -1,0 +1,20 @@
+import type { Settings } from '@/lib/core/domain/settings';
+import type { TimeZone } from '@/lib/core/domain/time/wallTime';
+
+import type { Database } from './database';
+import { settings } from './schema/settings';
+
+export function insertDefaultSettings(database: Database, scheduleTimeZone: TimeZone): void {
+  database.insert(settings).values({ id: 1, scheduleTimeZone }).onConflictDoNothing().run();
+}
+
+export function selectSettings(database: Database): Settings {
+  const row = database.select().from(settings).get();
+  if (!row) throw new Error('The settings table has no row');
+  const { id, ...storedSettings } = row;
+  return storedSettings;
+}
+
+export function updateSettings(database: Database, changes: Partial<Settings>): void {
+  database.update(settings).set(changes).run();
+}

@@ -1,0 +1,97 @@
+import { addDays, type LocalDate, type Weekday } from '@/lib/core/domain/time/localDate';
+import type { LocalTime } from '@/lib/core/domain/time/localTime';
+import { type TimeZone, toWallTime } from '@/lib/core/domain/time/wallTime';
+
+import type { LocaleSettings } from './localeSettings';
+import type { TranslateText } from './translateText';
+
+const DATE_STYLES = {
+  /** Thursday 21 January */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thu 21 January */
+  medium: { weekday: 'short', day: 'numeric', month: 'long' },
+  /** 21 Jan */
+  short: { day: 'numeric', month: 'short' },
+  /** 21 Jan 2027 */
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** January */
+  month: { month: 'long' },
+  /** Jan */
+  shortMonth: { month: 'short' },
+  /** January 2027 */
+  monthWithYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Any Sunday: adding an ISO weekday number to it gives a date with that weekday. */
+const REFERENCE_SUNDAY = '2023-12-31';
+
+/** Formats dates, times and numbers as the phone's locale writes them. */
+export interface DisplayFormatter {
+  locale: LocaleSettings;
+  formatTime: (time: LocalTime) => string;
+  /** Formats the wall time that `instant` has in `timeZone`. */
+  formatInstantTime: (instant: number, timeZone: TimeZone) => string;
+  formatDate: (date: LocalDate, style: DateStyle) => string;
+  /**
+   * Returns "Today", "Yesterday", "Tomorrow" or the date, with its year when that differs from the year of
+   * `today`. The `inline` position is for use inside a sentence.
+   */
+  formatRelativeDate: (date: LocalDate, today: LocalDate, position?: 'standalone' | 'inline') => string;
+  formatWeekday: (weekday: Weekday, width: 'long' | 'short' | 'narrow') => string;
+  /** Rounds to exactly `decimalCount` decimals. Digits are never grouped, so the text can be typed back. */
+  formatNumber: (value: number, decimalCount: number) => string;
+}
+
+export function createDisplayFormatter(
+  locale: LocaleSettings,
+  translateText: TranslateText,
+): DisplayFormatter {
+  // Both caches avoid repeated `Intl` calls, which are native calls on Hermes.
+  const formatByStyle = new Map<string, Intl.DateTimeFormat>();
+  const textByKey = new Map<string, string>();
+
+  function formatUtc(isoText: string, styleName: string, options: Intl.DateTimeFormatOptions): string {
+    let text = textByKey.get(styleName + isoText);
+    if (text === undefined) {
+      const dateTimeFormat =
+        formatByStyle.get(styleName) ??
+        new Intl.DateTimeFormat(locale.languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+      formatByStyle.set(styleName, dateTimeFormat);
+      text = dateTimeFormat.format(Date.parse(isoText));
+      textByKey.set(styleName + isoText, text);
+    }
+    return text;
+  }
+
+  function formatTime(time: LocalTime): string {
+    return formatUtc(
+      `${REFERENCE_SUNDAY}T${time}:00Z`,
+      'time',
+      locale.uses24HourClock
+        ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+        : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+    );
+  }
+
+  function formatDate(date: LocalDate, style: DateStyle): string {
+    return formatUtc(date, style, DATE_STYLES[style]);
+  }
+
+  return {
+    locale,
+    formatTime,
+    formatDate,
+    formatInstantTime: (instant, timeZone) => formatTime(toWallTime(instant, timeZone).localTime),
+    formatRelativeDate(date, today, position = 'standalone') {
+      if (date === today) return translateText(`common.relativeDate.${position}.today`);
+      if (date === addDays(today, -1)) return translateText(`common.relativeDate.${position}.yesterday`);
+      if (date === addDays(today, 1)) return translateText(`common.relativeDate.${position}.tomorrow`);
+      return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear');
+    },
+    formatWeekday: (weekday, width) =>
+      formatUtc(addDays(REFERENCE_SUNDAY, weekday), `weekday-${width}`, { weekday: width }),
+    formatNumber: (value, decimalCount) => value.toFixed(decimalCount).replace('.', locale.decimalSeparator),
+  };
+}

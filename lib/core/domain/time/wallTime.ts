@@ -1,0 +1,100 @@
+/**
+ * The only conversions between wall time and instants (epoch milliseconds).
+ *
+ * Offsets come from `Intl.DateTimeFormat` with an explicit `timeZone`, because Hermes `Date` keeps the
+ * time zone that the process started with and the dayjs timezone plugin is unreliable on Hermes.
+ */
+import { DAY_MS, SECOND_MS } from './durations';
+import type { LocalDate } from './localDate';
+import type { LocalTime } from './localTime';
+
+/** An IANA time zone name, such as `Europe/Berlin`. */
+export type TimeZone = string;
+
+export interface WallTime {
+  localDate: LocalDate;
+  localTime: LocalTime;
+}
+
+interface ZoneCache {
+  dateTimeFormat: Intl.DateTimeFormat;
+  offsetByInstant: Map<number, number>;
+}
+
+const zoneCaches = new Map<TimeZone, ZoneCache>();
+
+function getZoneCache(timeZone: TimeZone): ZoneCache {
+  let zoneCache = zoneCaches.get(timeZone);
+  if (!zoneCache) {
+    const dateTimeFormat = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+    zoneCache = { dateTimeFormat, offsetByInstant: new Map() };
+    zoneCaches.set(timeZone, zoneCache);
+  }
+  return zoneCache;
+}
+
+/** `instant` must be a whole second. Results are cached because each `Intl` call is a native call on Hermes. */
+function readUtcOffset(instant: number, timeZone: TimeZone): number {
+  const { dateTimeFormat, offsetByInstant } = getZoneCache(timeZone);
+  let offset = offsetByInstant.get(instant);
+  if (offset === undefined) {
+    const fields = dateTimeFormat.format(instant).split(/\D+/).map(Number);
+    const [month, day, year, hour, minute, second] = fields as [
+      number,
+      number,
+      number,
+      number,
+      number,
+      number,
+    ];
+    // With `hour12: false`, some engines print midnight as hour 24.
+    offset = Date.UTC(year, month - 1, day, hour % 24, minute, second) - instant;
+    offsetByInstant.set(instant, offset);
+  }
+  return offset;
+}
+
+/** Returns wall time minus UTC at `instant`, in milliseconds. */
+export function getUtcOffset(instant: number, timeZone: TimeZone): number {
+  const utcDayStart = Math.floor(instant / DAY_MS) * DAY_MS;
+  const dayStartOffset = readUtcOffset(utcDayStart, timeZone);
+  const hasTransition = dayStartOffset !== readUtcOffset(utcDayStart + DAY_MS, timeZone);
+  return hasTransition
+    ? readUtcOffset(Math.floor(instant / SECOND_MS) * SECOND_MS, timeZone)
+    : dayStartOffset;
+}
+
+export function toWallTime(instant: number, timeZone: TimeZone): WallTime {
+  const isoText = new Date(instant + getUtcOffset(instant, timeZone)).toISOString();
+  return { localDate: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };
+}
+
+export function toLocalDate(instant: number, timeZone: TimeZone): LocalDate {
+  return toWallTime(instant, timeZone).localDate;
+}
+
+/** A time in a DST gap shifts forward by the length of the gap; a repeated time uses its first occurrence. */
+export function toInstant({ localDate, localTime }: WallTime, timeZone: TimeZone): number {
+  const wallTimeAsUtc = Date.parse(`${localDate}T${localTime}:00Z`);
+  const earlierOffset = getUtcOffset(wallTimeAsUtc - DAY_MS, timeZone);
+  const laterOffset = getUtcOffset(wallTimeAsUtc + DAY_MS, timeZone);
+  if (earlierOffset === laterOffset) return wallTimeAsUtc - earlierOffset;
+
+  const validOffset = [earlierOffset, laterOffset].find(
+    (offset) => getUtcOffset(wallTimeAsUtc - offset, timeZone) === offset,
+  );
+  return wallTimeAsUtc - (validOffset ?? earlierOffset);
+}
+
+export function getStartOfDay(localDate: LocalDate, timeZone: TimeZone): number {
+  return toInstant({ localDate, localTime: '00:00' }, timeZone);
+}

@@ -1,0 +1,18 @@
+import type { AppLifecycle } from './appLifecycle';
+import type { Clock } from './clock';
+import type { HapticFeedback } from './hapticFeedback';
+import type { KeyStore } from './keyStore';
+import type { LocaleProvider } from './localeProvider';
+import type { SqlConnectionFactory } from './sqlConnection';
+import type { WebCrypto } from './webCrypto';
+
+/** Everything outside the app. Each entry point builds one and passes it to `registerApp`. */
+export interface AppServices {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  crypto: WebCrypto;
+  hapticFeedback: HapticFeedback;
+  keyStore: KeyStore;
+  localeProvider: LocaleProvider;
+  sqlConnectionFactory: SqlConnectionFactory;
+}

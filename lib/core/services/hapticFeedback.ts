@@ -1,0 +1,5 @@
+export type HapticEffect = 'success' | 'selection';
+
+export interface HapticFeedback {
+  playEffect: (effect: HapticEffect) => void;
+}

@@ -1,0 +1,1 @@
+export type WebCrypto = Pick<Crypto, 'getRandomValues' | 'randomUUID' | 'subtle'>;

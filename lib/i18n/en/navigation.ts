@@ -1,0 +1,7 @@
+export const navigation = {
+  today: 'Today',
+  medicines: 'Medicines',
+  progress: 'Progress',
+  vitals: 'Vitals',
+  more: 'More',
+} as const;

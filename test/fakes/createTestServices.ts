@@ -1,0 +1,32 @@
+import { join } from 'node:path';
+
+import type { AppServices } from '@/lib/core/services/appServices';
+
+import { createFakeAppLifecycle } from './appLifecycle';
+import { createFakeClock, DEFAULT_TIME_ZONE } from './clock';
+import { createFakeKeyStore } from './keyStore';
+import { LOCALES } from './locales';
+import { createSqlCipherConnectionFactory } from './sqlConnection';
+
+export interface TestServicesOptions {
+  /** `YYYY-MM-DD HH:mm` in `timeZone`. */
+  now?: string;
+  timeZone?: string;
+  languageTag?: keyof typeof LOCALES;
+}
+
+export function createTestServices(
+  dataDirectory: string,
+  { now = '2026-06-10 07:00', timeZone = DEFAULT_TIME_ZONE, languageTag = 'en-GB' }: TestServicesOptions = {},
+) {
+  const clock = createFakeClock(now, timeZone);
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    clock,
+    crypto,
+    hapticFeedback: { playEffect() {} },
+    keyStore: createFakeKeyStore(),
+    localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },
+    sqlConnectionFactory: createSqlCipherConnectionFactory(join(dataDirectory, 'dosewren.db')),
+  } satisfies AppServices;
+}

@@ -1,0 +1,33 @@
+import { existsSync, rmSync } from 'node:fs';
+
+import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
+
+import type { SqlConnection, SqlValue } from '@/lib/core/services/sqlConnection';
+
+/** Opens a real file in the SQLCipher 4 format that expo-sqlite writes on a phone. */
+export function openSqlCipherFile(databasePath: string, hexKey: string): SqlConnection {
+  const database = new SqliteDatabase(databasePath);
+  for (const pragma of [`cipher = 'sqlcipher'`, 'legacy = 4', `key = "x'${hexKey}'"`])
+    database.pragma(pragma);
+
+  return {
+    execute(sqlText, parameters = []) {
+      const statement = database.prepare(sqlText);
+      if (!statement.reader)
+        return { columnNames: [], rows: [], changeCount: statement.run(...parameters).changes };
+      const rows = statement.raw().all(...parameters) as SqlValue[][];
+      return { columnNames: statement.columns().map(({ name }) => name), rows, changeCount: 0 };
+    },
+    isCipherActive: () => database.pragma('cipher', { simple: true }) === 'sqlcipher',
+    close: () => void database.close(),
+  };
+}
+
+export function createSqlCipherConnectionFactory(databasePath: string) {
+  return {
+    databasePath,
+    hasDatabase: async () => existsSync(databasePath),
+    openConnection: async (hexKey: string) => openSqlCipherFile(databasePath, hexKey),
+    deleteDatabase: async () => rmSync(databasePath, { force: true }),
+  };
+}

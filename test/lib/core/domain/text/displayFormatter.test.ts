@@ -1,0 +1,32 @@
+import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import { translateText } from '@/lib/i18n';
+import { LOCALES } from '@/test/fakes/locales';
+
+const createFormatter = (languageTag, overrides = {}) =>
+  createDisplayFormatter({ ...LOCALES[languageTag], ...overrides }, translateText);
+
+test('formatTime follows the clock setting, not the language', () => {
+  expect(createFormatter('en-GB').formatTime('00:05')).toBe('00:05');
+  expect(createFormatter('en-US').formatTime('20:00')).toMatch(/^8:00\sPM$/);
+  expect(createFormatter('en-US', { uses24HourClock: true }).formatTime('00:05')).toBe('00:05');
+  expect(createFormatter('en-GB', { uses24HourClock: false }).formatTime('12:05')).toMatch(/^12:05\spm$/);
+});
+
+test.each([
+  ['2026-06-10', /^Today$/],
+  ['2026-06-09', /^Yesterday$/],
+  ['2026-06-11', /^Tomorrow$/],
+  ['2026-06-02', /^Tue,? 2 June$/],
+  ['2025-12-31', /^31 Dec 2025$/],
+])('formatRelativeDate formats %s on 2026-06-10', (date, expectedText) => {
+  expect(createFormatter('en-GB').formatRelativeDate(date, '2026-06-10')).toMatch(expectedText);
+});
+
+test('formatWeekday uses ISO weekday numbers', () => {
+  const { formatWeekday } = createFormatter('en-GB');
+  expect([formatWeekday(1, 'long'), formatWeekday(7, 'short')]).toEqual(['Monday', 'Sun']);
+});
+
+test('formatNumber uses the decimal separator and no grouping', () => {
+  expect(createFormatter('de-DE').formatNumber(1234.56, 1)).toBe('1234,6');
+});
