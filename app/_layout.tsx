@@ -1,0 +1,28 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RootStack } from '@/components/shell/RootStack';
+import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
+import { OverlayHost } from '@/components/ui/Overlay';
+import { PromptHost } from '@/components/ui/PromptHost';
+import { useColors } from '@/lib/theme/useColors';
+
+export { RenderErrorScreen as ErrorBoundary } from '@/components/shell/RenderErrorScreen';
+
+/** Puts the tabs below a screen that a link opens, so that Back stays in the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView role="main" style={{ flex: 1, backgroundColor: useColors().background }}>
+      <StatusBar style="auto" />
+      <RuntimeProvider>
+        <OverlayHost>
+          <RootStack />
+          <PromptHost />
+        </OverlayHost>
+      </RuntimeProvider>
+    </GestureHandlerRootView>
+  );
+}

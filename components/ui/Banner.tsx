@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
+import { useColors } from '@/lib/theme/useColors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const VARIANTS = {
+  warning: { background: 'warningContainer', accent: 'warning', icon: 'alert-circle' },
+  info: { background: 'actionContainer', accent: 'action', icon: 'information-circle' },
+  success: { background: 'surface', accent: 'success', icon: 'checkmark-circle' },
+} as const;
+
+interface BannerProps {
+  variant?: keyof typeof VARIANTS;
+  title: string;
+  message?: string;
+  /** Buttons, shown below the message. */
+  children?: ReactNode;
+}
+
+export function Banner({ variant = 'warning', title, message, children }: BannerProps): ReactNode {
+  const { background, accent, icon } = VARIANTS[variant];
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: useColors()[background] }]}
+    >
+      <View style={styles.titleRow}>
+        <Icon name={icon} color={accent} />
+        <AppText weight="semiBold" color={accent} style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      {message ? <AppText>{message}</AppText> : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: SPACING.sm, padding: SPACING.lg, borderRadius: BORDER_RADIUS },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+});

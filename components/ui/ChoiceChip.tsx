@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
+import { useColors } from '@/lib/theme/useColors';
+
+import { AppText } from './AppText';
+import { PressableSurface } from './PressableSurface';
+
+interface ChoiceChipProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  isChecked: boolean;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ChoiceChip({
+  label,
+  role,
+  isChecked,
+  onPress,
+  accessibilityLabel,
+  style,
+}: ChoiceChipProps): ReactNode {
+  const colors = useColors();
+  const stateStyle = isChecked
+    ? { backgroundColor: colors.actionContainer, borderColor: colors.action }
+    : { backgroundColor: colors.surface, borderColor: colors.surface };
+  return (
+    <PressableSurface
+      role={role}
+      aria-checked={isChecked}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.chip, stateStyle, style]}
+    >
+      <AppText weight="medium" color={isChecked ? 'action' : 'textPrimary'} align="center">
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { justifyContent: 'center', padding: SPACING.xs, borderWidth: 2, borderRadius: BORDER_RADIUS },
+});

@@ -1,0 +1,98 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { translateText } from '@/lib/i18n';
+import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
+import { useColors } from '@/lib/theme/useColors';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { OverlayPortal } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A modal sheet at the bottom of the screen. It is open while it is mounted. */
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <OverlayPortal>
+      <DialogSheet {...props} />
+    </OverlayPortal>
+  );
+}
+
+function DialogSheet({ title, onDismiss, children }: DialogProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xl }]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.divider }]}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+        >
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" accessibilityLabel={translateText('common.close')} onPress={onDismiss} />
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: 2 * BORDER_RADIUS,
+    borderTopRightRadius: 2 * BORDER_RADIUS,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginRight: -SPACING.md,
+  },
+  title: { flex: 1 },
+});

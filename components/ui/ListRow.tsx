@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/lib/theme/colors';
+import { MIN_ROW_HEIGHT, SPACING } from '@/lib/theme/layout';
+import { useColors } from '@/lib/theme/useColors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. It must not be interactive; use `control` for that. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row, outside its pressable area. */
+  control?: ReactNode;
+  onPress?: () => void;
+  role?: 'button' | 'switch' | 'radio' | 'checkbox';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  control,
+  onPress,
+  role,
+  isChecked,
+  isDisabled,
+  accessibilityLabel,
+}: ListRowProps): ReactNode {
+  const colors = useColors();
+  const hasChevron = onPress && trailing === undefined && !control;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText weight="medium" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" color="textSecondary" size={18} /> : trailing}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, { borderBottomColor: colors.divider }]}>
+      {onPress ? (
+        <PressableSurface
+          role={role}
+          aria-checked={isChecked}
+          aria-label={accessibilityLabel}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </PressableSurface>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, borderBottomWidth: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_ROW_HEIGHT,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+});

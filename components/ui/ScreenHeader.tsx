@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { navigateBack } from '@/lib/hooks/navigateBack';
+import { translateText } from '@/lib/i18n';
+import { GUTTER, SPACING } from '@/lib/theme/layout';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** A root screen, such as a tab, has a large title and no Back button. */
+  isRoot?: boolean;
+  /** Shown at the end of the header. */
+  headerAction?: ReactNode;
+}
+
+export function ScreenHeader({ title, isRoot, headerAction }: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={[styles.header, isRoot && styles.rootHeader]}>
+      {!isRoot && (
+        <IconButton
+          icon="arrow-back"
+          accessibilityLabel={translateText('common.back')}
+          onPress={navigateBack}
+          style={styles.backButton}
+        />
+      )}
+      <View style={styles.title}>
+        {title ? (
+          <AppText role="heading" variant={isRoot ? 'title' : 'heading'} numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      {headerAction}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  rootHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  backButton: { marginLeft: -SPACING.md },
+  title: { flexGrow: 1, flexShrink: 1, paddingRight: SPACING.sm },
+});

@@ -1,0 +1,24 @@
+import { Children, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/lib/theme/layout';
+
+interface WrappingRowProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Gives its children about equal widths, and wraps them onto more lines when their text needs the room. */
+export function WrappingRow({ children, style }: WrappingRowProps): ReactNode {
+  const minWidth = `${80 / Children.toArray(children).length}%` as const;
+  return (
+    <View style={[styles.row, style]}>
+      {Children.map(children, (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

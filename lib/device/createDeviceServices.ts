@@ -1,0 +1,31 @@
+import * as FileSystem from 'expo-file-system';
+import * as Haptics from 'expo-haptics';
+import * as Localization from 'expo-localization';
+import * as SecureStore from 'expo-secure-store';
+import * as SQLite from 'expo-sqlite';
+import { AppState } from 'react-native';
+import QuickCrypto from 'react-native-quick-crypto';
+
+import type { AppServices } from '@/lib/core/services/appServices';
+import type { WebCrypto } from '@/lib/core/services/webCrypto';
+
+import { createDeviceAppLifecycle } from './appLifecycle';
+import { createDeviceClock } from './clock';
+import { createDeviceHapticFeedback } from './hapticFeedback';
+import { createDeviceKeyStore } from './keyStore';
+import { createDeviceLocaleProvider } from './localeProvider';
+import { createDeviceSqlConnectionFactory } from './sqlConnection';
+
+/** Passes the native modules to the adapters, which import only their types and therefore run in Jest. */
+export function createDeviceServices(): AppServices {
+  return {
+    appLifecycle: createDeviceAppLifecycle(AppState),
+    clock: createDeviceClock(Localization),
+    // The library declares its own CryptoKey class in place of the DOM interface.
+    crypto: QuickCrypto as unknown as WebCrypto,
+    hapticFeedback: createDeviceHapticFeedback(Haptics),
+    keyStore: createDeviceKeyStore(SecureStore),
+    localeProvider: createDeviceLocaleProvider(Localization),
+    sqlConnectionFactory: createDeviceSqlConnectionFactory(SQLite, FileSystem),
+  };
+}

@@ -1,0 +1,64 @@
+import { create } from 'zustand';
+
+import { translateText } from '@/lib/i18n';
+
+export interface PromptChoice<Value extends string> {
+  value: Value;
+  label: string;
+  variant?: 'primary' | 'secondary' | 'destructive';
+}
+
+interface PromptText {
+  title: string;
+  message?: string;
+}
+
+interface Prompt<Value extends string> extends PromptText {
+  choices: PromptChoice<Value>[];
+  /** Labels the button that dismisses the prompt. Defaults to "Cancel". */
+  cancelLabel?: string;
+}
+
+interface PendingPrompt extends Prompt<string> {
+  resolve: (value: string | null) => void;
+}
+
+/** The queue that `PromptHost` displays, first prompt first. */
+export const usePromptStore = create<{ prompts: PendingPrompt[] }>(() => ({ prompts: [] }));
+
+/** Resolves with the chosen value, or null when the prompt is dismissed. */
+export function requestChoice<Value extends string>(prompt: Prompt<Value>): Promise<Value | null> {
+  return new Promise((resolve) => {
+    const pendingPrompt: PendingPrompt = {
+      ...prompt,
+      resolve(value) {
+        usePromptStore.setState(({ prompts }) => ({
+          prompts: prompts.filter((other) => other !== pendingPrompt),
+        }));
+        resolve(value as Value | null);
+      },
+    };
+    usePromptStore.setState(({ prompts }) => ({ prompts: [...prompts, pendingPrompt] }));
+  });
+}
+
+interface Confirmation extends PromptText {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export async function requestConfirmation({
+  confirmLabel,
+  isDestructive,
+  ...text
+}: Confirmation): Promise<boolean> {
+  const variant = isDestructive ? 'destructive' : 'primary';
+  return (
+    (await requestChoice({ ...text, choices: [{ value: 'confirm', label: confirmLabel, variant }] })) !== null
+  );
+}
+
+export async function showMessage(text: PromptText): Promise<void> {
+  await requestChoice({ ...text, choices: [], cancelLabel: translateText('common.ok') });
+}
