@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/lib/runtime/registerApp';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+import { applyLaunchOptions } from './applyLaunchOptions';
+import { mountDevPanel } from './panel/DevPanel';
+import { createBrowserServices } from './services/createBrowserServices';
+import { browserPlatformViews } from './views/platformViews';
+
+/** Chromium keeps at most 16 WebGL contexts, and a headless one may have none, so Skia draws in software. */
+async function loadSkia(): Promise<void> {
+  await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
+  CanvasKit.MakeWebGLCanvasSurface = (canvas) => {
+    (canvas as HTMLCanvasElement).getContext('2d');
+    return CanvasKit.MakeSWCanvasSurface(canvas);
+  };
+}
+
+async function startPreview(): Promise<void> {
+  const services = createBrowserServices();
+  await Promise.all([loadSkia(), applyLaunchOptions(services)]);
+  registerApp(services, browserPlatformViews);
+  mountDevPanel(services);
+}
+
+void startPreview();

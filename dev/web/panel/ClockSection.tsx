@@ -1,0 +1,69 @@
+import type { Unsubscribe } from '@/lib/core/domain/eventEmitter';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/core/domain/time/durations';
+import { toWallTime } from '@/lib/core/domain/time/wallTime';
+import { type ReactNode, useSyncExternalStore } from 'react';
+
+import {
+  browserClock,
+  setPreviewTime,
+  setPreviewTimeZone,
+  setPreviewWallTime,
+  useClockStore,
+} from '@/dev/web/services/clock';
+
+import { PanelSection, PanelSelect } from './controls';
+
+const TIME_ZONES = [
+  'America/Los_Angeles',
+  'America/New_York',
+  'America/Santiago',
+  'Europe/London',
+  'Europe/Berlin',
+  'Asia/Kolkata',
+  'Asia/Tokyo',
+  'Australia/Lord_Howe',
+];
+
+const CLOCK_STEPS = {
+  '+10 minutes': 10 * MINUTE_MS,
+  '+1 hour': HOUR_MS,
+  '+1 day': DAY_MS,
+  '+1 week': 7 * DAY_MS,
+};
+
+function subscribeToTime(onChange: () => void): Unsubscribe {
+  const timer = setInterval(onChange, SECOND_MS);
+  return () => clearInterval(timer);
+}
+
+function getWallTimeText(): string {
+  const { localDate, localTime } = toWallTime(browserClock.getTime(), browserClock.getTimeZone());
+  return `${localDate}T${localTime}`;
+}
+
+export function ClockSection(): ReactNode {
+  const { timeZone } = useClockStore();
+  const wallTimeText = useSyncExternalStore(subscribeToTime, getWallTimeText);
+
+  return (
+    <PanelSection title="Clock">
+      <form action={(formData) => setPreviewWallTime(String(formData.get('wallTime')))}>
+        <input
+          key={wallTimeText}
+          type="datetime-local"
+          name="wallTime"
+          aria-label="Date and time"
+          defaultValue={wallTimeText}
+          required
+        />{' '}
+        <button>Set clock</button>
+      </form>
+      <PanelSelect label="Time zone" options={TIME_ZONES} value={timeZone} onChange={setPreviewTimeZone} />
+      {Object.entries(CLOCK_STEPS).map(([label, stepMs]) => (
+        <button key={label} onClick={() => setPreviewTime(browserClock.getTime() + stepMs)}>
+          {label}
+        </button>
+      ))}
+    </PanelSection>
+  );
+}

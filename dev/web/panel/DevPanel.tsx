@@ -1,0 +1,40 @@
+import type { AppServices } from '@/lib/core/services/appServices';
+import { ServicesContext } from '@/lib/runtime/contexts';
+import { type ReactNode, useState } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { profileName } from '@/dev/web/profile';
+
+import { ClockSection } from './ClockSection';
+import { FixtureSection } from './FixtureSection';
+import { PhoneSection } from './PhoneSection';
+
+function DevPanel(): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <button
+        className="panel-toggle"
+        aria-label="Dev panel"
+        aria-expanded={isOpen}
+        onClick={() => setIsOpen(!isOpen)}
+      >
+        Dev
+      </button>
+      <aside className="panel" aria-label="Dev panel">
+        <h2>Simulated phone: {profileName}</h2>
+        <ClockSection />
+        <PhoneSection />
+        <FixtureSection />
+      </aside>
+    </>
+  );
+}
+
+export function mountDevPanel(services: AppServices): void {
+  createRoot(document.getElementById('dev-panel') as HTMLElement).render(
+    <ServicesContext value={services}>
+      <DevPanel />
+    </ServicesContext>,
+  );
+}

@@ -1,0 +1,19 @@
+import type { AppServices } from '@/lib/core/services/appServices';
+
+import { browserAppLifecycle } from './appLifecycle';
+import { browserClock } from './clock';
+import { browserKeyStore } from './keyStore';
+import { browserLocaleProvider } from './localeProvider';
+import { browserSqlConnectionFactory } from './sqlConnection';
+
+export function createBrowserServices(): AppServices {
+  return {
+    appLifecycle: browserAppLifecycle,
+    clock: browserClock,
+    crypto,
+    hapticFeedback: { playEffect: (effect) => navigator.vibrate?.(effect === 'success' ? 40 : 10) },
+    keyStore: browserKeyStore,
+    localeProvider: browserLocaleProvider,
+    sqlConnectionFactory: browserSqlConnectionFactory,
+  };
+}

@@ -1,0 +1,21 @@
+import type { Weekday } from '@/lib/core/domain/time/localDate';
+import type { LocaleProvider } from '@/lib/core/services/localeProvider';
+
+import { createProfileStore } from '@/dev/web/profile';
+
+export const useLocaleStore = createProfileStore('locale', {
+  languageTag: new Intl.DateTimeFormat().resolvedOptions().locale,
+});
+
+export const browserLocaleProvider: LocaleProvider = {
+  getLocaleSettings() {
+    const { languageTag } = useLocaleStore.getState();
+    const locale = new Intl.Locale(languageTag) as { getWeekInfo?: () => { firstDay: Weekday } };
+    return {
+      languageTag,
+      uses24HourClock: !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
+      firstWeekday: locale.getWeekInfo?.().firstDay ?? 1,
+      decimalSeparator: (1.5).toLocaleString(languageTag).includes(',') ? ',' : '.',
+    };
+  },
+};

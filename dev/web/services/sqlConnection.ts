@@ -1,0 +1,84 @@
+import type {
+  SqlConnection,
+  SqlConnectionFactory,
+  SqlResult,
+  SqlValue,
+} from '@/lib/core/services/sqlConnection';
+import initSqlJs, { type Database } from 'sql.js';
+
+import {
+  createDatabasePersistence,
+  deleteStoredDatabase,
+  hasStoredDatabase,
+  type JournalEntry,
+} from './databasePersistence';
+
+const FOREIGN_KEYS_PRAGMA = /^pragma foreign_keys =/i;
+
+function executeStatement(database: Database, sqlText: string, parameters: SqlValue[]): SqlResult {
+  const statement = database.prepare(sqlText, parameters);
+  try {
+    const rows: SqlValue[][] = [];
+    while (statement.step()) rows.push(statement.get() as SqlValue[]);
+    return { rows, columnNames: statement.getColumnNames(), changeCount: database.getRowsModified() };
+  } finally {
+    statement.free();
+  }
+}
+
+function isWrite(sqlText: string, { changeCount }: SqlResult): boolean {
+  return /^\s*(insert|update|delete)/i.test(sqlText) ? changeCount > 0 : !/^\s*select/i.test(sqlText);
+}
+
+async function openConnection(hexKey: string): Promise<SqlConnection> {
+  const sqlJs = await initSqlJs({ locateFile: (fileName) => `/${fileName}` });
+  const loadStartTime = performance.now();
+  const persistence = await createDatabasePersistence(hexKey);
+  const database = await persistence.loadState().then(({ databaseBytes, journal }) => {
+    const loadedDatabase = new sqlJs.Database(databaseBytes);
+    for (const [sqlText, parameters] of journal.flat()) executeStatement(loadedDatabase, sqlText, parameters);
+    return loadedDatabase;
+  });
+  performance.measure('preview-database-load', { start: loadStartTime });
+
+  let foreignKeysPragma = 'pragma foreign_keys = off';
+  let transactionWrites: JournalEntry | null = null;
+
+  function exportDatabase(): Uint8Array {
+    const databaseBytes = database.export();
+    // export() reopens the connection, which resets its pragmas.
+    database.run(foreignKeysPragma);
+    return databaseBytes;
+  }
+
+  return {
+    execute(sqlText, parameters = []) {
+      const result = executeStatement(database, sqlText, parameters);
+      if (FOREIGN_KEYS_PRAGMA.test(sqlText)) {
+        foreignKeysPragma = sqlText;
+      } else if (sqlText.startsWith('begin')) {
+        transactionWrites = [];
+      } else if (sqlText === 'commit' || sqlText === 'rollback') {
+        if (sqlText === 'commit' && transactionWrites?.length) {
+          persistence.saveTransaction(
+            [[foreignKeysPragma, []], ['begin', []], ...transactionWrites, ['commit', []]],
+            exportDatabase,
+          );
+        }
+        transactionWrites = null;
+      } else if (isWrite(sqlText, result)) {
+        transactionWrites?.push([sqlText, parameters]);
+      }
+      return result;
+    },
+    // sql.js has no cipher of its own; databasePersistence encrypts everything that it stores.
+    isCipherActive: () => true,
+    close: () => database.close(),
+  };
+}
+
+export const browserSqlConnectionFactory: SqlConnectionFactory = {
+  hasDatabase: hasStoredDatabase,
+  openConnection,
+  deleteDatabase: deleteStoredDatabase,
+};

@@ -1,0 +1,82 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** The preview's query parameters. `now` is `YYYY-MM-DDTHH:mm`. */
+export type LaunchOptions = Partial<
+  Record<'fixture' | 'now' | 'zone' | 'locale' | 'textScale' | 'profile', string>
+>;
+
+/** Drives one simulated phone in the browser preview. */
+export class PreviewApp {
+  readonly page: Page;
+  /** The app, without the dev panel and the simulated system UI. */
+  readonly screen: Locator;
+
+  constructor(page: Page) {
+    this.page = page;
+    this.screen = page.locator('#root');
+  }
+
+  /** Launches for the first time, by default on Wednesday 2026-06-10 at 07:00. */
+  async launch(options: LaunchOptions = {}, path = '/') {
+    await this.openLink(`${path}?${new URLSearchParams({ now: '2026-06-10T07:00', ...options })}`);
+  }
+
+  /** Restarts the app at `path`, keeping its data and its clock. */
+  async openLink(path: string) {
+    await this.page.goto(path);
+    await this.waitUntilReady();
+  }
+
+  async reload() {
+    await this.page.reload();
+    await this.waitUntilReady();
+  }
+
+  private async waitUntilReady() {
+    await this.screen.locator('[role=heading]').first().waitFor({ state: 'attached', timeout: 60_000 });
+  }
+
+  getText(text: string | RegExp) {
+    return this.screen.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp) {
+    return this.screen.getByRole('button', { name, exact: true });
+  }
+
+  getField(label: string | RegExp) {
+    return this.screen.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.getButton(name).click();
+  }
+
+  async openTab(name: string) {
+    await this.screen.getByRole('tab', { name }).click();
+  }
+
+  /** Opens the dev panel, runs `interact` on it and closes it. */
+  async withDevPanel(interact: (panel: Locator) => Promise<unknown>) {
+    const toggle = this.page.getByRole('button', { name: 'Dev panel' });
+    await toggle.dispatchEvent('click');
+    await interact(this.page.getByRole('complementary', { name: 'Dev panel' }));
+    await toggle.dispatchEvent('click');
+  }
+
+  /** `wallTime` is `YYYY-MM-DDTHH:mm` in the phone's time zone. */
+  async setTime(wallTime: string) {
+    await this.withDevPanel(async (panel) => {
+      await panel.getByLabel('Date and time').fill(wallTime);
+      await panel.getByRole('button', { name: 'Set clock' }).click();
+    });
+  }
+
+  async selectPanelOption(label: string, option: string) {
+    await this.withDevPanel((panel) => panel.getByLabel(label, { exact: true }).selectOption(option));
+  }
+
+  async pressPanelButton(name: string) {
+    await this.withDevPanel((panel) => panel.getByRole('button', { name, exact: true }).click());
+  }
+}
