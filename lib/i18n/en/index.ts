@@ -1,2 +1,3 @@
 export { common } from './common';
 export { navigation } from './navigation';
+export { settings } from './settings';

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LinkRow } from '@/components/settings/LinkRow';
+import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { translateText } from '@/lib/i18n';
+
+export default function MoreScreen(): ReactNode {
+  return (
+    <ScreenContainer isTab title={translateText('navigation.more')}>
+      <View>
+        <LinkRow
+          href="/settings"
+          icon="settings-outline"
+          title={translateText('settings.title')}
+          subtitle={translateText('settings.summary')}
+        />
+      </View>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { PrivacySection } from '@/components/settings/PrivacySection';
+import { RemindersSection } from '@/components/settings/RemindersSection';
+import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { translateText } from '@/lib/i18n';
+
+export default function SettingsScreen(): ReactNode {
+  return (
+    <ScreenContainer title={translateText('settings.title')}>
+      <RemindersSection />
+      <PrivacySection />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { readSettings, savePreferences } from '@/lib/core/usecases/settings/settings';
+import { useCommand } from '@/lib/hooks/useCommand';
+import { useReadModel } from '@/lib/hooks/useReadModel';
+import { translateText } from '@/lib/i18n';
+
+export function PrivacySection(): ReactNode {
+  const { hideMedicineNames } = useReadModel(readSettings);
+  const runSavePreferences = useCommand(savePreferences);
+  return (
+    <Section title={translateText('settings.privacy.title')}>
+      <SwitchRow
+        title={translateText('settings.privacy.hideNames')}
+        subtitle={translateText('settings.privacy.hideNamesHint')}
+        value={hideMedicineNames}
+        onChange={(value) => runSavePreferences({ hideMedicineNames: value })}
+      />
+    </Section>
+  );
+}
