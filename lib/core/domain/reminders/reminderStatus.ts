@@ -1,0 +1,33 @@
+/**
+ * Each thing that can stop a reminder, most serious first.
+ *
+ * | Requirement          | Android                                    | iOS                           |
+ * | -------------------- | ------------------------------------------ | ----------------------------- |
+ * | `notifications`      | enabled, and no channel is blocked         | authorized                    |
+ * | `exactAlarms`        | `canScheduleExactAlarms`                   |                               |
+ * | `systemAlarms`       |                                            | AlarmKit is authorized        |
+ * | `backgroundActivity` | not `isBackgroundRestricted`               |                               |
+ * | `lockScreen`         | `canUseFullScreenIntent`                   | `lockScreenSetting`           |
+ * | `alarmVolume`        | the alarm stream's volume is above 0       |                               |
+ * | `doNotDisturb`       | the interruption filter lets alarms pass   |                               |
+ * | `timeSensitive`      |                                            | `timeSensitiveSetting`        |
+ * | `notificationSound`  | the reminder channel is not set to silent  | `soundSetting`                |
+ */
+export const REMINDER_REQUIREMENTS = [
+  'notifications',
+  'exactAlarms',
+  'systemAlarms',
+  'backgroundActivity',
+  'lockScreen',
+  'alarmVolume',
+  'doNotDisturb',
+  'timeSensitive',
+  'notificationSound',
+] as const;
+export type ReminderRequirement = (typeof REMINDER_REQUIREMENTS)[number];
+
+/** A system prompt can grant a `requestable` requirement; only the system settings change a `blocked` one. */
+export type RequirementState = 'allowed' | 'requestable' | 'blocked' | 'unsupported';
+
+/** A requirement that does not exist on the platform is absent. */
+export type ReminderStatus = Partial<Record<ReminderRequirement, RequirementState>>;
