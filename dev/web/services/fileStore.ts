@@ -1,0 +1,19 @@
+import type { Bytes } from '@/lib/core/domain/bytes';
+import type { FileStore } from '@/lib/core/services/fileStore';
+import { del, get, keys, set } from 'idb-keyval';
+
+import { profileIndexedDb } from '@/dev/web/profile';
+
+const KEY_PREFIX = 'files/';
+
+export const browserFileStore: FileStore = {
+  writeFile: (fileName, bytes) => set(KEY_PREFIX + fileName, bytes, profileIndexedDb),
+  readFile: async (fileName) => (await get<Bytes>(KEY_PREFIX + fileName, profileIndexedDb)) ?? null,
+  deleteFile: (fileName) => del(KEY_PREFIX + fileName, profileIndexedDb),
+  listFileNames: async () =>
+    (await keys<string>(profileIndexedDb))
+      .filter((key) => key.startsWith(KEY_PREFIX))
+      .map((key) => key.slice(KEY_PREFIX.length)),
+  // The browser's file input and downloads keep no copy in the profile.
+  clearCache: () => Promise.resolve(),
+};
