@@ -1,9 +1,11 @@
+import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import * as Localization from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
+import * as Sharing from 'expo-sharing';
 import * as SQLite from 'expo-sqlite';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 
 import type { AppServices } from '@/lib/core/services/appServices';
@@ -11,6 +13,8 @@ import type { WebCrypto } from '@/lib/core/services/webCrypto';
 
 import { createDeviceAppLifecycle } from './appLifecycle';
 import { createDeviceClock } from './clock';
+import { createDeviceFileSharing } from './fileSharing';
+import { createDeviceFileStore } from './fileStore';
 import { createDeviceHapticFeedback } from './hapticFeedback';
 import { createDeviceKeyStore } from './keyStore';
 import { createDeviceLocaleProvider } from './localeProvider';
@@ -23,6 +27,13 @@ export function createDeviceServices(): AppServices {
     clock: createDeviceClock(Localization),
     // The library declares its own CryptoKey class in place of the DOM interface.
     crypto: QuickCrypto as unknown as WebCrypto,
+    fileSharing: createDeviceFileSharing({
+      documentPicker: DocumentPicker,
+      fileSystem: FileSystem,
+      platform: Platform,
+      sharing: Sharing,
+    }),
+    fileStore: createDeviceFileStore(FileSystem),
     hapticFeedback: createDeviceHapticFeedback(Haptics),
     keyStore: createDeviceKeyStore(SecureStore),
     localeProvider: createDeviceLocaleProvider(Localization),

@@ -4,6 +4,8 @@ import type { AppServices } from '@/lib/core/services/appServices';
 
 import { createFakeAppLifecycle } from './appLifecycle';
 import { createFakeClock, DEFAULT_TIME_ZONE } from './clock';
+import { createFakeFileSharing } from './fileSharing';
+import { createDirectoryFileStore } from './fileStore';
 import { createFakeKeyStore } from './keyStore';
 import { LOCALES } from './locales';
 import { createSqlCipherConnectionFactory } from './sqlConnection';
@@ -24,6 +26,8 @@ export function createTestServices(
     appLifecycle: createFakeAppLifecycle(),
     clock,
     crypto,
+    fileSharing: createFakeFileSharing(),
+    fileStore: createDirectoryFileStore(dataDirectory),
     hapticFeedback: { playEffect() {} },
     keyStore: createFakeKeyStore(),
     localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },

@@ -2,6 +2,8 @@ import type { AppServices } from '@/lib/core/services/appServices';
 
 import { browserAppLifecycle } from './appLifecycle';
 import { browserClock } from './clock';
+import { browserFileSharing } from './fileSharing';
+import { browserFileStore } from './fileStore';
 import { browserKeyStore } from './keyStore';
 import { browserLocaleProvider } from './localeProvider';
 import { browserSqlConnectionFactory } from './sqlConnection';
@@ -11,6 +13,8 @@ export function createBrowserServices(): AppServices {
     appLifecycle: browserAppLifecycle,
     clock: browserClock,
     crypto,
+    fileSharing: browserFileSharing,
+    fileStore: browserFileStore,
     hapticFeedback: { playEffect: (effect) => navigator.vibrate?.(effect === 'success' ? 40 : 10) },
     keyStore: browserKeyStore,
     localeProvider: browserLocaleProvider,

@@ -1,5 +1,7 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { Clock } from './clock';
+import type { FileSharing } from './fileSharing';
+import type { FileStore } from './fileStore';
 import type { HapticFeedback } from './hapticFeedback';
 import type { KeyStore } from './keyStore';
 import type { LocaleProvider } from './localeProvider';
@@ -11,6 +13,8 @@ export interface AppServices {
   appLifecycle: AppLifecycle;
   clock: Clock;
   crypto: WebCrypto;
+  fileSharing: FileSharing;
+  fileStore: FileStore;
   hapticFeedback: HapticFeedback;
   keyStore: KeyStore;
   localeProvider: LocaleProvider;
