@@ -11,10 +11,11 @@ export function createDeviceLocaleProvider(
 ): LocaleProvider {
   return {
     getLocaleSettings() {
-      const [{ languageTag, decimalSeparator }] = localization.getLocales();
+      const [{ languageTag, regionCode, decimalSeparator }] = localization.getLocales();
       const [{ uses24hourClock, firstWeekday }] = localization.getCalendars();
       return {
         languageTag,
+        regionCode,
         uses24HourClock: uses24hourClock ?? true,
         firstWeekday: ((firstWeekday ?? EXPO_MONDAY) - 1 || 7) as Weekday,
         decimalSeparator: decimalSeparator === ',' ? ',' : '.',

@@ -1,10 +1,10 @@
 import { createDatabase } from '@/lib/core/db/database';
-import { insertDefaultSettings } from '@/lib/core/db/settings';
 import { createTransactionRunner } from '@/lib/core/db/transaction';
 import { createEventEmitter } from '@/lib/core/domain/eventEmitter';
 import { createDisplayFormatter, type DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { AppServices } from '@/lib/core/services/appServices';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
 import { openDatabase } from '@/lib/core/usecases/storage/openDatabase';
 import { translateText } from '@/lib/i18n';
 
@@ -34,7 +34,7 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
     translateText,
     formatter: createFormatter(),
   };
-  context.runTransaction(() => insertDefaultSettings(context.database, services.clock.getTimeZone()));
+  insertDefaultRecords(context);
 
   const subscriptions = [
     commitEvents.subscribe(revisionCounter.increment),

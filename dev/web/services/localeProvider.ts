@@ -10,9 +10,13 @@ export const useLocaleStore = createProfileStore('locale', {
 export const browserLocaleProvider: LocaleProvider = {
   getLocaleSettings() {
     const { languageTag } = useLocaleStore.getState();
-    const locale = new Intl.Locale(languageTag) as { getWeekInfo?: () => { firstDay: Weekday } };
+    const locale = new Intl.Locale(languageTag) as {
+      region?: string;
+      getWeekInfo?: () => { firstDay: Weekday };
+    };
     return {
       languageTag,
+      regionCode: locale.region ?? null,
       uses24HourClock: !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
       firstWeekday: locale.getWeekInfo?.().firstDay ?? 1,
       decimalSeparator: (1.5).toLocaleString(languageTag).includes(',') ? ',' : '.',

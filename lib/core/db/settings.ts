@@ -1,11 +1,19 @@
-import type { Settings } from '@/lib/core/domain/settings';
+import type { Settings, UnitSettings } from '@/lib/core/domain/settings';
 import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 
 import type { Database } from './database';
 import { settings } from './schema/settings';
 
-export function insertDefaultSettings(database: Database, scheduleTimeZone: TimeZone): void {
-  database.insert(settings).values({ id: 1, scheduleTimeZone }).onConflictDoNothing().run();
+export function insertDefaultSettings(
+  database: Database,
+  scheduleTimeZone: TimeZone,
+  units: UnitSettings,
+): void {
+  database
+    .insert(settings)
+    .values({ id: 1, scheduleTimeZone, ...units })
+    .onConflictDoNothing()
+    .run();
 }
 
 export function selectSettings(database: Database): Settings {

@@ -37,7 +37,8 @@ function formatRange(
   const [min, max] = [range.min, range.max].map((bound) =>
     bound === null ? null : formatValue(bound, unit, formatter),
   );
-  if (min && max) return translateText(`vitals.range.${min.startsWith('-') ? 'signed' : 'closed'}`, { min, max });
+  if (min && max)
+    return translateText(`vitals.range.${min.startsWith('-') ? 'signed' : 'closed'}`, { min, max });
   if (min) return translateText('vitals.range.atLeast', { min });
   return max ? translateText('vitals.range.atMost', { max }) : null;
 }
