@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { calculateAdherencePercentage } from '@/lib/core/domain/adherence/adherence';
 
 test.each([
