@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AppLockGate } from '@/components/lock/AppLockGate';
 import { RootStack } from '@/components/shell/RootStack';
 import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
@@ -18,10 +19,12 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView role="main" style={{ flex: 1, backgroundColor: useColors().background }}>
       <StatusBar style="auto" />
       <RuntimeProvider>
-        <OverlayHost>
-          <RootStack />
-          <PromptHost />
-        </OverlayHost>
+        <AppLockGate>
+          <OverlayHost>
+            <RootStack />
+            <PromptHost />
+          </OverlayHost>
+        </AppLockGate>
       </RuntimeProvider>
     </GestureHandlerRootView>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppLockSwitch } from '@/components/lock/AppLockSwitch';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { readSettings, savePreferences } from '@/lib/core/usecases/settings/settings';
@@ -12,6 +13,7 @@ export function PrivacySection(): ReactNode {
   const runSavePreferences = useCommand(savePreferences);
   return (
     <Section title={translateText('settings.privacy.title')}>
+      <AppLockSwitch />
       <SwitchRow
         title={translateText('settings.privacy.hideNames')}
         subtitle={translateText('settings.privacy.hideNamesHint')}

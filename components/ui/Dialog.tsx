@@ -1,16 +1,8 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { translateText } from '@/lib/i18n';
 import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
@@ -37,17 +29,8 @@ export function Dialog(props: DialogProps): ReactNode {
 function DialogSheet({ title, onDismiss, children }: DialogProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useHardwareBackPress(onDismiss);
 
   return (
     <KeyboardAvoidingView

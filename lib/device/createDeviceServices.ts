@@ -1,7 +1,11 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
+import * as ImageManipulator from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import * as LocalAuthentication from 'expo-local-authentication';
 import * as Localization from 'expo-localization';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import * as SQLite from 'expo-sqlite';
@@ -12,18 +16,23 @@ import type { AppServices } from '@/lib/core/services/appServices';
 import type { WebCrypto } from '@/lib/core/services/webCrypto';
 
 import { createDeviceAppLifecycle } from './appLifecycle';
+import { createDeviceAppSwitcherProtection } from './appSwitcherProtection';
+import { createDeviceAuthenticator } from './authenticator';
 import { createDeviceClock } from './clock';
 import { createDeviceFileSharing } from './fileSharing';
 import { createDeviceFileStore } from './fileStore';
 import { createDeviceHapticFeedback } from './hapticFeedback';
 import { createDeviceKeyStore } from './keyStore';
 import { createDeviceLocaleProvider } from './localeProvider';
+import { createDevicePhotoPicker } from './photoPicker';
 import { createDeviceSqlConnectionFactory } from './sqlConnection';
 
 /** Passes the native modules to the adapters, which import only their types and therefore run in Jest. */
 export function createDeviceServices(): AppServices {
   return {
     appLifecycle: createDeviceAppLifecycle(AppState),
+    appSwitcherProtection: createDeviceAppSwitcherProtection(ScreenCapture, Platform),
+    authenticator: createDeviceAuthenticator(LocalAuthentication),
     clock: createDeviceClock(Localization),
     // The library declares its own CryptoKey class in place of the DOM interface.
     crypto: QuickCrypto as unknown as WebCrypto,
@@ -37,6 +46,11 @@ export function createDeviceServices(): AppServices {
     hapticFeedback: createDeviceHapticFeedback(Haptics),
     keyStore: createDeviceKeyStore(SecureStore),
     localeProvider: createDeviceLocaleProvider(Localization),
+    photoPicker: createDevicePhotoPicker({
+      fileSystem: FileSystem,
+      imageManipulator: ImageManipulator,
+      imagePicker: ImagePicker,
+    }),
     sqlConnectionFactory: createDeviceSqlConnectionFactory(SQLite, FileSystem),
   };
 }

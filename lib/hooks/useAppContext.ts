@@ -6,7 +6,7 @@ import { PlatformViewsContext, RuntimeContext, ServicesContext } from '@/lib/run
 import type { PlatformViews } from '@/lib/runtime/platformViews';
 import type { Runtime } from '@/lib/runtime/startRuntime';
 
-function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
   const value = use(context);
   if (value === null) throw new Error(`${contextName} has no provider above this component`);
   return value;

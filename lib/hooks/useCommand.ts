@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { UseCase } from '@/lib/core/usecases/context';
 import { translateText } from '@/lib/i18n';
 
-import { showMessage } from './prompts';
+import { showWriteFailure } from './showWriteFailure';
 import { useRuntime } from './useAppContext';
 
 export type CommandResult<Value> = { isSuccess: true; value: Value } | { isSuccess: false };
@@ -20,11 +20,8 @@ export function useCommand<Arguments extends unknown[], Value>(
     async (...commandArguments) => {
       try {
         return { isSuccess: true, value: await command(context, ...commandArguments) };
-      } catch {
-        void showMessage({
-          title: translateText('common.saveFailed.title'),
-          message: translateText('common.saveFailed.message'),
-        });
+      } catch (error) {
+        void showWriteFailure(error, translateText('common.saveFailed', { returnObjects: true }));
         return { isSuccess: false };
       }
     },

@@ -3,11 +3,13 @@ import { join } from 'node:path';
 import type { AppServices } from '@/lib/core/services/appServices';
 
 import { createFakeAppLifecycle } from './appLifecycle';
+import { createFakeAuthenticator } from './authenticator';
 import { createFakeClock, DEFAULT_TIME_ZONE } from './clock';
 import { createFakeFileSharing } from './fileSharing';
 import { createDirectoryFileStore } from './fileStore';
 import { createFakeKeyStore } from './keyStore';
 import { LOCALES } from './locales';
+import { createFakePhotoPicker } from './photoPicker';
 import { createSqlCipherConnectionFactory } from './sqlConnection';
 
 export interface TestServicesOptions {
@@ -24,6 +26,8 @@ export function createTestServices(
   const clock = createFakeClock(now, timeZone);
   return {
     appLifecycle: createFakeAppLifecycle(),
+    appSwitcherProtection: { async setEnabled() {} },
+    authenticator: createFakeAuthenticator(),
     clock,
     crypto,
     fileSharing: createFakeFileSharing(),
@@ -31,6 +35,7 @@ export function createTestServices(
     hapticFeedback: { playEffect() {} },
     keyStore: createFakeKeyStore(),
     localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },
+    photoPicker: createFakePhotoPicker(),
     sqlConnectionFactory: createSqlCipherConnectionFactory(join(dataDirectory, 'dosewren.db')),
   } satisfies AppServices;
 }

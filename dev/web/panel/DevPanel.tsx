@@ -8,6 +8,7 @@ import { profileName } from '@/dev/web/profile';
 import { ClockSection } from './ClockSection';
 import { FixtureSection } from './FixtureSection';
 import { PhoneSection } from './PhoneSection';
+import { StorageSection } from './StorageSection';
 
 function DevPanel(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -25,6 +26,7 @@ function DevPanel(): ReactNode {
         <h2>Simulated phone: {profileName}</h2>
         <ClockSection />
         <PhoneSection />
+        <StorageSection />
         <FixtureSection />
       </aside>
     </>

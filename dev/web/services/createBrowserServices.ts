@@ -1,16 +1,21 @@
 import type { AppServices } from '@/lib/core/services/appServices';
 
 import { browserAppLifecycle } from './appLifecycle';
+import { browserAuthenticator } from './authenticator';
 import { browserClock } from './clock';
 import { browserFileSharing } from './fileSharing';
 import { browserFileStore } from './fileStore';
 import { browserKeyStore } from './keyStore';
 import { browserLocaleProvider } from './localeProvider';
+import { browserPhotoPicker } from './photoPicker';
 import { browserSqlConnectionFactory } from './sqlConnection';
 
 export function createBrowserServices(): AppServices {
   return {
     appLifecycle: browserAppLifecycle,
+    // A browser has no app switcher.
+    appSwitcherProtection: { setEnabled: () => Promise.resolve() },
+    authenticator: browserAuthenticator,
     clock: browserClock,
     crypto,
     fileSharing: browserFileSharing,
@@ -18,6 +23,7 @@ export function createBrowserServices(): AppServices {
     hapticFeedback: { playEffect: (effect) => navigator.vibrate?.(effect === 'success' ? 40 : 10) },
     keyStore: browserKeyStore,
     localeProvider: browserLocaleProvider,
+    photoPicker: browserPhotoPicker,
     sqlConnectionFactory: browserSqlConnectionFactory,
   };
 }

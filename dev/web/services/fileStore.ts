@@ -4,10 +4,15 @@ import { del, get, keys, set } from 'idb-keyval';
 
 import { profileIndexedDb } from '@/dev/web/profile';
 
+import { assertDiskSpace } from './diskSpace';
+
 const KEY_PREFIX = 'files/';
 
 export const browserFileStore: FileStore = {
-  writeFile: (fileName, bytes) => set(KEY_PREFIX + fileName, bytes, profileIndexedDb),
+  async writeFile(fileName, bytes) {
+    assertDiskSpace();
+    await set(KEY_PREFIX + fileName, bytes, profileIndexedDb);
+  },
   readFile: async (fileName) => (await get<Bytes>(KEY_PREFIX + fileName, profileIndexedDb)) ?? null,
   deleteFile: (fileName) => del(KEY_PREFIX + fileName, profileIndexedDb),
   listFileNames: async () =>

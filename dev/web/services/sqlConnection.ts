@@ -12,6 +12,7 @@ import {
   hasStoredDatabase,
   type JournalEntry,
 } from './databasePersistence';
+import { assertDiskSpace } from './diskSpace';
 
 const FOREIGN_KEYS_PRAGMA = /^pragma foreign_keys =/i;
 
@@ -53,6 +54,7 @@ async function openConnection(hexKey: string): Promise<SqlConnection> {
 
   return {
     execute(sqlText, parameters = []) {
+      if (sqlText === 'commit' && transactionWrites?.length) assertDiskSpace();
       const result = executeStatement(database, sqlText, parameters);
       if (FOREIGN_KEYS_PRAGMA.test(sqlText)) {
         foreignKeysPragma = sqlText;

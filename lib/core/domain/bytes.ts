@@ -31,3 +31,18 @@ export function encodeUint32(value: number): Bytes {
 export function readUint32(bytes: Bytes, offset: number): number {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint32(offset);
 }
+
+const MAX_ARGUMENT_COUNT = 8_192;
+
+/** Uses the native `btoa`: without a JIT compiler, a JavaScript encoder delays a tap while a photo loads. */
+export function encodeBase64(bytes: Bytes): string {
+  let binaryText = '';
+  for (let offset = 0; offset < bytes.length; offset += MAX_ARGUMENT_COUNT) {
+    binaryText += Reflect.apply(
+      String.fromCharCode,
+      null,
+      bytes.subarray(offset, offset + MAX_ARGUMENT_COUNT),
+    );
+  }
+  return btoa(binaryText);
+}

@@ -1,16 +1,21 @@
 import type { AppLifecycle } from './appLifecycle';
+import type { AppSwitcherProtection } from './appSwitcherProtection';
+import type { Authenticator } from './authenticator';
 import type { Clock } from './clock';
 import type { FileSharing } from './fileSharing';
 import type { FileStore } from './fileStore';
 import type { HapticFeedback } from './hapticFeedback';
 import type { KeyStore } from './keyStore';
 import type { LocaleProvider } from './localeProvider';
+import type { PhotoPicker } from './photoPicker';
 import type { SqlConnectionFactory } from './sqlConnection';
 import type { WebCrypto } from './webCrypto';
 
 /** Everything outside the app. Each entry point builds one and passes it to `registerApp`. */
 export interface AppServices {
   appLifecycle: AppLifecycle;
+  appSwitcherProtection: AppSwitcherProtection;
+  authenticator: Authenticator;
   clock: Clock;
   crypto: WebCrypto;
   fileSharing: FileSharing;
@@ -18,5 +23,6 @@ export interface AppServices {
   hapticFeedback: HapticFeedback;
   keyStore: KeyStore;
   localeProvider: LocaleProvider;
+  photoPicker: PhotoPicker;
   sqlConnectionFactory: SqlConnectionFactory;
 }
