@@ -43,3 +43,8 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = Math.max(0, countDaysBetween(startDate, endDate) + 1);
   return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
 }
+
+/** Returns the seven weekdays in the order of a week that starts on `firstWeekday`. */
+export function listWeekdays(firstWeekday: Weekday): Weekday[] {
+  return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
+}
