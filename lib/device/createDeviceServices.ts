@@ -1,3 +1,4 @@
+import * as Audio from 'expo-audio';
 import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
@@ -5,6 +6,7 @@ import * as ImageManipulator from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Localization from 'expo-localization';
+import * as Notifications from 'expo-notifications';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
@@ -14,21 +16,27 @@ import QuickCrypto from 'react-native-quick-crypto';
 
 import type { AppServices } from '@/lib/core/services/appServices';
 import type { WebCrypto } from '@/lib/core/services/webCrypto';
+import { loadDoseAlarmsModule } from '@/modules/dose-alarms';
 
 import { createDeviceAppLifecycle } from './appLifecycle';
 import { createDeviceAppSwitcherProtection } from './appSwitcherProtection';
 import { createDeviceAuthenticator } from './authenticator';
 import { createDeviceClock } from './clock';
+import { createDeviceDoseActionQueue } from './doseActionQueue';
 import { createDeviceFileSharing } from './fileSharing';
 import { createDeviceFileStore } from './fileStore';
 import { createDeviceHapticFeedback } from './hapticFeedback';
 import { createDeviceKeyStore } from './keyStore';
 import { createDeviceLocaleProvider } from './localeProvider';
 import { createDevicePhotoPicker } from './photoPicker';
+import { createDeviceReminders } from './reminders';
 import { createDeviceSqlConnectionFactory } from './sqlConnection';
+import { TONE_ASSETS } from './toneAssets';
+import { createDeviceTonePlayer } from './tonePlayer';
 
 /** Passes the native modules to the adapters, which import only their types and therefore run in Jest. */
 export function createDeviceServices(): AppServices {
+  const doseAlarms = loadDoseAlarmsModule();
   return {
     appLifecycle: createDeviceAppLifecycle(AppState),
     appSwitcherProtection: createDeviceAppSwitcherProtection(ScreenCapture, Platform),
@@ -36,6 +44,7 @@ export function createDeviceServices(): AppServices {
     clock: createDeviceClock(Localization),
     // The library declares its own CryptoKey class in place of the DOM interface.
     crypto: QuickCrypto as unknown as WebCrypto,
+    doseActionQueue: createDeviceDoseActionQueue(doseAlarms),
     fileSharing: createDeviceFileSharing({
       documentPicker: DocumentPicker,
       fileSystem: FileSystem,
@@ -51,6 +60,8 @@ export function createDeviceServices(): AppServices {
       imageManipulator: ImageManipulator,
       imagePicker: ImagePicker,
     }),
+    reminders: createDeviceReminders(doseAlarms, Notifications),
     sqlConnectionFactory: createDeviceSqlConnectionFactory(SQLite, FileSystem),
+    tonePlayer: createDeviceTonePlayer(Audio, TONE_ASSETS),
   };
 }

@@ -10,6 +10,7 @@ import { createDirectoryFileStore } from './fileStore';
 import { createFakeKeyStore } from './keyStore';
 import { LOCALES } from './locales';
 import { createFakePhotoPicker } from './photoPicker';
+import { createFakeReminderServices } from './reminders';
 import { createSqlCipherConnectionFactory } from './sqlConnection';
 
 export interface TestServicesOptions {
@@ -25,6 +26,7 @@ export function createTestServices(
 ) {
   const clock = createFakeClock(now, timeZone);
   return {
+    ...createFakeReminderServices(clock),
     appLifecycle: createFakeAppLifecycle(),
     appSwitcherProtection: { async setEnabled() {} },
     authenticator: createFakeAuthenticator(),
@@ -37,5 +39,6 @@ export function createTestServices(
     localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },
     photoPicker: createFakePhotoPicker(),
     sqlConnectionFactory: createSqlCipherConnectionFactory(join(dataDirectory, 'dosewren.db')),
+    tonePlayer: { playTone: () => () => {} },
   } satisfies AppServices;
 }

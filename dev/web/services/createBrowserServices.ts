@@ -1,5 +1,7 @@
+import { createReminderServices } from '@/dev/fakes/reminders/reminderServices';
 import type { AppServices } from '@/lib/core/services/appServices';
 
+import { browserAlarmSystem } from './alarmSystem';
 import { browserAppLifecycle } from './appLifecycle';
 import { browserAuthenticator } from './authenticator';
 import { browserClock } from './clock';
@@ -9,9 +11,11 @@ import { browserKeyStore } from './keyStore';
 import { browserLocaleProvider } from './localeProvider';
 import { browserPhotoPicker } from './photoPicker';
 import { browserSqlConnectionFactory } from './sqlConnection';
+import { browserTonePlayer } from './tonePlayer';
 
 export function createBrowserServices(): AppServices {
   return {
+    ...createReminderServices(browserAlarmSystem),
     appLifecycle: browserAppLifecycle,
     // A browser has no app switcher.
     appSwitcherProtection: { setEnabled: () => Promise.resolve() },
@@ -25,5 +29,6 @@ export function createBrowserServices(): AppServices {
     localeProvider: browserLocaleProvider,
     photoPicker: browserPhotoPicker,
     sqlConnectionFactory: browserSqlConnectionFactory,
+    tonePlayer: browserTonePlayer,
   };
 }

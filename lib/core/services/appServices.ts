@@ -2,13 +2,16 @@ import type { AppLifecycle } from './appLifecycle';
 import type { AppSwitcherProtection } from './appSwitcherProtection';
 import type { Authenticator } from './authenticator';
 import type { Clock } from './clock';
+import type { DoseActionQueue } from './doseActionQueue';
 import type { FileSharing } from './fileSharing';
 import type { FileStore } from './fileStore';
 import type { HapticFeedback } from './hapticFeedback';
 import type { KeyStore } from './keyStore';
 import type { LocaleProvider } from './localeProvider';
 import type { PhotoPicker } from './photoPicker';
+import type { Reminders } from './reminders';
 import type { SqlConnectionFactory } from './sqlConnection';
+import type { TonePlayer } from './tonePlayer';
 import type { WebCrypto } from './webCrypto';
 
 /** Everything outside the app. Each entry point builds one and passes it to `registerApp`. */
@@ -18,11 +21,14 @@ export interface AppServices {
   authenticator: Authenticator;
   clock: Clock;
   crypto: WebCrypto;
+  doseActionQueue: DoseActionQueue;
   fileSharing: FileSharing;
   fileStore: FileStore;
   hapticFeedback: HapticFeedback;
   keyStore: KeyStore;
   localeProvider: LocaleProvider;
   photoPicker: PhotoPicker;
+  reminders: Reminders;
   sqlConnectionFactory: SqlConnectionFactory;
+  tonePlayer: TonePlayer;
 }

@@ -3,6 +3,10 @@
  * milliseconds. docs/reminders.md describes how it is executed.
  */
 import type { AlarmTone } from '@/lib/core/domain/medicines/medicine';
+import { MINUTE_MS } from '@/lib/core/domain/time/durations';
+
+/** An unanswered alarm falls silent after this long. */
+export const MAX_RING_DURATION_MS = 2 * MINUTE_MS;
 
 export interface ReminderPlan {
   /** Names no medicine, so it is stored where it can be read before the first unlock. */

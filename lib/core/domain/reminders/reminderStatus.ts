@@ -31,3 +31,32 @@ export type RequirementState = 'allowed' | 'requestable' | 'blocked' | 'unsuppor
 
 /** A requirement that does not exist on the platform is absent. */
 export type ReminderStatus = Partial<Record<ReminderRequirement, RequirementState>>;
+
+const RINGING_REQUIREMENTS: ReminderRequirement[] = [
+  'notifications',
+  'exactAlarms',
+  'systemAlarms',
+  'alarmVolume',
+  'doNotDisturb',
+];
+const ALARM_ONLY_REQUIREMENTS: ReminderRequirement[] = [
+  'systemAlarms',
+  'lockScreen',
+  'alarmVolume',
+  'doNotDisturb',
+];
+
+export function canRingAlarms(status: ReminderStatus): boolean {
+  return RINGING_REQUIREMENTS.every((requirement) => (status[requirement] ?? 'allowed') === 'allowed');
+}
+
+/** Returns the unmet requirements that the user can change, most serious first. */
+export function listReminderProblems(status: ReminderStatus): ReminderRequirement[] {
+  return REMINDER_REQUIREMENTS.filter(
+    (requirement) => status[requirement] === 'requestable' || status[requirement] === 'blocked',
+  );
+}
+
+export function affectsOnlyAlarms(requirement: ReminderRequirement): boolean {
+  return ALARM_ONLY_REQUIREMENTS.includes(requirement);
+}

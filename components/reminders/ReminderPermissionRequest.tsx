@@ -1,0 +1,77 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/lib/hooks/useAppContext';
+import { translateText } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme/layout';
+
+import { reportSettingsFailure } from './reportSettingsFailure';
+
+const PERMISSIONS = [
+  { name: 'notifications', icon: 'notifications-outline' },
+  { name: 'alarms', icon: 'alarm-outline' },
+] as const;
+
+/**
+ * Explains the permissions and requests them. It fills the rest of a screen, with its buttons at the bottom.
+ * `onDone` runs whatever the answer: `ReminderProblemBanner` follows up on anything that is still missing.
+ */
+export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): ReactNode {
+  const { appLifecycle, reminders } = useServices();
+  // Android has no prompt for exact alarms, so they are a second step that leads to the system settings.
+  const [needsExactAlarms, setNeedsExactAlarms] = useState(false);
+
+  async function advanceStep(): Promise<void> {
+    if ((await reminders.getStatus()).exactAlarms === 'blocked') setNeedsExactAlarms(true);
+    else onDone();
+  }
+
+  const handleResume = useEffectEvent(() => void advanceStep().catch(reportSettingsFailure));
+  useEffect(() => {
+    if (needsExactAlarms) return appLifecycle.subscribe((state) => state === 'active' && handleResume());
+  }, [appLifecycle, needsExactAlarms]);
+
+  function requestCurrentStep(): Promise<void> {
+    return needsExactAlarms
+      ? reminders.openSettings('exactAlarms')
+      : reminders.requestPermissions().then(advanceStep);
+  }
+
+  return (
+    <View style={styles.container}>
+      <View>
+        {PERMISSIONS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            leading={<Icon name={icon} color="action" />}
+            title={translateText(`reminders.permission.${name}.title`)}
+            subtitle={translateText(`reminders.permission.${name}.explanation`)}
+          />
+        ))}
+      </View>
+      <View style={styles.actions}>
+        {needsExactAlarms && (
+          <AppText role="status" aria-live="polite" align="center">
+            {translateText('reminders.permission.alarmsHint')}
+          </AppText>
+        )}
+        <Button
+          label={translateText(
+            needsExactAlarms ? 'reminders.permission.allowAlarms' : 'reminders.permission.allow',
+          )}
+          onPress={() => requestCurrentStep().catch(reportSettingsFailure)}
+        />
+        <Button variant="text" label={translateText('reminders.permission.skip')} onPress={onDone} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xl },
+  actions: { gap: SPACING.sm },
+});

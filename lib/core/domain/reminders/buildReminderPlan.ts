@@ -1,0 +1,95 @@
+import { type Dose, formatDoseDetail } from '@/lib/core/domain/doses/dose';
+import { formatMedicineLabel, type Medicine } from '@/lib/core/domain/medicines/medicine';
+import type { Settings } from '@/lib/core/domain/settings';
+import type { TranslateText } from '@/lib/core/domain/text/translateText';
+import { MINUTE_MS } from '@/lib/core/domain/time/durations';
+
+import type { PlannedDose, PlannedNotice, ReminderPlan } from './reminderPlan';
+
+/** iOS keeps 64 notifications. The other four are for snoozes that native code adds and for the test alarm. */
+export const MAX_PENDING_REMINDER_COUNT = 60;
+const REPEAT_OFFSETS_MS = [15 * MINUTE_MS, 30 * MINUTE_MS];
+const REPEATED_GROUP_COUNT = 2;
+/** What remains after the repeats and the last notice. */
+const MAX_DOSE_TIME_COUNT = MAX_PENDING_REMINDER_COUNT - REPEATED_GROUP_COUNT * REPEAT_OFFSETS_MS.length - 1;
+
+/** An open dose with the name and alarm settings of its medicine. */
+export type ReminderDose = Dose & Pick<Medicine, 'name' | 'alarmEnabled' | 'alarmTone' | 'snoozeMinutes'>;
+
+/** No dose is first reminded at or after `fireAt`, when this text is shown as the last notice. */
+export type ReminderCutoff = Pick<PlannedNotice, 'fireAt' | 'title' | 'body'>;
+
+export interface ReminderOptions extends Pick<Settings, 'repeatsEnabled' | 'hideMedicineNames'> {
+  now: number;
+  translateText: TranslateText;
+  /** The earliest cutoff applies, unless the limit on pending reminders is reached before it. */
+  cutoffs: ReminderCutoff[];
+}
+
+/** The cutoff at a dose time that has no reminder until the app runs again. */
+export function createRenewalCutoff(fireAt: number, translateText: TranslateText): ReminderCutoff {
+  return {
+    fireAt,
+    title: translateText('reminders.lastNotice.title'),
+    body: translateText('reminders.lastNotice.body'),
+  };
+}
+
+function getRemindAt(dose: Dose): number {
+  return dose.snoozeUntil ?? dose.scheduledAt;
+}
+
+function findCutoff(
+  doses: Dose[],
+  { now, cutoffs, translateText }: ReminderOptions,
+): ReminderCutoff | undefined {
+  const futureInstants = [...new Set(doses.map(getRemindAt))].filter((instant) => instant > now);
+  const uncoveredInstant = futureInstants.sort((first, second) => first - second)[MAX_DOSE_TIME_COUNT];
+  const limitCutoffs =
+    uncoveredInstant === undefined ? [] : [createRenewalCutoff(uncoveredInstant, translateText)];
+  return [...cutoffs, ...limitCutoffs].sort((first, second) => first.fireAt - second.fireAt)[0];
+}
+
+/** Collates each distinct name once, because `localeCompare` is a native call on Hermes. */
+function sortByName(doses: ReminderDose[]): ReminderDose[] {
+  return [...new Set(doses.map((dose) => dose.name))]
+    .sort((first, second) => first.localeCompare(second))
+    .flatMap((name) => doses.filter((dose) => dose.name === name));
+}
+
+function toPlannedDose(dose: ReminderDose, now: number): PlannedDose {
+  return {
+    id: dose.id,
+    scheduledAt: dose.scheduledAt,
+    remindAt: getRemindAt(dose),
+    deadlineAt: dose.deadlineAt,
+    // An action recorded while the clock was set forward must not suppress the dose's rings.
+    actedAt: dose.actedAt !== null && dose.actedAt <= now ? dose.actedAt : null,
+    alarmTone: dose.alarmEnabled ? dose.alarmTone : null,
+    snoozeMinutes: dose.snoozeMinutes,
+  };
+}
+
+export function buildReminderPlan(openDoses: ReminderDose[], options: ReminderOptions): ReminderPlan {
+  const { now, repeatsEnabled, hideMedicineNames, translateText } = options;
+  const remindedDoses = openDoses.filter((dose) => !dose.predatesMedicine || dose.state === 'snoozed');
+  const cutoff = findCutoff(remindedDoses, options);
+  const doses = sortByName(remindedDoses.filter((dose) => !cutoff || getRemindAt(dose) < cutoff.fireAt));
+  const namedDoses = hideMedicineNames ? [] : doses;
+
+  return {
+    schedule: {
+      doses: doses.map((dose) => toPlannedDose(dose, now)),
+      repeatOffsetsMs: repeatsEnabled ? REPEAT_OFFSETS_MS : [],
+      repeatedGroupCount: REPEATED_GROUP_COUNT,
+      notices: cutoff ? [{ id: 'lastNotice', alarmTone: null, ...cutoff }] : [],
+      labels: translateText('reminders.labels', { returnObjects: true }),
+    },
+    doseTexts: Object.fromEntries(
+      namedDoses.map((dose) => [
+        dose.id,
+        { name: formatMedicineLabel(dose), detail: formatDoseDetail(dose) },
+      ]),
+    ),
+  };
+}
