@@ -12,12 +12,12 @@ export function selectReading(database: Database, readingId: string): VitalReadi
   return database.select().from(vitalReadings).where(eq(vitalReadings.id, readingId)).get();
 }
 
-/** Returns at most `limit` readings, newest first. */
-export function selectLatestReadings(database: Database, typeId: string, limit: number): VitalReading[] {
+/** Returns at most `limit` readings with `takenAt < endAt`, newest first. */
+export function selectLatestReadings(database: Database, typeId: string, limit: number, endAt = Number.MAX_SAFE_INTEGER): VitalReading[] {
   return database
     .select()
     .from(vitalReadings)
-    .where(eq(vitalReadings.typeId, typeId))
+    .where(and(eq(vitalReadings.typeId, typeId), lt(vitalReadings.takenAt, endAt)))
     .orderBy(desc(vitalReadings.takenAt), desc(rowId))
     .limit(limit)
     .all();
@@ -28,7 +28,7 @@ export function selectReadingsBetween(
   database: Database,
   typeId: string,
   startAt: number,
-  endAt: number,
+  endAt = Number.MAX_SAFE_INTEGER,
 ): VitalReading[] {
   const { takenAt } = vitalReadings;
   return database

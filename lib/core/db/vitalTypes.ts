@@ -30,8 +30,8 @@ export function selectVitalType(database: Database, typeId: string): VitalType |
   return database.select().from(vitalTypes).where(eq(vitalTypes.id, typeId)).get();
 }
 
-export function insertVitalType(database: Database, type: VitalType): void {
-  database.insert(vitalTypes).values(type).run();
+export function upsertVitalType(database: Database, type: VitalType): void {
+  database.insert(vitalTypes).values(type).onConflictDoUpdate({ target: vitalTypes.id, set: type }).run();
 }
 
 export function updateVitalType(database: Database, typeId: string, changes: Partial<VitalType>): void {

@@ -1,9 +1,9 @@
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { TranslateText } from '@/lib/core/domain/text/translateText';
 
-import type { Vital } from './resolveVital';
+import { isReadingOutsideTarget, type Vital } from './resolveVital';
 import { toDisplayValue, type VitalUnit } from './units';
-import { listValues, type ReadingValues, type ValueRange } from './vital';
+import { calculateExtent, hasBound, listValues, type ReadingValues, type ValueRange } from './vital';
 
 /** Returns the number in `unit`, without the unit's symbol. */
 export function formatValue(canonicalValue: number, unit: VitalUnit, formatter: DisplayFormatter): string {
@@ -37,21 +37,47 @@ function formatRange(
   const [min, max] = [range.min, range.max].map((bound) =>
     bound === null ? null : formatValue(bound, unit, formatter),
   );
+  if (min && min === max) return min;
   if (min && max)
     return translateText(`vitals.range.${min.startsWith('-') ? 'signed' : 'closed'}`, { min, max });
   if (min) return translateText('vitals.range.atLeast', { min });
   return max ? translateText('vitals.range.atMost', { max }) : null;
 }
 
-/** Returns text such as "110–135 over 65–85 mmHg", or null when the vital has no target. */
-export function formatTarget(
-  { targets, unit }: Vital,
+/** Takes one range per value. Returns text such as "110–135 over 65–85 mmHg", or null without any bound. */
+export function formatRanges(
+  ranges: ValueRange[],
+  unit: VitalUnit,
   formatter: DisplayFormatter,
   translateText: TranslateText,
 ): string | null {
-  const [first, second] = targets.map((target) => formatRange(target, unit, formatter, translateText));
-  if (targets.length === 1) return first ? appendUnit(first, unit) : null;
+  const [first, second] = ranges.map((range) => formatRange(range, unit, formatter, translateText));
+  if (ranges.length === 1) return first ? appendUnit(first, unit) : null;
   if (first && second) return appendUnit(translateText('vitals.range.pair', { first, second }), unit);
   if (first) return appendUnit(translateText('vitals.range.systolicOnly', { range: first }), unit);
   return second ? appendUnit(translateText('vitals.range.diastolicOnly', { range: second }), unit) : null;
+}
+
+/** Returns the count, the extremes and the count outside the target. `readings` must not be empty. */
+export function summarizeReadings(
+  vital: Vital,
+  readings: readonly ReadingValues[],
+  formatter: DisplayFormatter,
+  translateText: TranslateText,
+): string {
+  const extents = vital.targets.map((_, valueIndex) => {
+    const values = readings.flatMap((reading) => listValues(reading)[valueIndex] ?? []);
+    return calculateExtent(values);
+  });
+  const sentences: string[] = [
+    translateText('vitals.summary.readings', {
+      count: readings.length,
+      range: formatRanges(extents, vital.unit, formatter, translateText),
+    }),
+  ];
+  if (vital.targets.some(hasBound)) {
+    const count = readings.filter((reading) => isReadingOutsideTarget(reading, vital)).length;
+    sentences.push(translateText('vitals.summary.outsideTarget', { count }));
+  }
+  return sentences.join(' ');
 }

@@ -63,6 +63,10 @@ export function resolveVital(
   };
 }
 
+export function hasTwoValues({ targets }: Vital): boolean {
+  return targets.length === 2;
+}
+
 /** Compares at the displayed precision, so a value that is shown equal to a bound is inside the target. */
 export function isValueOutsideTarget(canonicalValue: number, target: ValueRange, unit: VitalUnit): boolean {
   const displayTarget = mapRange(target, (bound) => toDisplayValue(bound, unit));

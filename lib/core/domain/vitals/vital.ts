@@ -61,6 +61,8 @@ export interface ValueRange {
   max: number | null;
 }
 
+export const UNBOUNDED_RANGE: ValueRange = { min: null, max: null };
+
 export function listValues({ value1, value2 }: ReadingValues): number[] {
   return value2 === null ? [value1] : [value1, value2];
 }
@@ -75,4 +77,12 @@ export function isInRange(value: number, { min, max }: ValueRange): boolean {
 
 export function mapRange({ min, max }: ValueRange, convert: (bound: number) => number): ValueRange {
   return { min: min === null ? null : convert(min), max: max === null ? null : convert(max) };
+}
+
+/** `values` must not be empty. */
+export function calculateExtent(values: number[]): { min: number; max: number } {
+  return {
+    min: values.reduce((first, second) => Math.min(first, second)),
+    max: values.reduce((first, second) => Math.max(first, second)),
+  };
 }

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { FieldError } from '@/components/ui/FieldContainer';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { WrappingRow } from '@/components/ui/WrappingRow';
+import type { ReadingFormValues } from '@/lib/core/domain/vitals/readingForm';
+import { hasTwoValues, type Vital } from '@/lib/core/domain/vitals/resolveVital';
+import type { VitalReading } from '@/lib/core/domain/vitals/vital';
+import { translateText } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme/layout';
+
+import { formatLabelWithUnit, getNumberKeyboardType } from './numberField';
+
+interface FieldsProps {
+  control: Control<ReadingFormValues, unknown, VitalReading>;
+}
+
+interface ValueFieldsProps extends FieldsProps {
+  vital: Vital;
+  unitSymbol: string;
+}
+
+export function ReadingValueFields({ control, vital, unitSymbol }: ValueFieldsProps): ReactNode {
+  const keyboardType = getNumberKeyboardType(vital.allowedRanges.some(({ min }) => min === null || min < 0));
+  const firstLabel = hasTwoValues(vital) ? translateText('vitals.reading.systolic') : vital.name;
+  return (
+    <WrappingRow>
+      <FormTextField
+        control={control}
+        name="value1"
+        label={formatLabelWithUnit(firstLabel, unitSymbol)}
+        keyboardType={keyboardType}
+        autoFocus
+      />
+      {hasTwoValues(vital) && (
+        <FormTextField
+          control={control}
+          name="value2"
+          label={formatLabelWithUnit(translateText('vitals.reading.diastolic'), unitSymbol)}
+          keyboardType={keyboardType}
+        />
+      )}
+    </WrappingRow>
+  );
+}
+
+export function ReadingTimeFields({ control }: FieldsProps): ReactNode {
+  const { field, fieldState } = useController({ control, name: 'takenAt' });
+  return (
+    <View style={styles.timeFields}>
+      <WrappingRow>
+        <DateTimeField
+          mode="date"
+          label={translateText('vitals.reading.date')}
+          value={field.value.localDate}
+          onChange={(localDate) => field.onChange({ ...field.value, localDate })}
+        />
+        <DateTimeField
+          mode="time"
+          label={translateText('vitals.reading.time')}
+          value={field.value.localTime}
+          onChange={(localTime) => field.onChange({ ...field.value, localTime })}
+        />
+      </WrappingRow>
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeFields: { gap: SPACING.xs },
+});

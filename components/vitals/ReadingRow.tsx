@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import type { LocalDate } from '@/lib/core/domain/time/localDate';
+import { appendUnit, formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
+import { isReadingOutsideTarget, type Vital } from '@/lib/core/domain/vitals/resolveVital';
+import type { VitalReading } from '@/lib/core/domain/vitals/vital';
+import { useFormatter } from '@/lib/hooks/useAppContext';
+
+import { formatReadingTime } from './formatReadingTime';
+import { OutsideTargetLabel } from './OutsideTargetLabel';
+
+interface ReadingRowProps {
+  reading: Omit<VitalReading, 'id' | 'typeId'>;
+  vital: Vital;
+  today: LocalDate;
+  onPress?: () => void;
+}
+
+export function ReadingRow({ reading, vital, today, onPress }: ReadingRowProps): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <ListRow
+      title={appendUnit(formatReadingValues(reading, vital.unit, formatter), vital.unit)}
+      subtitle={[formatReadingTime(reading, today, formatter), reading.note].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    >
+      {isReadingOutsideTarget(reading, vital) && <OutsideTargetLabel />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Figure } from '@/components/ui/Figure';
+import { PeriodSelector } from '@/components/ui/PeriodSelector';
+import { listContentStyle } from '@/components/ui/ScreenContainer';
+import { Section } from '@/components/ui/Section';
+import type { PeriodDays } from '@/lib/core/domain/time/period';
+import { formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
+import { hasBound, type VitalReading } from '@/lib/core/domain/vitals/vital';
+import type { VitalDetail } from '@/lib/core/usecases/vitals/readVitalDetail';
+import { useFormatter } from '@/lib/hooks/useAppContext';
+import { translateText } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme/layout';
+
+import { formatReadingTime } from './formatReadingTime';
+import { ReadingRow } from './ReadingRow';
+import { VitalChart } from './VitalChart';
+
+interface VitalHistoryProps {
+  detail: VitalDetail;
+  latestReading: VitalReading;
+  periodDays: PeriodDays;
+  onChangePeriod: (periodDays: PeriodDays) => void;
+  onShowEarlier: () => void;
+}
+
+export function VitalHistory({
+  detail: { vital, dateRange, timeZone, chartReadings, listedReadings, hasEarlierReadings },
+  latestReading,
+  periodDays,
+  onChangePeriod,
+  onShowEarlier,
+}: VitalHistoryProps): ReactNode {
+  const formatter = useFormatter();
+  const today = dateRange.endDate;
+
+  const header = (
+    <View style={styles.header}>
+      <Figure
+        value={formatReadingValues(latestReading, vital.unit, formatter)}
+        unit={vital.unit.symbol}
+        captions={[formatReadingTime(latestReading, today, formatter)]}
+      />
+      <PeriodSelector value={periodDays} onChange={onChangePeriod} />
+      <VitalChart vital={vital} readings={chartReadings} dateRange={dateRange} timeZone={timeZone} today={today} />
+      {!vital.targets.some(hasBound) && (
+        <Button
+          variant="secondary"
+          label={translateText('vitals.detail.setTarget')}
+          onPress={() => router.navigate(`/vitals/types/${vital.id}`)}
+        />
+      )}
+      {listedReadings.length > 0 && <Section title={translateText('vitals.detail.readings')} />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={listedReadings}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <ReadingRow
+          reading={item}
+          vital={vital}
+          today={today}
+          onPress={() => router.navigate(`/vitals/readings/${item.id}`)}
+        />
+      )}
+      // By default the list scrolls to keep its former first row in place when a reading is added.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={listContentStyle}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        hasEarlierReadings ? (
+          <Button variant="text" label={translateText('vitals.detail.showEarlier')} onPress={onShowEarlier} style={styles.footer} />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  footer: { marginTop: SPACING.sm },
+});

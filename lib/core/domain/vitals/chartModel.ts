@@ -1,0 +1,93 @@
+import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import { addDays, type DateRange } from '@/lib/core/domain/time/localDate';
+import { getStartOfDay, type TimeZone } from '@/lib/core/domain/time/wallTime';
+
+import { isValueOutsideTarget, type Vital } from './resolveVital';
+import { toDisplayValue } from './units';
+import { calculateExtent, hasBound, listValues, mapRange, type ReadingValues, type VitalReading } from './vital';
+
+export type ChartReading = ReadingValues & Pick<VitalReading, 'takenAt'>;
+
+/** `startAt` is inclusive and `endAt` is exclusive. */
+export interface InstantRange {
+  startAt: number;
+  endAt: number;
+}
+
+export interface ChartSeries {
+  band: { minY: number; maxY: number } | null;
+  points: { takenAt: number; y: number; isOutsideTarget: boolean }[];
+}
+
+/** What the screen and the report both draw. Each `y` runs from 0 at the lowest tick to 1 at the highest. */
+export interface ChartModel {
+  /** Evenly spaced, lowest first. */
+  ticks: { y: number; label: string }[];
+  /** One per value of a reading. */
+  series: ChartSeries[];
+  /** The factor by which markers shrink so that they stay apart. */
+  markerScale: number;
+}
+
+const MAX_TICK_INTERVAL_COUNT = 5;
+const MAX_FULL_SIZE_MARKER_COUNT = 45;
+
+export function toInstantRange({ startDate, endDate }: DateRange, timeZone: TimeZone): InstantRange {
+  return { startAt: getStartOfDay(startDate, timeZone), endAt: getStartOfDay(addDays(endDate, 1), timeZone) };
+}
+
+/** Returns the smallest of 1, 2 and 5 times a power of ten that is at least `minStep`. */
+function calculateTickStep(minStep: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  return ([1, 2, 5].find((multiplier) => multiplier * magnitude >= minStep) ?? 10) * magnitude;
+}
+
+/** Returns at least two ticks that enclose `values`. Equal values are centred. */
+function calculateTicks(values: number[], minStep: number): { tickValues: number[]; step: number } {
+  const { min, max } = calculateExtent(values);
+  // The padding keeps the band of a one-sided target visible when every reading is outside it.
+  const padding = min === max ? Math.max(Math.abs(min) / 50 || 1, minStep) : (max - min) / 20;
+  const step = calculateTickStep(Math.max((max - min + 2 * padding) / MAX_TICK_INTERVAL_COUNT, minStep));
+  const firstIndex = Math.floor((min - padding) / step);
+  const tickCount = Math.ceil((max + padding) / step) - firstIndex + 1;
+  return { tickValues: Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step), step };
+}
+
+/** `readings` must not be empty and must be ordered oldest first. */
+export function buildChartModel(
+  { unit, targets }: Vital,
+  readings: readonly ChartReading[],
+  formatter: DisplayFormatter,
+): ChartModel {
+  const bounds = targets.flatMap(({ min, max }) => [min, max]).filter((bound) => bound !== null);
+  const displayValues = [...readings.flatMap(listValues), ...bounds].map((value) => toDisplayValue(value, unit));
+  const { tickValues, step } = calculateTicks(displayValues, 10 ** -unit.maxDecimalCount);
+  const [lowestTick = 0] = tickValues;
+  const intervalCount = tickValues.length - 1;
+  const labelDecimalCount = Math.max(0, -Math.floor(Math.log10(step) + 1e-9));
+  const toY = (value: number): number => (toDisplayValue(value, unit) - lowestTick) / (intervalCount * step);
+
+  return {
+    ticks: tickValues.map((value, tickIndex) => ({
+      y: tickIndex / intervalCount,
+      label: formatter.formatNumber(value, labelDecimalCount),
+    })),
+    series: targets.map((target, valueIndex) => {
+      const { min, max } = mapRange(target, toY);
+      return {
+        band: hasBound(target) ? { minY: min ?? 0, maxY: max ?? 1 } : null,
+        points: readings.map((reading) => {
+          const value = listValues(reading)[valueIndex] ?? reading.value1;
+          const isOutsideTarget = isValueOutsideTarget(value, target, unit);
+          return { takenAt: reading.takenAt, y: toY(value), isOutsideTarget };
+        }),
+      };
+    }),
+    markerScale: readings.length > MAX_FULL_SIZE_MARKER_COUNT ? 0.65 : 1,
+  };
+}
+
+/** Returns SVG path data. A reading outside its target is a diamond; every other reading is a circle. */
+export function createDiamondPath(x: number, y: number, radius: number): string {
+  return `M${x} ${y}m0 ${-radius}l${radius} ${radius} ${-radius} ${radius} ${-radius} ${-radius}z`;
+}

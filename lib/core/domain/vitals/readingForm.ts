@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import { toInstant, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
+
+import { hasTwoValues, type Vital } from './resolveVital';
+import { MAX_READING_NOTE_LENGTH, UNBOUNDED_RANGE, type VitalReading } from './vital';
+import { createOptionalTextSchema, createValueSchema, formatFieldText, type TextContext } from './valueSchema';
+
+/** A stored reading, or a new one that has its id and default time but no value yet. */
+export interface ReadingDraft extends Omit<VitalReading, 'value1'> {
+  value1: number | null;
+}
+
+export interface ReadingFormValues {
+  value1: string;
+  value2: string;
+  takenAt: WallTime;
+  note: string;
+}
+
+export function createReadingFormValues(
+  draft: ReadingDraft,
+  { unit }: Vital,
+  formatter: DisplayFormatter,
+): ReadingFormValues {
+  return {
+    value1: formatFieldText(draft.value1, unit, formatter),
+    value2: formatFieldText(draft.value2, unit, formatter),
+    takenAt: toWallTime(draft.takenAt, draft.timeZone),
+    note: draft.note ?? '',
+  };
+}
+
+interface ReadingSchemaOptions extends TextContext {
+  draft: ReadingDraft;
+  vital: Vital;
+  /** The unit in which the values are typed. It is one of `vital.units`. */
+  unit: Vital['unit'];
+  getTime: () => number;
+}
+
+export function createReadingSchema(
+  options: ReadingSchemaOptions,
+): z.ZodType<VitalReading, ReadingFormValues> {
+  const { draft, vital, unit, getTime, translateText } = options;
+
+  function createRequiredValueSchema(
+    valueIndex: number,
+    draftValue: number | null,
+  ): z.ZodType<number, string> {
+    const allowedRange = vital.allowedRanges[valueIndex] ?? UNBOUNDED_RANGE;
+    // Selecting another unit corrects the unit of the typed number, so the stored value no longer applies.
+    const storedValue = unit.symbol === vital.unit.symbol ? draftValue : null;
+    return createValueSchema({ unit, allowedRange, storedValue }, options).pipe(
+      z.number(translateText('vitals.errors.valueRequired')),
+    );
+  }
+
+  function resolveInstant(wallTime: WallTime): number {
+    const { localDate, localTime } = toWallTime(draft.takenAt, draft.timeZone);
+    // An unchanged wall time keeps its instant, which matters in the repeated hour at the end of DST.
+    const isUnchanged = wallTime.localDate === localDate && wallTime.localTime === localTime;
+    return isUnchanged ? draft.takenAt : toInstant(wallTime, draft.timeZone);
+  }
+
+  return z
+    .object({
+      value1: createRequiredValueSchema(0, draft.value1),
+      value2: hasTwoValues(vital) ? createRequiredValueSchema(1, draft.value2) : z.string().transform(() => null),
+      takenAt: z
+        .object({ localDate: z.string(), localTime: z.string() })
+        .transform(resolveInstant)
+        .refine(
+          (takenAt) => takenAt === draft.takenAt || takenAt <= getTime(),
+          translateText('vitals.errors.futureTime'),
+        ),
+      note: createOptionalTextSchema(MAX_READING_NOTE_LENGTH, translateText),
+    })
+    .refine(({ value1, value2 }) => value2 === null || value2 < value1, {
+      path: ['value2'],
+      error: translateText('vitals.errors.diastolicOrder'),
+    })
+    .transform((fields) => ({ ...fields, id: draft.id, typeId: vital.id, timeZone: draft.timeZone }));
+}

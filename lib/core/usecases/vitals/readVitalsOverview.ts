@@ -1,0 +1,31 @@
+import { selectLatestReadings } from '@/lib/core/db/vitalReadings';
+import type { LocalDate } from '@/lib/core/domain/time/localDate';
+import { toLocalDate } from '@/lib/core/domain/time/wallTime';
+import type { Vital } from '@/lib/core/domain/vitals/resolveVital';
+import type { VitalReading } from '@/lib/core/domain/vitals/vital';
+import type { UseCaseContext } from '@/lib/core/usecases/context';
+
+import { readEnabledVitals } from './vitalTypes';
+
+const SPARKLINE_READING_COUNT = 14;
+
+export interface VitalsOverview {
+  today: LocalDate;
+  /** Vitals with readings come first. `recentReadings` is ordered oldest first. */
+  rows: { vital: Vital; recentReadings: VitalReading[] }[];
+}
+
+export function readVitalsOverview(context: UseCaseContext): VitalsOverview {
+  const { clock } = context.services;
+  const rows = readEnabledVitals(context).map((vital) => ({
+    vital,
+    recentReadings: selectLatestReadings(context.database, vital.id, SPARKLINE_READING_COUNT).reverse(),
+  }));
+  return {
+    today: toLocalDate(clock.getTime(), clock.getTimeZone()),
+    rows: [
+      ...rows.filter(({ recentReadings }) => recentReadings.length > 0),
+      ...rows.filter(({ recentReadings }) => recentReadings.length === 0),
+    ],
+  };
+}
