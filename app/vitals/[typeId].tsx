@@ -47,7 +47,12 @@ export default function VitalScreen(): ReactNode {
       title={detail.vital.name}
       isScrollable={false}
       headerAction={
-        <Button variant="text" label={translateText('common.add')} accessibilityLabel={addLabel} onPress={addReading} />
+        <Button
+          variant="text"
+          label={translateText('common.add')}
+          accessibilityLabel={addLabel}
+          onPress={addReading}
+        />
       }
     >
       <VitalHistory

@@ -27,7 +27,9 @@ export default function ManageVitalsScreen(): ReactNode {
   return (
     <ScreenContainer
       title={translateText('vitals.manage.title')}
-      footer={<Button variant="tonal" icon="add" label={translateText('vitals.manage.add')} onPress={addVital} />}
+      footer={
+        <Button variant="tonal" icon="add" label={translateText('vitals.manage.add')} onPress={addVital} />
+      }
     >
       <View>
         {entries.map((entry) => (

@@ -19,7 +19,12 @@ export function CustomVitalFields({ control, isNew, isUnitLocked }: CustomVitalF
   const decimalCountLabel = translateText('vitals.type.decimalCount');
   return (
     <>
-      <FormTextField control={control} name="name" label={translateText('vitals.type.name')} autoFocus={isNew} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={translateText('vitals.type.name')}
+        autoFocus={isNew}
+      />
       <FormTextField
         control={control}
         name="unit"

@@ -26,7 +26,14 @@ interface RangeSectionProps {
   allowsNegative: boolean;
 }
 
-export function RangeSection({ control, rangeName, title, hint, unitSymbol, allowsNegative }: RangeSectionProps): ReactNode {
+export function RangeSection({
+  control,
+  rangeName,
+  title,
+  hint,
+  unitSymbol,
+  allowsNegative,
+}: RangeSectionProps): ReactNode {
   return (
     <Section title={title} gap={SPACING.sm}>
       <View style={styles.row}>

@@ -23,7 +23,9 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
   const isNew = draft.value1 === null;
   const formatter = useFormatter();
   const { getTime } = useServices().clock;
-  const [selection, setSelection] = useState<{ typeId: string; unitSymbol?: string }>({ typeId: draft.typeId });
+  const [selection, setSelection] = useState<{ typeId: string; unitSymbol?: string }>({
+    typeId: draft.typeId,
+  });
   const vital = selectableVitals.find(({ id }) => id === selection.typeId) ?? editor.vital;
   const unit = vital.units.find(({ symbol }) => symbol === selection.unitSymbol) ?? vital.unit;
 
@@ -71,9 +73,18 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
         />
       )}
       <ReadingTimeFields control={form.control} />
-      <FormTextField control={form.control} name="note" label={translateText('vitals.reading.note')} multiline />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={translateText('vitals.reading.note')}
+        multiline
+      />
       {!isNew && (
-        <Button variant="destructive" label={translateText('vitals.reading.delete')} onPress={confirmDeletion} />
+        <Button
+          variant="destructive"
+          label={translateText('vitals.reading.delete')}
+          onPress={confirmDeletion}
+        />
       )}
     </ScreenContainer>
   );

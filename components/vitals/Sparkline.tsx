@@ -25,11 +25,16 @@ function createScale(values: number[], length: number): (value: number) => numbe
 /** Omits `CartesianChart`: its axes, gestures and layout pass would be repeated for every row of the tab. */
 export default function Sparkline({ readings, width, height }: SparklineProps): ReactNode {
   const { action } = useColors();
-  const scaleTime = createScale(readings.map(({ takenAt }) => takenAt), width);
+  const scaleTime = createScale(
+    readings.map(({ takenAt }) => takenAt),
+    width,
+  );
   const scaleValue = createScale(readings.flatMap(listValues), height);
   const lines = (['value1', 'value2'] as const).map((valueKey) =>
     readings.flatMap(({ takenAt, [valueKey]: value }) =>
-      value === null ? [] : { x: scaleTime(takenAt), y: height - scaleValue(value), xValue: takenAt, yValue: value },
+      value === null
+        ? []
+        : { x: scaleTime(takenAt), y: height - scaleValue(value), xValue: takenAt, yValue: value },
     ),
   );
 
@@ -37,7 +42,9 @@ export default function Sparkline({ readings, width, height }: SparklineProps): 
     <Canvas style={{ width, height }}>
       {lines.map(
         (points, lineIndex) =>
-          points.length > 1 && <Line key={lineIndex} points={points} color={action} strokeWidth={2} strokeJoin="round" />,
+          points.length > 1 && (
+            <Line key={lineIndex} points={points} color={action} strokeWidth={2} strokeJoin="round" />
+          ),
       )}
       <Scatter points={lines.flatMap((points) => points.slice(-1))} color={action} radius={MARKER_RADIUS} />
     </Canvas>

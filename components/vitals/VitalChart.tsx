@@ -58,10 +58,17 @@ export function VitalChart({ vital, readings, dateRange, timeZone, today }: Vita
           axisInset={axisWidth + SPACING.sm}
         >
           <View style={styles.chart}>
-            <View style={styles.valueAxis} onLayout={({ nativeEvent }) => setAxisWidth(nativeEvent.layout.width)}>
+            <View
+              style={styles.valueAxis}
+              onLayout={({ nativeEvent }) => setAxisWidth(nativeEvent.layout.width)}
+            >
               {model.ticks.map(({ y, label }) => (
                 <View key={y} style={styles.tick}>
-                  <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={TICK_LABEL_MAX_SCALE}>
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={TICK_LABEL_MAX_SCALE}
+                  >
                     {label}
                   </AppText>
                 </View>
@@ -69,7 +76,11 @@ export function VitalChart({ vital, readings, dateRange, timeZone, today }: Vita
             </View>
             <View style={styles.plot}>
               <Suspense>
-                <VitalPlot model={model} verticalPadding={TICK_LABEL_HEIGHT / 2} {...toInstantRange(dateRange, timeZone)} />
+                <VitalPlot
+                  model={model}
+                  verticalPadding={TICK_LABEL_HEIGHT / 2}
+                  {...toInstantRange(dateRange, timeZone)}
+                />
               </Suspense>
             </View>
           </View>
@@ -86,7 +97,9 @@ export function VitalChart({ vital, readings, dateRange, timeZone, today }: Vita
           <AppText variant="caption" color="textSecondary">
             {translateText('vitals.detail.target', { range: targetText })}
           </AppText>
-          {model?.series.some(({ points }) => points.some((point) => point.isOutsideTarget)) && <OutsideTargetLabel />}
+          {model?.series.some(({ points }) => points.some((point) => point.isOutsideTarget)) && (
+            <OutsideTargetLabel />
+          )}
         </View>
       ) : null}
     </View>
@@ -99,6 +112,11 @@ const styles = StyleSheet.create({
   valueAxis: { flexDirection: 'column-reverse', justifyContent: 'space-between' },
   tick: { height: TICK_LABEL_HEIGHT, justifyContent: 'center' },
   plot: { flex: 1 },
-  emptyChart: { height: CHART_HEIGHT, justifyContent: 'center', padding: SPACING.lg, borderRadius: BORDER_RADIUS },
+  emptyChart: {
+    height: CHART_HEIGHT,
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    borderRadius: BORDER_RADIUS,
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
 });

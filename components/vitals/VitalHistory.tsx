@@ -46,7 +46,13 @@ export function VitalHistory({
         captions={[formatReadingTime(latestReading, today, formatter)]}
       />
       <PeriodSelector value={periodDays} onChange={onChangePeriod} />
-      <VitalChart vital={vital} readings={chartReadings} dateRange={dateRange} timeZone={timeZone} today={today} />
+      <VitalChart
+        vital={vital}
+        readings={chartReadings}
+        dateRange={dateRange}
+        timeZone={timeZone}
+        today={today}
+      />
       {!vital.targets.some(hasBound) && (
         <Button
           variant="secondary"
@@ -76,7 +82,12 @@ export function VitalHistory({
       ListHeaderComponent={header}
       ListFooterComponent={
         hasEarlierReadings ? (
-          <Button variant="text" label={translateText('vitals.detail.showEarlier')} onPress={onShowEarlier} style={styles.footer} />
+          <Button
+            variant="text"
+            label={translateText('vitals.detail.showEarlier')}
+            onPress={onShowEarlier}
+            style={styles.footer}
+          />
         ) : null
       }
     />

@@ -29,14 +29,20 @@ interface SeriesMarksProps {
 
 function SeriesMarks({ series, positions, markerScale, colors }: SeriesMarksProps): ReactNode {
   const outsidePositions = positions.filter((_, index) => series.points[index]?.isOutsideTarget);
-  const diamondPaths = outsidePositions.map(({ x, y }) => createDiamondPath(x, y ?? 0, DIAMOND_RADIUS * markerScale));
+  const diamondPaths = outsidePositions.map(({ x, y }) =>
+    createDiamondPath(x, y ?? 0, DIAMOND_RADIUS * markerScale),
+  );
   return (
     <>
       <Line points={positions} color={colors.action} strokeWidth={2 * markerScale} strokeJoin="round" />
       <Scatter points={positions} color={colors.action} radius={CIRCLE_RADIUS * markerScale} />
       {diamondPaths.length > 0 && (
         <>
-          <Scatter points={outsidePositions} color={colors.warningContainer} radius={HALO_RADIUS * markerScale} />
+          <Scatter
+            points={outsidePositions}
+            color={colors.warningContainer}
+            radius={HALO_RADIUS * markerScale}
+          />
           <Path path={diamondPaths.join('')} color={colors.warning} />
         </>
       )}
@@ -54,7 +60,9 @@ export default function VitalPlot({ model, startAt, endAt, verticalPadding }: Vi
   const colors = useColors();
   const data = useMemo(() => {
     const [first, second] = model.series;
-    return first?.points.map(({ takenAt, y }, index) => ({ takenAt, y1: y, y2: second?.points[index]?.y })) ?? [];
+    return (
+      first?.points.map(({ takenAt, y }, index) => ({ takenAt, y1: y, y2: second?.points[index]?.y })) ?? []
+    );
   }, [model]);
 
   return (

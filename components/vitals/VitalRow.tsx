@@ -70,6 +70,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
     paddingBottom: 2,
   },
-  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs, maxWidth: '100%' },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+    maxWidth: '100%',
+  },
   sparkline: { ...SPARKLINE_SIZE, pointerEvents: 'none' },
 });

@@ -7,7 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { hasTwoValues } from '@/lib/core/domain/vitals/resolveVital';
 import { createVitalTypeFormValues, createVitalTypeSchema } from '@/lib/core/domain/vitals/vitalTypeForm';
-import { removeCustomVital, saveVitalType, type VitalTypeEditor } from '@/lib/core/usecases/vitals/vitalTypes';
+import {
+  removeCustomVital,
+  saveVitalType,
+  type VitalTypeEditor,
+} from '@/lib/core/usecases/vitals/vitalTypes';
 import { requestConfirmation } from '@/lib/hooks/prompts';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
@@ -32,7 +36,9 @@ export function VitalTypeForm({ editor }: { editor: VitalTypeEditor }): ReactNod
   const exitOnSuccess = useFormExit(form.formState.isDirty);
   const runSaveVitalType = useCommand(saveVitalType);
   const runRemoveCustomVital = useCommand(removeCustomVital);
-  const submitForm = form.handleSubmit(async (editedType) => exitOnSuccess(await runSaveVitalType(editedType)));
+  const submitForm = form.handleSubmit(async (editedType) =>
+    exitOnSuccess(await runSaveVitalType(editedType)),
+  );
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -45,7 +51,11 @@ export function VitalTypeForm({ editor }: { editor: VitalTypeEditor }): ReactNod
     if (isConfirmed) exitOnSuccess(await runRemoveCustomVital(type.id), () => router.dismissTo('/vitals'));
   }
 
-  const rangeProps = { control, unitSymbol: isCustom ? typedUnit : vital.unit.symbol, allowsNegative: isCustom };
+  const rangeProps = {
+    control,
+    unitSymbol: isCustom ? typedUnit : vital.unit.symbol,
+    allowsNegative: isCustom,
+  };
   const targetHint = translateText('vitals.type.targetHint');
   return (
     <ScreenContainer
@@ -55,11 +65,25 @@ export function VitalTypeForm({ editor }: { editor: VitalTypeEditor }): ReactNod
       {isCustom && <CustomVitalFields control={control} isNew={isNew} isUnitLocked={readingCount > 0} />}
       {hasTwoValues(vital) ? (
         <>
-          <RangeSection {...rangeProps} rangeName="target" title={translateText('vitals.type.ranges.systolic')} />
-          <RangeSection {...rangeProps} rangeName="target2" title={translateText('vitals.type.ranges.diastolic')} hint={targetHint} />
+          <RangeSection
+            {...rangeProps}
+            rangeName="target"
+            title={translateText('vitals.type.ranges.systolic')}
+          />
+          <RangeSection
+            {...rangeProps}
+            rangeName="target2"
+            title={translateText('vitals.type.ranges.diastolic')}
+            hint={targetHint}
+          />
         </>
       ) : (
-        <RangeSection {...rangeProps} rangeName="target" title={translateText('vitals.type.ranges.target')} hint={targetHint} />
+        <RangeSection
+          {...rangeProps}
+          rangeName="target"
+          title={translateText('vitals.type.ranges.target')}
+          hint={targetHint}
+        />
       )}
       {isCustom && (
         <RangeSection

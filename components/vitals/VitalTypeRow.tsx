@@ -15,7 +15,9 @@ export function VitalTypeRow({ type, vital }: VitalTypeEntry): ReactNode {
   return (
     <SwitchRow
       title={vital.name}
-      subtitle={range ? translateText('vitals.detail.target', { range }) : translateText('vitals.manage.noTarget')}
+      subtitle={
+        range ? translateText('vitals.detail.target', { range }) : translateText('vitals.manage.noTarget')
+      }
       value={type.isEnabled}
       onChange={(isEnabled) => runSetVitalEnabled(type.id, isEnabled)}
       control={

@@ -5,7 +5,9 @@ import type { CommandResult } from '@/lib/hooks/useCommand';
 import { useDiscardConfirmation } from '@/lib/hooks/useDiscardConfirmation';
 
 /** Guards unsaved input, and returns a function that closes the form after a successful command. */
-export function useFormExit(isDirty: boolean): (result: CommandResult<unknown>, navigate?: () => void) => void {
+export function useFormExit(
+  isDirty: boolean,
+): (result: CommandResult<unknown>, navigate?: () => void) => void {
   const { allowExit } = useDiscardConfirmation(isDirty);
   // The form still receives taps during its exit transition, and a second Back would close the screen below.
   const hasExited = useRef(false);

@@ -13,7 +13,12 @@ export function selectReading(database: Database, readingId: string): VitalReadi
 }
 
 /** Returns at most `limit` readings with `takenAt < endAt`, newest first. */
-export function selectLatestReadings(database: Database, typeId: string, limit: number, endAt = Number.MAX_SAFE_INTEGER): VitalReading[] {
+export function selectLatestReadings(
+  database: Database,
+  typeId: string,
+  limit: number,
+  endAt = Number.MAX_SAFE_INTEGER,
+): VitalReading[] {
   return database
     .select()
     .from(vitalReadings)

@@ -4,7 +4,14 @@ import { getStartOfDay, type TimeZone } from '@/lib/core/domain/time/wallTime';
 
 import { isValueOutsideTarget, type Vital } from './resolveVital';
 import { toDisplayValue } from './units';
-import { calculateExtent, hasBound, listValues, mapRange, type ReadingValues, type VitalReading } from './vital';
+import {
+  calculateExtent,
+  hasBound,
+  listValues,
+  mapRange,
+  type ReadingValues,
+  type VitalReading,
+} from './vital';
 
 export type ChartReading = ReadingValues & Pick<VitalReading, 'takenAt'>;
 
@@ -60,7 +67,9 @@ export function buildChartModel(
   formatter: DisplayFormatter,
 ): ChartModel {
   const bounds = targets.flatMap(({ min, max }) => [min, max]).filter((bound) => bound !== null);
-  const displayValues = [...readings.flatMap(listValues), ...bounds].map((value) => toDisplayValue(value, unit));
+  const displayValues = [...readings.flatMap(listValues), ...bounds].map((value) =>
+    toDisplayValue(value, unit),
+  );
   const { tickValues, step } = calculateTicks(displayValues, 10 ** -unit.maxDecimalCount);
   const [lowestTick = 0] = tickValues;
   const intervalCount = tickValues.length - 1;

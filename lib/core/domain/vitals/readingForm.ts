@@ -4,8 +4,13 @@ import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import { toInstant, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
 
 import { hasTwoValues, type Vital } from './resolveVital';
+import {
+  createOptionalTextSchema,
+  createValueSchema,
+  formatFieldText,
+  type TextContext,
+} from './valueSchema';
 import { MAX_READING_NOTE_LENGTH, UNBOUNDED_RANGE, type VitalReading } from './vital';
-import { createOptionalTextSchema, createValueSchema, formatFieldText, type TextContext } from './valueSchema';
 
 /** A stored reading, or a new one that has its id and default time but no value yet. */
 export interface ReadingDraft extends Omit<VitalReading, 'value1'> {
@@ -67,7 +72,9 @@ export function createReadingSchema(
   return z
     .object({
       value1: createRequiredValueSchema(0, draft.value1),
-      value2: hasTwoValues(vital) ? createRequiredValueSchema(1, draft.value2) : z.string().transform(() => null),
+      value2: hasTwoValues(vital)
+        ? createRequiredValueSchema(1, draft.value2)
+        : z.string().transform(() => null),
       takenAt: z
         .object({ localDate: z.string(), localTime: z.string() })
         .transform(resolveInstant)

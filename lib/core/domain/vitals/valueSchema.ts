@@ -47,7 +47,8 @@ function describeAllowedRange(
   }
 
   const min = allowedRange.min === null ? '' : formatLimit(allowedRange.min, 1);
-  if (allowedRange.max === null) return translateText('vitals.errors.belowMin', { min: appendUnit(min, unit) });
+  if (allowedRange.max === null)
+    return translateText('vitals.errors.belowMin', { min: appendUnit(min, unit) });
   const max = appendUnit(formatLimit(allowedRange.max, -1), unit);
   return translateText(min ? 'vitals.errors.outOfRange' : 'vitals.errors.aboveMax', { min, max });
 }

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 
 import type { Vital } from './resolveVital';
-import { createOptionalTextSchema, createValueSchema, formatFieldText, type TextContext } from './valueSchema';
+import {
+  createOptionalTextSchema,
+  createValueSchema,
+  formatFieldText,
+  type TextContext,
+} from './valueSchema';
 import {
   DECIMAL_COUNT_OPTIONS,
   type DecimalCount,
@@ -72,7 +77,10 @@ export function createVitalTypeSchema(
   return z
     .object({
       name: createOptionalTextSchema(MAX_VITAL_NAME_LENGTH, translateText)
-        .refine((name) => name !== null || type.builtInKey !== null, translateText('vitals.errors.nameRequired'))
+        .refine(
+          (name) => name !== null || type.builtInKey !== null,
+          translateText('vitals.errors.nameRequired'),
+        )
         .refine(
           (name) => name === null || !otherNames.map(normalizeName).includes(normalizeName(name)),
           translateText('vitals.errors.duplicateName'),

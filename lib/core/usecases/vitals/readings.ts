@@ -1,4 +1,9 @@
-import { deleteReading, selectLatestReadings, selectReading, upsertReading } from '@/lib/core/db/vitalReadings';
+import {
+  deleteReading,
+  selectLatestReadings,
+  selectReading,
+  upsertReading,
+} from '@/lib/core/db/vitalReadings';
 import type { ReadingDraft } from '@/lib/core/domain/vitals/readingForm';
 import type { Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';

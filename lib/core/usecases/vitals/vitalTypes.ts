@@ -26,7 +26,10 @@ export interface VitalTypeEditor extends VitalTypeFormSource {
 /** Returns every type, enabled or not, in display order and in the user's units. */
 export function readVitalTypes({ database, translateText }: UseCaseContext): VitalTypeEntry[] {
   const settings = selectSettings(database);
-  return selectVitalTypes(database).map((type) => ({ type, vital: resolveVital(type, settings, translateText) }));
+  return selectVitalTypes(database).map((type) => ({
+    type,
+    vital: resolveVital(type, settings, translateText),
+  }));
 }
 
 export function readEnabledVitals(context: UseCaseContext): Vital[] {
