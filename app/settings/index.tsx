@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { PrivacySection } from '@/components/settings/PrivacySection';
 import { RemindersSection } from '@/components/settings/RemindersSection';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { UnitsSection } from '@/components/vitals/UnitsSection';
 import { translateText } from '@/lib/i18n';
 
 export default function SettingsScreen(): ReactNode {
   return (
     <ScreenContainer title={translateText('settings.title')}>
       <RemindersSection />
+      <UnitsSection />
       <PrivacySection />
     </ScreenContainer>
   );

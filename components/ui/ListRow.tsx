@@ -23,6 +23,8 @@ export interface ListRowProps {
   isChecked?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -37,6 +39,7 @@ export function ListRow({
   isChecked,
   isDisabled,
   accessibilityLabel,
+  children,
 }: ListRowProps): ReactNode {
   const colors = useColors();
   const hasChevron = onPress && trailing === undefined && !control;
@@ -52,6 +55,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {children}
       </View>
       {hasChevron ? <Icon name="chevron-forward" color="textSecondary" size={18} /> : trailing}
     </>

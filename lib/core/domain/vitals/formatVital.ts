@@ -72,7 +72,7 @@ export function summarizeReadings(
   const sentences: string[] = [
     translateText('vitals.summary.readings', {
       count: readings.length,
-      range: formatRanges(extents, vital.unit, formatter, translateText),
+      range: formatRanges(extents, vital.unit, formatter, translateText) ?? '',
     }),
   ];
   if (vital.targets.some(hasBound)) {
