@@ -1,5 +1,7 @@
 export { common } from './common';
+export { doses } from './doses';
 export { lock } from './lock';
+export { medicines } from './medicines';
 export { navigation } from './navigation';
 export { photos } from './photos';
 export { reminders } from './reminders';

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { resolveTakenAt } from '@/lib/core/domain/doses/resolveTakenAt';
+import { getUtcOffset, type TimeZone, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
+import { useServices } from '@/lib/hooks/useAppContext';
+
+export interface TakenAtInput {
+  wallTime: WallTime;
+  /** The time zone of `wallTime`, when its UTC offset differs from the phone's. */
+  foreignTimeZone: TimeZone | null;
+  hasError: boolean;
+  changeWallTime: (changes: Partial<WallTime>) => void;
+  /** Returns the picked instant, or sets `hasError` and returns null when it is in the future. */
+  validateInstant: () => number | null;
+}
+
+export function useTakenAtInput(defaultInstant: number, timeZone: TimeZone): TakenAtInput {
+  const { clock } = useServices();
+  const [initialInstant] = useState(() => Math.min(defaultInstant, clock.getTime()));
+  const [wallTime, setWallTime] = useState(() => toWallTime(initialInstant, timeZone));
+  const [hasError, setHasError] = useState(false);
+  const isPhoneOffset =
+    getUtcOffset(initialInstant, timeZone) === getUtcOffset(initialInstant, clock.getTimeZone());
+
+  return {
+    wallTime,
+    foreignTimeZone: isPhoneOffset ? null : timeZone,
+    hasError,
+    changeWallTime(changes) {
+      setWallTime({ ...wallTime, ...changes });
+      setHasError(false);
+    },
+    validateInstant() {
+      const takenAt = resolveTakenAt(wallTime, initialInstant, timeZone, clock.getTime());
+      setHasError(takenAt === null);
+      return takenAt;
+    },
+  };
+}
