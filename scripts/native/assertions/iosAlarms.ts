@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+
+import type { NativeProject } from '@/scripts/native/nativeProject';
+
+const APP_GROUPS_KEY = 'com.apple.security.application-groups';
+
+export function assertIosAlarms({
+  infoPlist,
+  appEntitlements,
+  widgetEntitlements,
+  readText,
+}: NativeProject): void {
+  assert.equal(infoPlist.NSSupportsLiveActivities, true);
+  assert.equal(appEntitlements['com.apple.developer.usernotifications.time-sensitive'], true);
+
+  const appGroupId = /appGroupId = "(.+)"/.exec(
+    readText('modules/dose-alarms/ios/Core/SharedStorage.swift'),
+  )?.[1];
+  assert.deepEqual(appEntitlements[APP_GROUPS_KEY], [appGroupId]);
+  assert.deepEqual(widgetEntitlements[APP_GROUPS_KEY], [appGroupId]);
+
+  assert.match(readText('ios/Dosewren/AppDelegate.swift'), /registerAlarmIntents\(\)[^]*startReactNative/);
+  assert.match(readText('ios/Podfile'), /'pods\.rb'/, 'The Podfile does not load targets/widget/pods.rb');
+  const xcodeProject = readText('ios/Dosewren.xcodeproj/project.pbxproj');
+  assert.match(xcodeProject, /widget\.appex in Embed/, 'The app does not embed the widget extension');
+  assert.match(
+    xcodeProject,
+    /_shared\/AlarmIntents\.swift/,
+    'The app target does not compile AlarmIntents.swift',
+  );
+}

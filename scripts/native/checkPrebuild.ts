@@ -1,0 +1,28 @@
+import { cpSync, symlinkSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { assertAndroidAlarms } from './assertions/androidAlarms';
+import { assertIosAlarms } from './assertions/iosAlarms';
+import { assertAndroidPermissions, assertIosPermissions } from './assertions/permissions';
+import { assertTones } from './assertions/tones';
+import { readNativeProject } from './nativeProject';
+import { runTool } from './runTool';
+
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins', 'targets'];
+const ASSERTIONS = [
+  assertAndroidPermissions,
+  assertIosPermissions,
+  assertAndroidAlarms,
+  assertIosAlarms,
+  assertTones,
+];
+
+/** Generates both native projects in `projectDirectory` and asserts on what the config plugins wrote. */
+export async function checkPrebuild(projectDirectory: string): Promise<void> {
+  for (const path of PREBUILD_INPUTS) cpSync(path, join(projectDirectory, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'));
+  runTool('expo', ['prebuild', '--no-install'], projectDirectory);
+
+  const project = await readNativeProject(projectDirectory);
+  for (const assertProject of ASSERTIONS) assertProject(project);
+}
