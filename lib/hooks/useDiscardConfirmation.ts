@@ -6,22 +6,23 @@ import { translateText } from '@/lib/i18n';
 
 import { requestConfirmation } from './prompts';
 
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: translateText('common.discard.title'),
+    message: translateText('common.discard.message'),
+    confirmLabel: translateText('common.discard.confirm'),
+    cancelLabel: translateText('common.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
 /** Asks before a screen with unsaved input is closed. Call `allowExit` after a save, before navigating. */
 export function useDiscardConfirmation(isDirty: boolean): { allowExit: () => void } {
   const navigation = useNavigation();
   const isExitAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const shouldExit =
-      isExitAllowed.current ||
-      (await requestConfirmation({
-        title: translateText('common.discard.title'),
-        message: translateText('common.discard.message'),
-        confirmLabel: translateText('common.discard.confirm'),
-        cancelLabel: translateText('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (shouldExit) navigation.dispatch(data.action);
+    if (isExitAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return {

@@ -16,6 +16,7 @@ export const common = {
   dayCount_other: '{{count}} days',
   minuteCount_one: '{{count}} minute',
   minuteCount_other: '{{count}} minutes',
+  textTooLong: 'Use at most {{maxLength, number}} characters. This has {{length, number}}.',
   relativeDate: {
     standalone: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
     inline: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow' },

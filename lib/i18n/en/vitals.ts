@@ -104,7 +104,6 @@ export const vitals = {
     aboveMax: 'Enter {{max}} or less.',
     diastolicOrder: 'Diastolic must be below systolic.',
     futureTime: 'This time is in the future. Choose now or earlier.',
-    textTooLong: 'Use at most {{maxLength}} characters.',
     nameRequired: 'Enter a name.',
     duplicateName: 'There is already a vital with this name.',
     rangeOrder: '“To” cannot be less than “From”.',

@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import type { TextContext } from '@/lib/core/domain/text/textContext';
+import { createOptionalTextSchema } from '@/lib/core/domain/text/textSchema';
 import { toInstant, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
 
 import { hasTwoValues, type Vital } from './resolveVital';
-import {
-  createOptionalTextSchema,
-  createValueSchema,
-  formatFieldText,
-  type TextContext,
-} from './valueSchema';
+import { createValueSchema, formatFieldText } from './valueSchema';
 import { MAX_READING_NOTE_LENGTH, UNBOUNDED_RANGE, type VitalReading } from './vital';
 
 /** A stored reading, or a new one that has its id and default time but no value yet. */
@@ -82,7 +79,7 @@ export function createReadingSchema(
           (takenAt) => takenAt === draft.takenAt || takenAt <= getTime(),
           translateText('vitals.errors.futureTime'),
         ),
-      note: createOptionalTextSchema(MAX_READING_NOTE_LENGTH, translateText),
+      note: createOptionalTextSchema(MAX_READING_NOTE_LENGTH, translateText, { isMultiline: true }),
     })
     .refine(({ value1, value2 }) => value2 === null || value2 < value1, {
       path: ['value2'],

@@ -1,17 +1,12 @@
 import { z } from 'zod';
 
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
-import type { TranslateText } from '@/lib/core/domain/text/translateText';
+import type { TextContext } from '@/lib/core/domain/text/textContext';
 
 import { appendUnit, formatValue } from './formatVital';
 import { type DecimalError, MAX_INTEGER_DIGIT_COUNT, parseDecimal } from './parseDecimal';
 import { fromCanonicalValue, toCanonicalValue, toDisplayValue, type VitalUnit } from './units';
 import { isInRange, mapRange, type ValueRange } from './vital';
-
-export interface TextContext {
-  formatter: DisplayFormatter;
-  translateText: TranslateText;
-}
 
 interface ValueField {
   unit: VitalUnit;
@@ -71,16 +66,4 @@ export function createValueSchema(field: ValueField, context: TextContext): z.Zo
       else return toCanonicalValue(result.value, unit);
       return z.NEVER;
     });
-}
-
-/** Trims the text. Empty text gives null. */
-export function createOptionalTextSchema(
-  maxLength: number,
-  translateText: TranslateText,
-): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, translateText('vitals.errors.textTooLong', { maxLength }))
-    .transform((text) => text || null);
 }

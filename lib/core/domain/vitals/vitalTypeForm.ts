@@ -1,14 +1,11 @@
 import { z } from 'zod';
 
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import type { TextContext } from '@/lib/core/domain/text/textContext';
+import { createOptionalTextSchema } from '@/lib/core/domain/text/textSchema';
 
 import type { Vital } from './resolveVital';
-import {
-  createOptionalTextSchema,
-  createValueSchema,
-  formatFieldText,
-  type TextContext,
-} from './valueSchema';
+import { createValueSchema, formatFieldText } from './valueSchema';
 import {
   DECIMAL_COUNT_OPTIONS,
   type DecimalCount,
