@@ -15,6 +15,8 @@ export interface UnitSettings {
 export interface Settings extends UnitSettings {
   /** The time zone in which schedules run. It can differ from the phone's during travel. */
   scheduleTimeZone: TimeZone;
+  /** The phone time zone to which the user chose not to switch. */
+  declinedTimeZone: TimeZone | null;
   defaultSnoozeMinutes: SnoozeMinutes;
   repeatsEnabled: boolean;
   hideMedicineNames: boolean;

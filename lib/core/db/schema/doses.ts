@@ -38,6 +38,9 @@ export const doses = sqliteTable(
     index('doses_local_date').on(table.localDate),
     // Missed doses stay stored as pending, so every query for open doses is bounded by this index.
     index('doses_deadline_at').on(table.deadlineAt),
+    index('doses_expiry')
+      .on(table.deadlineAt)
+      .where(sql`${table.predatesMedicine}`),
     check('doses_state', isOneOf(table.state, STORED_DOSE_STATES)),
     check('doses_source', isOneOf(table.source, DOSE_SOURCES)),
     check('doses_taken_at', sql`(${table.state} = 'taken') = (${table.takenAt} is not null)`),

@@ -20,6 +20,9 @@ export const schedules = sqliteTable(
     asNeededAmount: text('as_needed_amount'),
     startDate: text('start_date').notNull(),
     endDate: text('end_date'),
+    generatedThroughDate: text('generated_through_date').notNull(),
+    effectiveDate: text('effective_date').notNull(),
+    replannedAt: integer('replanned_at').notNull(),
   },
   (table) => [
     check('schedules_kind', isOneOf(table.kind, SCHEDULE_KINDS)),

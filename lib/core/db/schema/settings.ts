@@ -11,6 +11,7 @@ export const settings = sqliteTable(
   {
     id: integer('id').primaryKey(),
     scheduleTimeZone: text('schedule_time_zone').notNull(),
+    declinedTimeZone: text('declined_time_zone'),
     defaultSnoozeMinutes: integer('default_snooze_minutes').$type<SnoozeMinutes>().notNull().default(10),
     repeatsEnabled: integer('repeats_enabled', { mode: 'boolean' }).notNull().default(true),
     hideMedicineNames: integer('hide_medicine_names', { mode: 'boolean' }).notNull().default(false),

@@ -14,6 +14,9 @@ export type DoseSource = (typeof DOSE_SOURCES)[number];
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
 
+/** An open dose is dated at most this long before today: 12 hours, plus a time zone switch of up to 26. */
+export const MAX_OPEN_DOSE_AGE_DAYS = 2;
+
 export interface Dose {
   id: string;
   medicineId: string;
@@ -74,4 +77,13 @@ export function getDoseState(dose: DoseTiming, now: number): DoseState {
 /** Returns text such as "2 tablets · with breakfast", or an empty string. */
 export function formatDoseDetail({ amount, instruction }: Pick<Dose, 'amount' | 'instruction'>): string {
   return [amount, instruction].filter(Boolean).join(' · ');
+}
+
+export function isOpenAt(dose: DoseTiming, now: number): boolean {
+  return isOpen(getDoseState(dose, now));
+}
+
+/** An upcoming dose is unlogged and not yet due. Only these follow edits and time zone switches. */
+export function isUpcoming(dose: Pick<Dose, 'state' | 'scheduledAt'>, now: number): boolean {
+  return !isLogged(dose.state) && dose.scheduledAt > now;
 }

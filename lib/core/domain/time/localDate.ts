@@ -48,3 +48,11 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
 export function listWeekdays(firstWeekday: Weekday): Weekday[] {
   return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
 }
+
+export function getEarliestDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLatestDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return firstDate > secondDate ? firstDate : secondDate;
+}

@@ -1,0 +1,19 @@
+import type { Medicine } from '@/lib/core/domain/medicines/medicine';
+import type { LocalDate } from '@/lib/core/domain/time/localDate';
+
+import type { Schedule } from './schedule';
+
+export interface GenerationState {
+  /** Generation resumes on the day after this date. */
+  generatedThroughDate: LocalDate;
+  /** The time of the latest edit, status change or time zone switch. */
+  replannedAt: number;
+  /** The schedule applies from this date. It can be after today following a westward time zone switch. */
+  effectiveDate: LocalDate;
+}
+
+export interface ScheduledMedicine {
+  medicine: Medicine;
+  schedule: Schedule;
+  generation: GenerationState;
+}

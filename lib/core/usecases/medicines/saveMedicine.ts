@@ -1,0 +1,74 @@
+import { selectRequiredMedicine } from '@/lib/core/db/medicines';
+import { createDosesOn } from '@/lib/core/domain/doses/createDoses';
+import { isUpcoming } from '@/lib/core/domain/doses/dose';
+import type { MedicineDraft } from '@/lib/core/domain/medicines/medicineDraft';
+import type { ConflictResolution } from '@/lib/core/domain/schedules/intervalConflicts';
+import type { TimeOutcome } from '@/lib/core/domain/schedules/planDoses';
+import { findScheduledDate } from '@/lib/core/domain/schedules/recurrence';
+import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
+import { addDays } from '@/lib/core/domain/time/localDate';
+import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { computeReplan } from '@/lib/core/usecases/doses/replanDoses';
+import { readScheduleTime, type ScheduleTime } from '@/lib/core/usecases/scheduleTime';
+
+import { commitMedicineChange, type MedicineChangeResult } from './commitMedicineChange';
+
+export interface MedicineSavePreview {
+  todayOutcomes: TimeOutcome[];
+  nextDoseAt: number | null;
+}
+
+function applyDraft(
+  { database, services }: UseCaseContext,
+  medicineId: string | null,
+  { schedule, ...medicineValues }: MedicineDraft,
+  { now, today }: ScheduleTime,
+): ScheduledMedicine {
+  if (medicineId !== null) {
+    const { medicine, generation } = selectRequiredMedicine(database, medicineId);
+    return { medicine: { ...medicine, ...medicineValues }, schedule, generation };
+  }
+  return {
+    medicine: { ...medicineValues, id: services.crypto.randomUUID(), status: 'active', createdAt: now },
+    schedule,
+    generation: { generatedThroughDate: today, effectiveDate: today, replannedAt: now },
+  };
+}
+
+/** Adds a medicine when `medicineId` is null, and otherwise edits it. */
+export function saveMedicine(
+  context: UseCaseContext,
+  medicineId: string | null,
+  draft: MedicineDraft,
+  conflictResolution?: ConflictResolution,
+): MedicineChangeResult {
+  return commitMedicineChange(
+    context,
+    (time) => applyDraft(context, medicineId, draft, time),
+    'save',
+    conflictResolution,
+  );
+}
+
+/** Returns what `saveMedicine` would do, without writing. */
+export function previewMedicineSave(
+  context: UseCaseContext,
+  medicineId: string | null,
+  draft: MedicineDraft,
+): MedicineSavePreview {
+  const time = readScheduleTime(context);
+  const changedMedicine = applyDraft(context, medicineId, draft, time);
+  const { medicine, schedule } = changedMedicine;
+  if (medicine.status !== 'active') return { todayOutcomes: [], nextDoseAt: null };
+
+  const { plan, generation, retainedDoses } = computeReplan(context.database, changedMedicine, 'save', time);
+  const laterDate = findScheduledDate(schedule, addDays(generation.generatedThroughDate, 1));
+  const laterDoses = laterDate ? createDosesOn(medicine, schedule, laterDate, time.timeZone) : [];
+  const upcomingInstants = [...retainedDoses, ...plan.insertedDoses, ...laterDoses]
+    .filter((dose) => isUpcoming(dose, time.now))
+    .map(({ scheduledAt }) => scheduledAt);
+  return {
+    todayOutcomes: plan.outcomes.filter(({ localDate }) => localDate === time.today),
+    nextDoseAt: upcomingInstants.length > 0 ? Math.min(...upcomingInstants) : null,
+  };
+}

@@ -1,0 +1,19 @@
+import { selectSettings } from '@/lib/core/db/settings';
+import { getUtcOffset, type TimeZone } from '@/lib/core/domain/time/wallTime';
+import type { UseCaseContext } from '@/lib/core/usecases/context';
+
+export interface TravelStatus {
+  scheduleTimeZone: TimeZone;
+  phoneTimeZone: TimeZone;
+  /** The user chose to keep `scheduleTimeZone` on this trip. */
+  isSwitchDeclined: boolean;
+}
+
+/** Returns null while the phone and the schedules have the same UTC offset. */
+export function readTravelStatus({ database, services: { clock } }: UseCaseContext): TravelStatus | null {
+  const { scheduleTimeZone, declinedTimeZone } = selectSettings(database);
+  const phoneTimeZone = clock.getTimeZone();
+  const now = clock.getTime();
+  if (getUtcOffset(now, phoneTimeZone) === getUtcOffset(now, scheduleTimeZone)) return null;
+  return { scheduleTimeZone, phoneTimeZone, isSwitchDeclined: declinedTimeZone !== null };
+}

@@ -1,0 +1,100 @@
+import { toWallTime } from '@/lib/core/domain/time/wallTime';
+import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
+import { previewTimeZoneSwitch } from '@/lib/core/usecases/travel/previewTimeZoneSwitch';
+import { readTravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
+import { keepScheduleTimeZone, switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
+import { addMedicine } from '@/test/support/medicines';
+import { createTestApp } from '@/test/support/testApp';
+
+function changePhoneTimeZone(app, timeZone, wallTime?) {
+  app.clock.setTimeZone(timeZone);
+  if (wallTime) app.clock.setTime(wallTime);
+  reconcileDoses(app.context, []);
+}
+
+function formatPhoneTime(app, instant) {
+  const { localDate, localTime } = toWallTime(instant, app.clock.getTimeZone());
+  return `${localDate.slice(5)} ${localTime}`;
+}
+
+function listNextTimes(app, medicine) {
+  const instants = medicine.listDoses().map(({ scheduledAt }) => scheduledAt);
+  return instants
+    .filter((instant) => instant > app.clock.getTime())
+    .slice(0, 2)
+    .map((instant) => formatPhoneTime(app, instant));
+}
+
+test('doses keep their instants until the user answers', async () => {
+  const app = await createTestApp({ timeZone: 'Europe/London' });
+  const medicine = addMedicine(app);
+  changePhoneTimeZone(app, 'America/Los_Angeles', '2026-06-10 15:00');
+
+  expect(readTravelStatus(app.context)).toMatchObject({
+    scheduleTimeZone: 'Europe/London',
+    isSwitchDeclined: false,
+  });
+  expect(listNextTimes(app, medicine)).toEqual(['06-11 00:00', '06-11 12:00']);
+});
+
+test('a westward switch leaves one dose that day, at its local time', async () => {
+  const app = await createTestApp({ timeZone: 'America/New_York' });
+  const medicine = addMedicine(app, { times: ['22:00'] });
+  changePhoneTimeZone(app, 'America/Los_Angeles', '2026-06-10 11:00');
+  switchToPhoneTimeZone(app.context);
+
+  expect(listNextTimes(app, medicine)).toEqual(['06-10 22:00', '06-11 22:00']);
+  expect(readTravelStatus(app.context)).toBeNull();
+});
+
+test('an eastward switch keeps the next instant and leaves out a dose that would follow too soon', async () => {
+  const app = await createTestApp({ now: '2026-06-08 07:00', timeZone: 'America/Los_Angeles' });
+  const medicine = addMedicine(app);
+  changePhoneTimeZone(app, 'Europe/Berlin', '2026-06-10 10:00');
+  const expectedHistory = medicine.listDoses().slice(0, 4);
+
+  const [preview] = previewTimeZoneSwitch(app.context);
+  expect(preview).toMatchObject({
+    keptDose: { localTime: '08:00' },
+    excludedDoses: [{ localDate: '2026-06-10', localTime: '20:00' }],
+  });
+  expect(preview.nextInstantsIfKept.map((instant) => formatPhoneTime(app, instant))).toEqual([
+    '06-10 17:00',
+    '06-11 05:00',
+  ]);
+
+  switchToPhoneTimeZone(app.context);
+  medicine.saveEdit({ times: ['08:00', '20:30'] });
+  expect(listNextTimes(app, medicine)).toEqual(['06-10 17:00', '06-11 08:00']);
+  expect(medicine.listDoses().slice(0, 4)).toEqual(expectedHistory);
+});
+
+test('a dose moves later even when the previous one was taken within the minimum interval', async () => {
+  const app = await createTestApp();
+  const medicine = addMedicine(app);
+  changePhoneTimeZone(app, 'Europe/London', '2026-06-10 17:00');
+  medicine.applyAction('take', '08:00');
+  switchToPhoneTimeZone(app.context);
+  expect(listNextTimes(app, medicine)).toEqual(['06-10 20:00', '06-11 08:00']);
+});
+
+test('keeping the schedule time zone holds for one trip', async () => {
+  const app = await createTestApp();
+  addMedicine(app);
+  changePhoneTimeZone(app, 'Asia/Tokyo');
+  keepScheduleTimeZone(app.context);
+  changePhoneTimeZone(app, 'Asia/Seoul');
+  expect(readTravelStatus(app.context).isSwitchDeclined).toBe(true);
+
+  changePhoneTimeZone(app, 'Europe/Paris');
+  expect(readTravelStatus(app.context)).toBeNull();
+  changePhoneTimeZone(app, 'Asia/Tokyo');
+  expect(readTravelStatus(app.context).isSwitchDeclined).toBe(false);
+});
+
+test('without a running schedule the time zone follows the phone', async () => {
+  const app = await createTestApp();
+  addMedicine(app, { times: [] });
+  changePhoneTimeZone(app, 'Asia/Tokyo');
+  expect(readTravelStatus(app.context)).toBeNull();
+});
