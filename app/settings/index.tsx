@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { AboutSection } from '@/components/settings/AboutSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
 import { RemindersSection } from '@/components/settings/RemindersSection';
+import { SubscriptionSection } from '@/components/settings/SubscriptionSection';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { UnitsSection } from '@/components/vitals/UnitsSection';
 import { translateText } from '@/lib/i18n';
@@ -12,6 +14,8 @@ export default function SettingsScreen(): ReactNode {
       <RemindersSection />
       <UnitsSection />
       <PrivacySection />
+      <SubscriptionSection />
+      <AboutSection />
     </ScreenContainer>
   );
 }

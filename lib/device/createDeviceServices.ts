@@ -1,4 +1,6 @@
+import NetInfo from '@react-native-community/netinfo';
 import * as Audio from 'expo-audio';
+import Constants from 'expo-constants';
 import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
@@ -11,23 +13,27 @@ import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import * as SQLite from 'expo-sqlite';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 
 import type { AppServices } from '@/lib/core/services/appServices';
 import type { WebCrypto } from '@/lib/core/services/webCrypto';
 import { loadDoseAlarmsModule } from '@/modules/dose-alarms';
+import { StoreBilling } from '@/modules/store-billing';
 
 import { createDeviceAppLifecycle } from './appLifecycle';
 import { createDeviceAppSwitcherProtection } from './appSwitcherProtection';
 import { createDeviceAuthenticator } from './authenticator';
 import { createDeviceClock } from './clock';
 import { createDeviceDoseActionQueue } from './doseActionQueue';
+import { createDeviceDrugNames } from './drugNames';
+import { createDeviceEntitlements } from './entitlements';
 import { createDeviceFileSharing } from './fileSharing';
 import { createDeviceFileStore } from './fileStore';
 import { createDeviceHapticFeedback } from './hapticFeedback';
 import { createDeviceKeyStore } from './keyStore';
 import { createDeviceLocaleProvider } from './localeProvider';
+import { createDeviceNetworkStatus } from './networkStatus';
 import { createDevicePhotoPicker } from './photoPicker';
 import { createDeviceReminders } from './reminders';
 import { createDeviceSqlConnectionFactory } from './sqlConnection';
@@ -37,14 +43,23 @@ import { createDeviceTonePlayer } from './tonePlayer';
 /** Passes the native modules to the adapters, which import only their types and therefore run in Jest. */
 export function createDeviceServices(): AppServices {
   const doseAlarms = loadDoseAlarmsModule();
+  const clock = createDeviceClock(Localization);
+  const { drugNameSourceUrl, subscriptionProductIds } = Constants.expoConfig?.extra ?? {};
   return {
     appLifecycle: createDeviceAppLifecycle(AppState),
     appSwitcherProtection: createDeviceAppSwitcherProtection(ScreenCapture, Platform),
     authenticator: createDeviceAuthenticator(LocalAuthentication),
-    clock: createDeviceClock(Localization),
+    clock,
     // The library declares its own CryptoKey class in place of the DOM interface.
     crypto: QuickCrypto as unknown as WebCrypto,
     doseActionQueue: createDeviceDoseActionQueue(doseAlarms),
+    drugNames: createDeviceDrugNames(drugNameSourceUrl),
+    entitlements: createDeviceEntitlements({
+      storeBilling: StoreBilling,
+      linking: Linking,
+      clock,
+      productIds: subscriptionProductIds,
+    }),
     fileSharing: createDeviceFileSharing({
       documentPicker: DocumentPicker,
       fileSystem: FileSystem,
@@ -55,6 +70,7 @@ export function createDeviceServices(): AppServices {
     hapticFeedback: createDeviceHapticFeedback(Haptics),
     keyStore: createDeviceKeyStore(SecureStore),
     localeProvider: createDeviceLocaleProvider(Localization),
+    networkStatus: createDeviceNetworkStatus(NetInfo),
     photoPicker: createDevicePhotoPicker({
       fileSystem: FileSystem,
       imageManipulator: ImageManipulator,

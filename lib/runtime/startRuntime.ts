@@ -10,6 +10,7 @@ import { translateText } from '@/lib/i18n';
 
 import { subscribeToClockTicks } from './clockTicks';
 import { createRevisionCounter, type RevisionCounter } from './revisionCounter';
+import { startSubscriptionChecks } from './subscriptionChecks';
 
 export interface Runtime {
   context: UseCaseContext;
@@ -43,6 +44,7 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
       if (state === 'active') context.formatter = createFormatter();
     }),
     subscribeToClockTicks(services, revisionCounter.increment),
+    startSubscriptionChecks(context),
   ];
 
   async function shutDown(): Promise<void> {

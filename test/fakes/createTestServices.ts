@@ -1,14 +1,17 @@
 import { join } from 'node:path';
 
+import { createFakeEntitlements } from '@/dev/fakes/entitlements';
 import type { AppServices } from '@/lib/core/services/appServices';
 
 import { createFakeAppLifecycle } from './appLifecycle';
 import { createFakeAuthenticator } from './authenticator';
 import { createFakeClock, DEFAULT_TIME_ZONE } from './clock';
+import { createFakeDrugNames } from './drugNames';
 import { createFakeFileSharing } from './fileSharing';
 import { createDirectoryFileStore } from './fileStore';
 import { createFakeKeyStore } from './keyStore';
 import { LOCALES } from './locales';
+import { createFakeNetworkStatus } from './networkStatus';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakeReminderServices } from './reminders';
 import { createSqlCipherConnectionFactory } from './sqlConnection';
@@ -32,11 +35,14 @@ export function createTestServices(
     authenticator: createFakeAuthenticator(),
     clock,
     crypto,
+    drugNames: createFakeDrugNames(),
+    entitlements: createFakeEntitlements(clock),
     fileSharing: createFakeFileSharing(),
     fileStore: createDirectoryFileStore(dataDirectory),
     hapticFeedback: { playEffect() {} },
     keyStore: createFakeKeyStore(),
     localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },
+    networkStatus: createFakeNetworkStatus(),
     photoPicker: createFakePhotoPicker(),
     sqlConnectionFactory: createSqlCipherConnectionFactory(join(dataDirectory, 'dosewren.db')),
     tonePlayer: { playTone: () => () => {} },

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { seedSubscribedUser } from '@/dev/fixtures/subscribedUser';
 import { startRuntime } from '@/lib/runtime/startRuntime';
 import { createTestServices, type TestServicesOptions } from '@/test/fakes/createTestServices';
 
@@ -13,12 +14,19 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
+interface TestAppOptions extends TestServicesOptions {
+  /** By default the user is onboarded and subscribed. */
+  isFreshInstall?: boolean;
+}
+
 /** Starts the real runtime on fake services and a new SQLCipher file. */
-export async function createTestApp(options?: TestServicesOptions) {
+export async function createTestApp(options?: TestAppOptions) {
   const dataDirectory = createTemporaryDirectory();
   const services = createTestServices(dataDirectory, options);
+  if (options?.isFreshInstall) services.entitlements.setState({ status: 'expired' });
   let runtime = await startRuntime(services);
   cleanupTasks.push(() => runtime.stop());
+  if (!options?.isFreshInstall) await seedSubscribedUser(runtime.context);
 
   return {
     dataDirectory,

@@ -9,6 +9,7 @@ import { ClockSection } from './ClockSection';
 import { FixtureSection } from './FixtureSection';
 import { PhoneSection } from './PhoneSection';
 import { StorageSection } from './StorageSection';
+import { StoreSection } from './StoreSection';
 
 function DevPanel(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -27,6 +28,7 @@ function DevPanel(): ReactNode {
         <ClockSection />
         <PhoneSection />
         <StorageSection />
+        <StoreSection />
         <FixtureSection />
       </aside>
     </>

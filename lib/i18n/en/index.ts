@@ -1,10 +1,14 @@
 export { common } from './common';
 export { doses } from './doses';
+export { drugNames } from './drugNames';
+export { legal } from './legal';
 export { lock } from './lock';
 export { medicines } from './medicines';
 export { navigation } from './navigation';
+export { onboarding } from './onboarding';
 export { photos } from './photos';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { storage } from './storage';
+export { subscription } from './subscription';
 export { vitals } from './vitals';

@@ -13,4 +13,18 @@ export const settings = {
     hideNames: 'Hide medicine names',
     hideNamesHint: 'In notifications, alarms and widgets',
   },
+  subscription: {
+    title: 'Subscription',
+    manage: 'Manage subscription',
+    manageHint: 'Change or cancel it in your store account',
+    openFailed: {
+      title: 'The store could not be opened',
+      message: 'Open the App Store or Google Play, tap your account, then Subscriptions.',
+    },
+  },
+  about: {
+    title: 'About',
+    disclaimer: 'Medical disclaimer',
+    version: 'Version',
+  },
 } as const;

@@ -1,0 +1,14 @@
+export interface DrugName {
+  name: string;
+  /** The RxNorm concept identifier. */
+  rxcui?: string;
+}
+
+export class Unavailable extends Error {
+  override name = 'Unavailable';
+}
+
+export interface DrugNames {
+  /** Sends `text` and nothing else. Rejects with `Unavailable` when no source is configured or none answers validly. */
+  search: (text: string) => Promise<DrugName[]>;
+}

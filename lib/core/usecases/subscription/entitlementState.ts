@@ -1,0 +1,35 @@
+import isEqual from 'fast-deep-equal';
+
+import { selectEntitlementState, upsertEntitlementState } from '@/lib/core/db/entitlement';
+import {
+  applyEntitlement,
+  type Entitlement,
+  type EntitlementState,
+  getSubscriptionStatus,
+  type SubscriptionStatus,
+} from '@/lib/core/domain/subscription/entitlement';
+import type { UseCaseContext } from '@/lib/core/usecases/context';
+
+export function readSubscriptionStatus({ database }: UseCaseContext): SubscriptionStatus {
+  return getSubscriptionStatus(selectEntitlementState(database));
+}
+
+/** Writes only a changed state, because each commit publishes the reminders and widgets again. */
+export function updateEntitlementState(
+  { database, runTransaction }: UseCaseContext,
+  getNextState: (state: EntitlementState) => EntitlementState,
+): void {
+  const state = selectEntitlementState(database);
+  const nextState = getNextState(state);
+  if (!isEqual(state, nextState)) runTransaction(() => upsertEntitlementState(database, nextState));
+}
+
+export function recordEntitlement(context: UseCaseContext, entitlement: Entitlement): void {
+  updateEntitlementState(context, (state) => applyEntitlement(state, entitlement));
+}
+
+export function stopReminders(context: UseCaseContext): void {
+  updateEntitlementState(context, (state) =>
+    getSubscriptionStatus(state).kind === 'lapsed' ? { ...state, areRemindersStopped: true } : state,
+  );
+}

@@ -1,0 +1,36 @@
+export const onboarding = {
+  progress: 'Step {{stepNumber}} of {{stepCount}}',
+  welcome: {
+    appName: 'Dosewren',
+    title: 'Your medicines, on time and private',
+    action: 'Get started',
+    reminders: { title: 'Gentle reminders', subtitle: 'Log each dose with one tap.' },
+    vitals: { title: 'Vitals and reports', subtitle: 'See your trends and show your doctor.' },
+    privacy: {
+      title: 'Your data stays on this phone',
+      subtitle: 'Encrypted, with no account and no tracking.',
+    },
+  },
+  disclaimer: {
+    title: 'Before you start',
+    action: 'I understand and accept',
+    advice: {
+      title: 'Ask your doctor or pharmacist',
+      subtitle: 'They can answer questions about your medicines and readings.',
+    },
+    reliability: {
+      title: 'A phone can miss a reminder',
+      subtitle: 'For example when it is off or its battery is empty.',
+    },
+    emergency: { title: 'In an emergency', subtitle: 'Call your local emergency number.' },
+  },
+  reminders: {
+    title: 'Let Dosewren remind you',
+  },
+  lock: {
+    title: 'Keep it to yourself',
+    message:
+      'If other people use your phone, Dosewren can ask for your face, fingerprint or phone passcode when it opens. You can change this in Settings.',
+  },
+  skip: 'Skip for now',
+} as const;
