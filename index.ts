@@ -1,5 +1,8 @@
 import { createDeviceServices } from '@/lib/device/createDeviceServices';
 import { devicePlatformViews } from '@/lib/device/platformViews';
+import { registerHeadlessTask } from '@/lib/device/registerHeadlessTask';
 import { registerApp } from '@/lib/runtime/registerApp';
 
-registerApp(createDeviceServices(), devicePlatformViews);
+const services = createDeviceServices();
+registerHeadlessTask(services);
+registerApp(services, devicePlatformViews);

@@ -10,6 +10,12 @@ export default function MoreScreen(): ReactNode {
     <ScreenContainer isTab title={translateText('navigation.more')}>
       <View>
         <LinkRow
+          href="/reminder-check"
+          icon="alarm-outline"
+          title={translateText('reminders.check.title')}
+          subtitle={translateText('reminders.check.summary')}
+        />
+        <LinkRow
           href="/settings"
           icon="settings-outline"
           title={translateText('settings.title')}

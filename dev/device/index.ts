@@ -1,5 +1,6 @@
 import { createDeviceServices } from '@/lib/device/createDeviceServices';
 import { devicePlatformViews } from '@/lib/device/platformViews';
+import { registerHeadlessTask } from '@/lib/device/registerHeadlessTask';
 import { registerApp } from '@/lib/runtime/registerApp';
 
 import { createSandboxEntitlements } from './entitlements';
@@ -7,4 +8,5 @@ import { createSandboxEntitlements } from './entitlements';
 const deviceServices = createDeviceServices();
 const services = { ...deviceServices, entitlements: createSandboxEntitlements(deviceServices.clock) };
 
+registerHeadlessTask(services);
 registerApp(services, devicePlatformViews);

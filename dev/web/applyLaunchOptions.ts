@@ -1,9 +1,12 @@
+import { ALLOWED_STATUS_BY_SYSTEM } from '@/dev/fakes/reminders/systemStatus';
 import { loadFixture } from '@/dev/fixtures/loadFixture';
 import type { AppServices } from '@/lib/core/services/appServices';
 import { startRuntime } from '@/lib/runtime/startRuntime';
 
+import { changeSystemSettings } from './services/alarmSystem';
 import { setPreviewTimeZone, setPreviewWallTime } from './services/clock';
 import { useLocaleStore } from './services/localeProvider';
+import { useSystemUiStore } from './systemUi/systemUiStore';
 import { applyTextScale, useTextScaleStore } from './textScale';
 
 /** Reads a query parameter and removes it from the address, so that a reload does not apply it again. */
@@ -17,11 +20,12 @@ function consumeQueryParameter(name: string): string | null {
 
 /** Applies the query parameters listed in docs/preview.md. */
 export async function applyLaunchOptions(services: AppServices): Promise<void> {
-  const [timeZone, wallTime, languageTag, textScale, fixtureName] = [
+  const [timeZone, wallTime, languageTag, textScale, reminderVisibility, fixtureName] = [
     'zone',
     'now',
     'locale',
     'textScale',
+    'reminders',
     'fixture',
     'profile',
   ].map(consumeQueryParameter);
@@ -31,8 +35,10 @@ export async function applyLaunchOptions(services: AppServices): Promise<void> {
   if (languageTag) useLocaleStore.setState({ languageTag });
   if (textScale) useTextScaleStore.setState({ textScale: Number(textScale) });
   applyTextScale();
+  if (reminderVisibility) useSystemUiStore.setState({ isVisible: reminderVisibility !== 'hidden' });
 
   if (fixtureName && !(await services.sqlConnectionFactory.hasDatabase())) {
+    changeSystemSettings(ALLOWED_STATUS_BY_SYSTEM.Android);
     const runtime = await startRuntime(services);
     await loadFixture(runtime.context, fixtureName);
     await runtime.stop();

@@ -6,6 +6,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { applyLaunchOptions } from './applyLaunchOptions';
 import { mountDevPanel } from './panel/DevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
+import { mountSystemUi } from './systemUi/SystemUi';
 import { browserPlatformViews } from './views/platformViews';
 
 /** Chromium keeps at most 16 WebGL contexts, and a headless one may have none, so Skia draws in software. */
@@ -21,6 +22,7 @@ async function startPreview(): Promise<void> {
   const services = createBrowserServices();
   await Promise.all([loadSkia(), applyLaunchOptions(services)]);
   registerApp(services, browserPlatformViews);
+  mountSystemUi(services);
   mountDevPanel(services);
 }
 

@@ -11,11 +11,14 @@ import { translateText } from '@/lib/i18n';
 import { subscribeToClockTicks } from './clockTicks';
 import { createRevisionCounter, type RevisionCounter } from './revisionCounter';
 import { startSubscriptionChecks } from './subscriptionChecks';
+import { subscribeToSynchronizationTriggers } from './synchronizationTriggers';
+import { createSynchronizer, type Synchronizer } from './synchronizer';
 
 export interface Runtime {
   context: UseCaseContext;
   revisionCounter: RevisionCounter;
-  /** Closes the database. The next `startRuntime` call opens it again. */
+  synchronizer: Synchronizer;
+  /** Publishes what has been committed, then closes the database. The next `startRuntime` call opens it again. */
   stop: () => Promise<void>;
 }
 
@@ -36,6 +39,8 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
     formatter: createFormatter(),
   };
   insertDefaultRecords(context);
+  const synchronizer = createSynchronizer(context);
+  await synchronizer.reconcile();
 
   const subscriptions = [
     commitEvents.subscribe(revisionCounter.increment),
@@ -45,16 +50,18 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
     }),
     subscribeToClockTicks(services, revisionCounter.increment),
     startSubscriptionChecks(context),
+    subscribeToSynchronizationTriggers(services, synchronizer, commitEvents),
   ];
 
   async function shutDown(): Promise<void> {
     for (const unsubscribe of subscriptions) unsubscribe();
+    await synchronizer.stop();
     connection.close();
     runtimeByServices.delete(services);
   }
 
   let shutdown: Promise<void> | undefined;
-  return { context, revisionCounter, stop: () => (shutdown ??= shutDown()) };
+  return { context, revisionCounter, synchronizer, stop: () => (shutdown ??= shutDown()) };
 }
 
 /** Starts the runtime once per process, outside React. Screens and headless tasks both await it. */

@@ -8,6 +8,7 @@ import { profileName } from '@/dev/web/profile';
 import { ClockSection } from './ClockSection';
 import { FixtureSection } from './FixtureSection';
 import { PhoneSection } from './PhoneSection';
+import { ReminderSection } from './ReminderSection';
 import { StorageSection } from './StorageSection';
 import { StoreSection } from './StoreSection';
 
@@ -26,6 +27,7 @@ function DevPanel(): ReactNode {
       <aside className="panel" aria-label="Dev panel">
         <h2>Simulated phone: {profileName}</h2>
         <ClockSection />
+        <ReminderSection />
         <PhoneSection />
         <StorageSection />
         <StoreSection />

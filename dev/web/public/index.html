@@ -7,10 +7,12 @@
     <title>Dosewren</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
+    <link rel="stylesheet" href="/systemUi.css" />
   </head>
   <body>
     <div id="phone">
       <div id="root"></div>
+      <div id="system-ui"></div>
     </div>
     <div id="dev-panel"></div>
   </body>

@@ -1,9 +1,11 @@
 import { type AlarmSystemState, createAlarmSystem } from '@/dev/fakes/reminders/alarmSystem';
 import { ALLOWED_STATUS_BY_SYSTEM } from '@/dev/fakes/reminders/systemStatus';
+import type { ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus';
 import { HOUR_MS } from '@/lib/core/domain/time/durations';
 
 import { createProfileStore } from '@/dev/web/profile';
 
+import { useLifecycleStore } from './appLifecycle';
 import { browserClock } from './clock';
 
 const usePersistedState = createProfileStore<Partial<AlarmSystemState>>('alarmSystem', {
@@ -47,3 +49,9 @@ store.setState(usePersistedState.getState());
 store.subscribe(persistState);
 store.subscribe(scheduleExecution);
 browserClock.subscribe(deliverDueReminders);
+
+/** On a phone the user then returns to the app, so the app's current lifecycle state is emitted again. */
+export function changeSystemSettings(status: ReminderStatus): void {
+  store.setState({ status, openedSetting: null });
+  useLifecycleStore.setState(({ state }) => ({ state }));
+}

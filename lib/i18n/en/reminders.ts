@@ -69,7 +69,8 @@ export const reminders = {
     scheduled: 'The test alarm is set. Lock your phone now.',
     title: 'Test alarm',
     body: 'This is how Dosewren will remind you.',
-    failed: 'The test alarm could not be set',
+    unavailableHint: 'Allow notifications first.',
+    failed: { title: 'The test alarm could not be set', message: 'Please try again.' },
   },
   settingsFailed: {
     title: 'That setting could not be opened',
@@ -106,8 +107,9 @@ export const reminders = {
       allowed: 'Allowed in the background',
       blocked: 'Restricted',
       headline: 'Battery settings may stop reminders',
-      problem: 'Battery use is restricted, so reminders may come late or not at all.',
-      action: 'Open battery settings',
+      problem:
+        'Battery use is restricted, so reminders may come late or not at all. In the app’s settings, choose Battery, then Unrestricted.',
+      action: 'Open app settings',
     },
     lockScreen: {
       title: 'Show on the lock screen',
@@ -140,6 +142,15 @@ export const reminders = {
       headline: 'A Focus can hide your reminders',
       problem: 'Time Sensitive notifications are off, so a Focus can hide your reminders.',
       action: 'Open notification settings',
+    },
+    hibernation: {
+      title: 'Keep active when unused',
+      allowed: 'Allowed',
+      blocked: 'Android may pause Dosewren',
+      headline: 'Android may pause Dosewren',
+      problem:
+        'If you do not open Dosewren for a few months, Android stops its reminders. In the app’s settings, turn off “Pause app activity if unused”.',
+      action: 'Open app settings',
     },
     notificationSound: {
       title: 'Notification sound',

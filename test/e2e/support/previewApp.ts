@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 /** The preview's query parameters. `now` is `YYYY-MM-DDTHH:mm`. */
 export type LaunchOptions = Partial<
-  Record<'fixture' | 'now' | 'zone' | 'locale' | 'textScale' | 'profile', string>
+  Record<'fixture' | 'now' | 'zone' | 'locale' | 'textScale' | 'reminders' | 'profile', string>
 >;
 
 /** Drives one simulated phone in the browser preview. */
@@ -10,15 +10,23 @@ export class PreviewApp {
   readonly page: Page;
   /** The app, without the dev panel and the simulated system UI. */
   readonly screen: Locator;
+  /** Notifications, the alarm screen and the phone's settings. */
+  readonly systemUi: Locator;
 
   constructor(page: Page) {
     this.page = page;
     this.screen = page.locator('#root');
+    this.systemUi = page.locator('#system-ui');
   }
 
-  /** Launches for the first time, by default on Wednesday 2026-06-10 at 07:00. */
+  /**
+   * Launches for the first time, by default on Wednesday 2026-06-10 at 07:00. Notifications and alarms cover
+   * the app only with `reminders: 'visible'`.
+   */
   async launch(options: LaunchOptions = {}, path = '/') {
-    await this.openLink(`${path}?${new URLSearchParams({ now: '2026-06-10T07:00', ...options })}`);
+    await this.openLink(
+      `${path}?${new URLSearchParams({ now: '2026-06-10T07:00', reminders: 'hidden', ...options })}`,
+    );
   }
 
   /** Restarts the app at `path`, keeping its data and its clock. */

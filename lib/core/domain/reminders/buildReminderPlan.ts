@@ -1,10 +1,12 @@
+import { groupBy } from '@/lib/core/domain/collections';
 import { type Dose, formatDoseDetail } from '@/lib/core/domain/doses/dose';
-import { formatMedicineLabel, type Medicine } from '@/lib/core/domain/medicines/medicine';
+import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
+import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { Settings } from '@/lib/core/domain/settings';
 import type { TranslateText } from '@/lib/core/domain/text/translateText';
 import { MINUTE_MS } from '@/lib/core/domain/time/durations';
 
-import type { PlannedDose, PlannedNotice, ReminderPlan } from './reminderPlan';
+import type { DoseText, PlannedDose, PlannedNotice, ReminderPlan } from './reminderPlan';
 
 /** iOS keeps 64 notifications. The other four are for snoozes that native code adds and for the test alarm. */
 export const MAX_PENDING_REMINDER_COUNT = 60;
@@ -12,9 +14,6 @@ const REPEAT_OFFSETS_MS = [15 * MINUTE_MS, 30 * MINUTE_MS];
 const REPEATED_GROUP_COUNT = 2;
 /** What remains after the repeats and the last notice. */
 const MAX_DOSE_TIME_COUNT = MAX_PENDING_REMINDER_COUNT - REPEATED_GROUP_COUNT * REPEAT_OFFSETS_MS.length - 1;
-
-/** An open dose with the name and alarm settings of its medicine. */
-export type ReminderDose = Dose & Pick<Medicine, 'name' | 'alarmEnabled' | 'alarmTone' | 'snoozeMinutes'>;
 
 /** No dose is first reminded at or after `fireAt`, when this text is shown as the last notice. */
 export type ReminderCutoff = Pick<PlannedNotice, 'fireAt' | 'title' | 'body'>;
@@ -40,10 +39,12 @@ function getRemindAt(dose: Dose): number {
 }
 
 function findCutoff(
-  doses: Dose[],
+  doses: MedicineDose[],
   { now, cutoffs, translateText }: ReminderOptions,
 ): ReminderCutoff | undefined {
-  const futureInstants = [...new Set(doses.map(getRemindAt))].filter((instant) => instant > now);
+  const futureInstants = [...new Set(doses.map(({ dose }) => getRemindAt(dose)))].filter(
+    (instant) => instant > now,
+  );
   const uncoveredInstant = futureInstants.sort((first, second) => first - second)[MAX_DOSE_TIME_COUNT];
   const limitCutoffs =
     uncoveredInstant === undefined ? [] : [createRenewalCutoff(uncoveredInstant, translateText)];
@@ -51,13 +52,13 @@ function findCutoff(
 }
 
 /** Collates each distinct name once, because `localeCompare` is a native call on Hermes. */
-function sortByName(doses: ReminderDose[]): ReminderDose[] {
-  return [...new Set(doses.map((dose) => dose.name))]
-    .sort((first, second) => first.localeCompare(second))
-    .flatMap((name) => doses.filter((dose) => dose.name === name));
+function sortByName(doses: MedicineDose[]): MedicineDose[] {
+  return [...groupBy(doses, ({ medicine }) => medicine.name)]
+    .sort(([firstName], [secondName]) => firstName.localeCompare(secondName))
+    .flatMap(([, dosesWithName]) => dosesWithName);
 }
 
-function toPlannedDose(dose: ReminderDose, now: number): PlannedDose {
+function toPlannedDose({ dose, medicine }: MedicineDose, now: number): PlannedDose {
   return {
     id: dose.id,
     scheduledAt: dose.scheduledAt,
@@ -65,31 +66,35 @@ function toPlannedDose(dose: ReminderDose, now: number): PlannedDose {
     deadlineAt: dose.deadlineAt,
     // An action recorded while the clock was set forward must not suppress the dose's rings.
     actedAt: dose.actedAt !== null && dose.actedAt <= now ? dose.actedAt : null,
-    alarmTone: dose.alarmEnabled ? dose.alarmTone : null,
-    snoozeMinutes: dose.snoozeMinutes,
+    alarmTone: medicine.alarmEnabled ? medicine.alarmTone : null,
+    snoozeMinutes: medicine.snoozeMinutes,
   };
 }
 
-export function buildReminderPlan(openDoses: ReminderDose[], options: ReminderOptions): ReminderPlan {
+function toDoseText({ dose, medicine }: MedicineDose): DoseText {
+  return {
+    name: formatMedicineLabel({ name: medicine.name, strength: dose.strength }),
+    detail: formatDoseDetail(dose),
+  };
+}
+
+export function buildReminderPlan(openDoses: MedicineDose[], options: ReminderOptions): ReminderPlan {
   const { now, repeatsEnabled, hideMedicineNames, translateText } = options;
-  const remindedDoses = openDoses.filter((dose) => !dose.predatesMedicine || dose.state === 'snoozed');
+  const remindedDoses = openDoses.filter(({ dose }) => !dose.predatesMedicine || dose.state === 'snoozed');
   const cutoff = findCutoff(remindedDoses, options);
-  const doses = sortByName(remindedDoses.filter((dose) => !cutoff || getRemindAt(dose) < cutoff.fireAt));
+  const doses = sortByName(remindedDoses.filter(({ dose }) => !cutoff || getRemindAt(dose) < cutoff.fireAt));
   const namedDoses = hideMedicineNames ? [] : doses;
 
   return {
     schedule: {
-      doses: doses.map((dose) => toPlannedDose(dose, now)),
+      doses: doses.map((medicineDose) => toPlannedDose(medicineDose, now)),
       repeatOffsetsMs: repeatsEnabled ? REPEAT_OFFSETS_MS : [],
       repeatedGroupCount: REPEATED_GROUP_COUNT,
       notices: cutoff ? [{ id: 'lastNotice', alarmTone: null, ...cutoff }] : [],
       labels: translateText('reminders.labels', { returnObjects: true }),
     },
     doseTexts: Object.fromEntries(
-      namedDoses.map((dose) => [
-        dose.id,
-        { name: formatMedicineLabel(dose), detail: formatDoseDetail(dose) },
-      ]),
+      namedDoses.map((medicineDose) => [medicineDose.dose.id, toDoseText(medicineDose)]),
     ),
   };
 }

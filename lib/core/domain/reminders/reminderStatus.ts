@@ -6,12 +6,13 @@
  * | `notifications`      | enabled, and no channel is blocked         | authorized                    |
  * | `exactAlarms`        | `canScheduleExactAlarms`                   |                               |
  * | `systemAlarms`       |                                            | AlarmKit is authorized        |
- * | `backgroundActivity` | not `isBackgroundRestricted`               |                               |
+ * | `backgroundActivity` | no system or vendor battery restriction    |                               |
  * | `lockScreen`         | `canUseFullScreenIntent`                   | `lockScreenSetting`           |
  * | `alarmVolume`        | the alarm stream's volume is above 0       |                               |
  * | `doNotDisturb`       | the interruption filter lets alarms pass   |                               |
  * | `timeSensitive`      |                                            | `timeSensitiveSetting`        |
  * | `notificationSound`  | the reminder channel is not set to silent  | `soundSetting`                |
+ * | `hibernation`        | "Pause app activity if unused" is off      |                               |
  */
 export const REMINDER_REQUIREMENTS = [
   'notifications',
@@ -23,6 +24,7 @@ export const REMINDER_REQUIREMENTS = [
   'doNotDisturb',
   'timeSensitive',
   'notificationSound',
+  'hibernation',
 ] as const;
 export type ReminderRequirement = (typeof REMINDER_REQUIREMENTS)[number];
 
@@ -57,6 +59,12 @@ export function listReminderProblems(status: ReminderStatus): ReminderRequiremen
   );
 }
 
-export function affectsOnlyAlarms(requirement: ReminderRequirement): boolean {
-  return ALARM_ONLY_REQUIREMENTS.includes(requirement);
+/** Hibernation is on by default and starts only after months without use, so it endangers no current reminder. */
+export function findUrgentProblem(
+  status: ReminderStatus,
+  hasAlarms: boolean,
+): ReminderRequirement | undefined {
+  return listReminderProblems(status).find(
+    (problem) => problem !== 'hibernation' && (hasAlarms || !ALARM_ONLY_REQUIREMENTS.includes(problem)),
+  );
 }
