@@ -11,4 +11,6 @@ export { reminders } from './reminders';
 export { settings } from './settings';
 export { storage } from './storage';
 export { subscription } from './subscription';
+export { today } from './today';
+export { travel } from './travel';
 export { vitals } from './vitals';

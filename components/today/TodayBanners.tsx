@@ -1,0 +1,12 @@
+import { memo, type ReactNode } from 'react';
+
+import { TravelBanner } from './TravelNotice';
+
+/** Each banner reads its own state, and renders null when it has nothing to say. */
+export const TodayBanners = memo(function TodayBanners(): ReactNode {
+  return (
+    <>
+      <TravelBanner />
+    </>
+  );
+});

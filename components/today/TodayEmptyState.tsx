@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { TodayModel } from '@/lib/core/usecases/today/readToday';
+import { translateText } from '@/lib/i18n';
+
+/** Shown when Today has no rows. */
+export function TodayEmptyState({ regimenStatus }: Pick<TodayModel, 'regimenStatus'>): ReactNode {
+  const text = translateText(`today.emptyState.${regimenStatus}`, { returnObjects: true });
+  if (regimenStatus === 'empty') {
+    return (
+      <EmptyState icon="medkit-outline" {...text}>
+        <Button
+          icon="add"
+          label={translateText('today.addFirstMedicine')}
+          onPress={() => router.navigate('/medicine/new')}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon={regimenStatus === 'paused' ? 'pause-outline' : 'calendar-clear-outline'} {...text}>
+      <Button
+        variant="tonal"
+        label={translateText('today.openMedicines')}
+        onPress={() => router.navigate('/medicines')}
+      />
+    </EmptyState>
+  );
+}

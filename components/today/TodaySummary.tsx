@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import type { TodayModel } from '@/lib/core/usecases/today/readToday';
+import { useRuntime } from '@/lib/hooks/useAppContext';
+import { translateText } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme/layout';
+
+import { formatDoseTime } from './doseText';
+import { ProgressRing } from './ProgressRing';
+
+export function TodaySummary({
+  model: { summary, nextReminderAt, display },
+}: {
+  model: TodayModel;
+}): ReactNode {
+  const { context } = useRuntime();
+  return (
+    <View style={styles.summary}>
+      <ProgressRing takenCount={summary.takenCount} scheduledCount={summary.scheduledCount} />
+      <View style={styles.text}>
+        <AppText variant="heading">
+          {translateText(`today.status.${summary.status}`, { count: summary.statusCount })}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {nextReminderAt === null
+            ? translateText('today.noReminder')
+            : translateText('today.nextReminder', { time: formatDoseTime(nextReminderAt, display, context) })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '62%', gap: 2 },
+});

@@ -1,0 +1,68 @@
+/** Keeps the second tap of a double tap from reaching Undo, another dose or a confirmation. */
+import { useState } from 'react';
+import { create } from 'zustand';
+
+import type { DoseActionType } from '@/lib/core/domain/doses/doseAction';
+
+const DOUBLE_TAP_WINDOW_MS = 500;
+
+export type RowActionType = DoseActionType | 'undo';
+
+interface RowAction {
+  actionType: RowActionType;
+  /** Dose ids, or the medicine id of an as-needed row. */
+  rowIds: string[];
+}
+
+interface GuardState {
+  recentActions: RowAction[];
+  /** The number of `blockTaps` calls within the double-tap window. */
+  blockCount: number;
+}
+
+const useGuardStore = create<GuardState>(() => ({ recentActions: [], blockCount: 0 }));
+let unfreezeTimer: ReturnType<typeof setTimeout> | undefined;
+
+function findRecentAction({ recentActions }: GuardState, rowId: string): RowActionType | undefined {
+  return recentActions.find(({ rowIds }) => rowIds.includes(rowId))?.actionType;
+}
+
+/** Until the double-tap window ends, no row moves and the rows of `action` ignore taps. Other rows stay usable. */
+export function freezeLayout(action: RowAction): void {
+  useGuardStore.setState(({ recentActions }) => ({ recentActions: [...recentActions, action] }));
+  clearTimeout(unfreezeTimer);
+  unfreezeTimer = setTimeout(() => useGuardStore.setState({ recentActions: [] }), DOUBLE_TAP_WINDOW_MS);
+}
+
+/** Blocks every tap for the double-tap window. For a tap that puts other controls under the finger. */
+export function blockTaps(): void {
+  const addBlocks = (count: number): void =>
+    useGuardStore.setState(({ blockCount }) => ({ blockCount: blockCount + count }));
+  addBlocks(1);
+  setTimeout(() => addBlocks(-1), DOUBLE_TAP_WINDOW_MS);
+}
+
+export function isRowLocked(rowId: string): boolean {
+  const state = useGuardStore.getState();
+  return state.blockCount > 0 || findRecentAction(state, rowId) !== undefined;
+}
+
+export function useRecentAction(rowId: string): RowActionType | undefined {
+  return useGuardStore((state) => findRecentAction(state, rowId));
+}
+
+export function useAreTapsBlocked(): boolean {
+  return useGuardStore(({ blockCount }) => blockCount > 0);
+}
+
+export function useIsLayoutFrozen(): boolean {
+  return useGuardStore(({ recentActions }) => recentActions.length > 0);
+}
+
+/** Returns `value`, or while the layout is frozen, the value from before the freeze. */
+export function useFrozenValue<Value>(value: Value): Value {
+  const isFrozen = useIsLayoutFrozen();
+  const [frozenValue, setFrozenValue] = useState(value);
+  if (!isFrozen && frozenValue !== value) setFrozenValue(value);
+  return isFrozen ? frozenValue : value;
+}

@@ -1,0 +1,18 @@
+export const travel = {
+  title: 'Your phone is on {{city}} time',
+  message: 'Reminders stay on {{city}} time until you choose. The times below are local.',
+  heading: { switch: 'If you switch', keep: 'If you keep {{city}} time' },
+  action: { switch: 'Switch to local time', keep: 'Keep {{city}} time' },
+  firstInterval: '{{time}} · {{duration}} after the last dose',
+  nextInterval: '{{time}} · {{duration}} later',
+  hourCount_one: '{{count}} hour',
+  hourCount_other: '{{count}} hours',
+  keptDoses: 'Keeps its old time, {{time}}',
+  excludedDoses: 'Left out {{time}}',
+  showMore_one: 'Show {{count}} more medicine',
+  showMore_other: 'Show {{count}} more medicines',
+  declined: 'Reminders follow {{city}} time',
+  change: 'Change',
+  changeLabel: 'Change the time that reminders follow',
+  scheduleTime: '{{time}} {{city}} time',
+} as const;
