@@ -2,6 +2,7 @@ import { Line as SkiaLine, Path, Rect } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
 import { CartesianChart, Line, type PointsArray, Scatter } from 'victory-native';
 
+import { HIDDEN_AXES } from '@/components/charts/hiddenAxes';
 import {
   type ChartModel,
   type ChartSeries,
@@ -16,9 +17,6 @@ const CIRCLE_RADIUS = 3.2;
 const DIAMOND_RADIUS = 6;
 const HALO_RADIUS = 9;
 const MIN_BAND_HEIGHT = 4;
-/** `VitalChart` labels the axes with text that follows the phone's text size. */
-const HIDDEN_AXIS = { tickCount: 0, lineWidth: 0 };
-const HIDDEN_Y_AXES = [HIDDEN_AXIS];
 
 interface SeriesMarksProps {
   series: ChartSeries;
@@ -72,8 +70,7 @@ export default function VitalPlot({ model, startAt, endAt, verticalPadding }: Vi
       yKeys={SERIES_KEYS}
       domain={{ x: [startAt, endAt], y: [0, 1] }}
       padding={{ left: HALO_RADIUS, right: HALO_RADIUS, top: verticalPadding, bottom: verticalPadding }}
-      xAxis={HIDDEN_AXIS}
-      yAxis={HIDDEN_Y_AXES}
+      {...HIDDEN_AXES}
       // Children are clipped to the plot area, which would cut a marker at its edge.
       renderOutside={({ points }) =>
         model.series.map((series, seriesIndex) => (

@@ -13,6 +13,7 @@ import { createRevisionCounter, type RevisionCounter } from './revisionCounter';
 import { startSubscriptionChecks } from './subscriptionChecks';
 import { subscribeToSynchronizationTriggers } from './synchronizationTriggers';
 import { createSynchronizer, type Synchronizer } from './synchronizer';
+import { tryRefreshMonthSummaries } from './tryRefreshMonthSummaries';
 
 export interface Runtime {
   context: UseCaseContext;
@@ -43,6 +44,7 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
   await synchronizer.reconcile();
 
   const subscriptions = [
+    commitEvents.subscribe(() => tryRefreshMonthSummaries(context)),
     commitEvents.subscribe(revisionCounter.increment),
     // The locale can change only while the user is in the system settings.
     services.appLifecycle.subscribe((state) => {

@@ -1,7 +1,9 @@
-import { and, between, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, inArray, lte, min, type SQL, sql } from 'drizzle-orm';
 
-import type { DoseCounts } from '@/lib/core/domain/adherence/adherence';
-import type { DateRange } from '@/lib/core/domain/time/localDate';
+import { type DoseCounts, ON_TIME_TOLERANCE_MS } from '@/lib/core/domain/adherence/adherence';
+import type { ScheduledTimeCounts } from '@/lib/core/domain/adherence/breakdown';
+import type { DayCounts } from '@/lib/core/domain/adherence/dayCounts';
+import type { DateRange, LocalDate } from '@/lib/core/domain/time/localDate';
 
 import type { Database } from './database';
 import { doses } from './schema/doses';
@@ -10,24 +12,31 @@ export interface MedicineDoseCounts extends DoseCounts {
   medicineId: string;
 }
 
+const isUnlogged = inArray(doses.state, ['pending', 'snoozed']);
+
+/** The SQL counterpart of `isExpired` and `getDoseState`. */
+function isMissed(now: number): SQL | undefined {
+  return and(isUnlogged, lte(doses.deadlineAt, now), eq(doses.predatesMedicine, false));
+}
+
+function matchesMedicine(medicineId: string | null): SQL | undefined {
+  return medicineId === null ? undefined : eq(doses.medicineId, medicineId);
+}
+
 function countWhere(condition: SQL | undefined): SQL<number> {
   return sql<number>`count(*) filter (where ${condition})`;
 }
 
-/** The SQL counterpart of `isExpired` and `getDoseState`. */
 function buildCountColumns(now: number): Record<keyof DoseCounts, SQL<number>> {
   return {
     takenCount: countWhere(eq(doses.state, 'taken')),
     skippedCount: countWhere(eq(doses.state, 'skipped')),
-    missedCount: countWhere(
-      and(
-        inArray(doses.state, ['pending', 'snoozed']),
-        lte(doses.deadlineAt, now),
-        eq(doses.predatesMedicine, false),
-      ),
-    ),
+    missedCount: countWhere(isMissed(now)),
   };
 }
+
+/** The unary plus stops SQLite from scanning all of `doses_identity` to avoid a sort. */
+const unindexedMedicineId = sql`+${doses.medicineId}`;
 
 /** Returns one row for each medicine that has a dose in the range, counted or not. */
 export function selectDoseCountsByMedicine(
@@ -35,13 +44,70 @@ export function selectDoseCountsByMedicine(
   { startDate, endDate }: DateRange,
   now: number,
 ): MedicineDoseCounts[] {
+  return database
+    .select({ medicineId: doses.medicineId, ...buildCountColumns(now) })
+    .from(doses)
+    .where(between(doses.localDate, startDate, endDate))
+    .groupBy(unindexedMedicineId)
+    .all();
+}
+
+export function selectDoseCountsByScheduledTime(
+  database: Database,
+  { startDate, endDate }: DateRange,
+  now: number,
+): ScheduledTimeCounts[] {
+  return database
+    .select({
+      medicineId: doses.medicineId,
+      localTime: doses.localTime,
+      ...buildCountColumns(now),
+      onTimeCount: countWhere(sql`abs(${doses.takenAt} - ${doses.scheduledAt}) <= ${ON_TIME_TOLERANCE_MS}`),
+      missedDates: sql`json_group_array(${doses.localDate}) filter (where ${isMissed(now)})`.mapWith(
+        (json: string): LocalDate[] => JSON.parse(json),
+      ),
+    })
+    .from(doses)
+    .where(between(doses.localDate, startDate, endDate))
+    .groupBy(unindexedMedicineId, doses.localTime)
+    .all();
+}
+
+/**
+ * Returns the dates that have doses, in order. A null `medicineId` counts all medicines, and a null `startDate`
+ * starts at the first dose.
+ */
+export function selectDoseCountsByDate(
+  database: Database,
+  medicineId: string | null,
+  { startDate, endDate }: { startDate: LocalDate | null; endDate: LocalDate },
+  now: number,
+): DayCounts[] {
+  return database
+    .select({
+      localDate: doses.localDate,
+      ...buildCountColumns(now),
+      openCount: countWhere(and(isUnlogged, gt(doses.deadlineAt, now))),
+    })
+    .from(doses)
+    .where(
+      and(
+        matchesMedicine(medicineId),
+        startDate === null ? undefined : gte(doses.localDate, startDate),
+        lte(doses.localDate, endDate),
+      ),
+    )
+    .groupBy(doses.localDate)
+    .orderBy(doses.localDate)
+    .all();
+}
+
+export function selectFirstDoseDate(database: Database, medicineId: string | null): LocalDate | null {
   return (
     database
-      .select({ medicineId: doses.medicineId, ...buildCountColumns(now) })
+      .select({ localDate: min(doses.localDate) })
       .from(doses)
-      .where(between(doses.localDate, startDate, endDate))
-      // The unary plus stops SQLite from scanning all of `doses_identity` to avoid a sort.
-      .groupBy(sql`+${doses.medicineId}`)
-      .all()
+      .where(matchesMedicine(medicineId))
+      .get()?.localDate ?? null
   );
 }

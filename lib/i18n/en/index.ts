@@ -7,6 +7,7 @@ export { medicines } from './medicines';
 export { navigation } from './navigation';
 export { onboarding } from './onboarding';
 export { photos } from './photos';
+export { progress } from './progress';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { storage } from './storage';

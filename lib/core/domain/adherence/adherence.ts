@@ -1,3 +1,8 @@
+import { HOUR_MS } from '@/lib/core/domain/time/durations';
+
+/** A dose taken at most this long before or after its scheduled time is on time. */
+export const ON_TIME_TOLERANCE_MS = HOUR_MS;
+
 /** The counted doses of some period. Open and expired doses are not counted. */
 export interface DoseCounts {
   takenCount: number;

@@ -3,6 +3,8 @@ import { addDays, addMonths, type DateRange, type LocalDate } from './localDate'
 /** A calendar month, as the date of its first day. */
 export type Month = LocalDate;
 
+export const MONTHS_PER_YEAR = 12;
+
 export function getMonth(date: LocalDate): Month {
   return `${date.slice(0, 7)}-01`;
 }

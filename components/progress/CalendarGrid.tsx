@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { getWeekday, listWeekdays, WEEKDAYS } from '@/lib/core/domain/time/localDate';
+import type { CalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
+import { useFormatter } from '@/lib/hooks/useAppContext';
+import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
+import { useColors } from '@/lib/theme/useColors';
+
+import { formatCounts } from './countsText';
+import { DAY_COLORS, getDayShapeStyle } from './dayAppearance';
+
+const COLUMN_PERCENTAGE = Math.floor(10_000 / WEEKDAYS.length) / 100;
+const CELL_PADDING = 3;
+/** Two digits at this scale fill a cell on a 320 dp screen. */
+const MAX_TEXT_SCALE = 1.5;
+
+export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'days'>): ReactNode {
+  const colors = useColors();
+  const formatter = useFormatter();
+  const weekdays = listWeekdays(formatter.locale.firstWeekday);
+
+  return (
+    <View style={styles.grid}>
+      {weekdays.map((weekday) => (
+        <AppText
+          key={`weekday-${weekday}`}
+          aria-hidden
+          variant="caption"
+          weight="medium"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={styles.weekday}
+        >
+          {formatter.formatWeekday(weekday, 'narrow')}
+        </AppText>
+      ))}
+      <View style={{ width: `${weekdays.indexOf(getWeekday(month)) * COLUMN_PERCENTAGE}%` }} />
+      {days.map((day, dayIndex) => {
+        const shape = (
+          <View style={[styles.shape, getDayShapeStyle(day.status, colors)]}>
+            <AppText
+              variant="caption"
+              weight={day.status === 'future' ? 'regular' : 'medium'}
+              color={DAY_COLORS[day.status].text}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
+              {dayIndex + 1}
+            </AppText>
+          </View>
+        );
+        // Keyed by index, so that a change of month updates the cells instead of mounting them again.
+        return day.status === 'future' ? (
+          <View key={dayIndex} aria-hidden style={styles.cell}>
+            {shape}
+          </View>
+        ) : (
+          <PressableSurface
+            key={dayIndex}
+            aria-label={`${formatter.formatDate(day.localDate, 'long')}, ${formatCounts(day)}`}
+            onPress={() => router.navigate(`/progress/day/${day.localDate}`)}
+            style={styles.cell}
+          >
+            {shape}
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
+  weekday: { width: `${COLUMN_PERCENTAGE}%`, paddingBottom: SPACING.xs },
+  cell: { width: `${COLUMN_PERCENTAGE}%`, minWidth: 0, height: MIN_TOUCH_SIZE, padding: CELL_PADDING },
+  shape: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: BORDER_RADIUS,
+  },
+});
