@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+
+import { SECOND_MS } from '@/lib/core/domain/time/durations';
+import { disposeTestApps } from '@/test/support/testApp';
+
+import {
+  assertDoseCountsPreserved,
+  assertDosesFollowSchedules,
+  assertLoggedDosesUnchanged,
+  assertRemindersMatchDoses,
+  assertSameHistory,
+} from './invariants';
+import { createSimulation, openApp, takeSnapshot } from './simulation';
+import { scheduleArbitrary, stepArbitrary, STEPS, timeZoneArbitrary } from './steps';
+
+/** Apart from the first, each is the day before a DST transition in one of the simulated time zones. */
+const START_DATES = [
+  '2026-06-10',
+  '2026-03-07',
+  '2026-03-28',
+  '2026-04-04',
+  '2026-09-05',
+  '2026-10-03',
+  '2026-10-24',
+];
+
+const startOptionsArbitrary = fc.record({
+  timeZone: timeZoneArbitrary,
+  now: fc
+    .tuple(fc.constantFrom(...START_DATES), fc.constantFrom('00:10', '07:00', '12:30', '23:00'))
+    .map((parts) => parts.join(' ')),
+});
+
+async function runStep(simulation, step) {
+  simulation.app.clock.advanceTime(SECOND_MS);
+  const correctedDoseId = await STEPS[step.name].run(simulation, step);
+  await openApp(simulation);
+  return correctedDoseId;
+}
+
+async function runSequence(startOptions, firstSchedule, steps) {
+  const simulation = await createSimulation(startOptions, false);
+  const oftenOpenedSimulation = await createSimulation(startOptions, true);
+  let before = takeSnapshot(simulation);
+
+  for (const step of [{ name: 'addMedicine', schedule: firstSchedule }, ...steps]) {
+    const correctedDoseId = await runStep(simulation, step);
+    await runStep(oftenOpenedSimulation, step);
+
+    const after = takeSnapshot(simulation);
+    assertLoggedDosesUnchanged(before, after, correctedDoseId);
+    if (step.name === 'moveTime') assertDoseCountsPreserved(before, after);
+    assertDosesFollowSchedules(after);
+    assertRemindersMatchDoses(after);
+    before = after;
+  }
+  assertSameHistory(before, takeSnapshot(oftenOpenedSimulation));
+}
+
+/** Drives the real use cases, database and reminder plan through a random sequence of steps. */
+export const doseModelProperty = fc
+  .asyncProperty(
+    startOptionsArbitrary,
+    scheduleArbitrary,
+    fc.array(stepArbitrary, { maxLength: 24, size: 'max' }),
+    runSequence,
+  )
+  .afterEach(disposeTestApps);

@@ -1,0 +1,35 @@
+import { asc } from 'drizzle-orm';
+
+import { selectMedicines } from '@/lib/core/db/medicines';
+import { doseExclusions } from '@/lib/core/db/schema/doseExclusions';
+import { doses } from '@/lib/core/db/schema/doses';
+import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
+import { createTestApp } from '@/test/support/testApp';
+
+/** One phone. With `isOpenedOften`, the app also runs after each reminder action and midway through each wait. */
+export async function createSimulation(startOptions, isOpenedOften) {
+  const app = await createTestApp(startOptions);
+  return { app, isOpenedOften, medicines: [], processedActions: [], latestTime: app.clock.getTime() };
+}
+
+export async function openApp(simulation) {
+  const { app } = simulation;
+  app.services.reminders.deliverDueReminders();
+  simulation.processedActions.push(...app.services.reminders.getState().queuedActions);
+  simulation.latestTime = Math.max(simulation.latestTime, app.clock.getTime());
+  await app.runtime.synchronizer.synchronize();
+}
+
+export function takeSnapshot({ app, latestTime }) {
+  const { database } = app.context;
+  const time = readScheduleTime(app.context);
+  return {
+    ...time,
+    isClockSetBack: time.now < latestTime,
+    hasSynchronizationFailed: app.runtime.synchronizer.getState().hasFailed,
+    medicines: selectMedicines(database),
+    doses: database.select().from(doses).orderBy(asc(doses.localDate), asc(doses.localTime)).all(),
+    exclusions: database.select().from(doseExclusions).all(),
+    notifications: app.services.reminders.getState().pendingNotifications,
+  };
+}
