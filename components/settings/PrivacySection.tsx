@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppLockSwitch } from '@/components/lock/AppLockSwitch';
 import { Section } from '@/components/ui/Section';
@@ -8,11 +9,11 @@ import { useCommand } from '@/lib/hooks/useCommand';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
-export function PrivacySection(): ReactNode {
+export function PrivacySwitches(): ReactNode {
   const { hideMedicineNames } = useReadModel(readSettings);
   const runSavePreferences = useCommand(savePreferences);
   return (
-    <Section title={translateText('settings.privacy.title')}>
+    <View>
       <AppLockSwitch />
       <SwitchRow
         title={translateText('settings.privacy.hideNames')}
@@ -20,6 +21,14 @@ export function PrivacySection(): ReactNode {
         value={hideMedicineNames}
         onChange={(value) => runSavePreferences({ hideMedicineNames: value })}
       />
+    </View>
+  );
+}
+
+export function PrivacySection(): ReactNode {
+  return (
+    <Section title={translateText('settings.privacy.title')}>
+      <PrivacySwitches />
     </Section>
   );
 }

@@ -11,6 +11,8 @@ import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
+import { TonePreviewRow } from './TonePreviewRow';
+
 export function RemindersSection(): ReactNode {
   const { defaultSnoozeMinutes, repeatsEnabled } = useReadModel(readSettings);
   const runSavePreferences = useCommand(savePreferences);
@@ -33,6 +35,7 @@ export function RemindersSection(): ReactNode {
           value={repeatsEnabled}
           onChange={(value) => runSavePreferences({ repeatsEnabled: value })}
         />
+        <TonePreviewRow />
       </View>
     </Section>
   );

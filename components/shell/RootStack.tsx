@@ -1,12 +1,40 @@
-import { Stack } from 'expo-router';
+import { Stack, useSitemap } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { type AccessLevel, readAccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
+import { useReadModel } from '@/lib/hooks/useReadModel';
 import { useColors } from '@/lib/theme/useColors';
 
+/** The only routes that exist below full access. Any other link opens the first route of the level. */
+const ROUTES_BY_LEVEL = {
+  disclaimer: ['onboarding/index', 'onboarding/disclaimer', 'legal/terms', 'legal/privacy'],
+  setup: ['onboarding/reminders', 'onboarding/lock'],
+  paywall: ['paywall', 'legal/terms', 'legal/privacy', 'settings/export', 'settings/backup'],
+};
+
+function listAllowedRoutes(accessLevel: AccessLevel, routeNames: string[]): string[] {
+  if (accessLevel !== 'full') return ROUTES_BY_LEVEL[accessLevel].filter((name) => routeNames.includes(name));
+  const appRouteNames = routeNames.filter((name) => name !== 'paywall' && !name.startsWith('onboarding/'));
+  return [...new Set(['(tabs)', ...appRouteNames])];
+}
+
+function renderScreen(name: string): ReactNode {
+  return <Stack.Screen key={name} name={name} />;
+}
+
+/** Takes the routes from the sitemap, so a new file in `app/` needs a subscription unless it is listed above. */
 export function RootStack(): ReactNode {
+  const routeNames = (useSitemap()?.children ?? []).map(({ filename }) =>
+    filename.replace(/(\/_layout)?\.tsx$/, ''),
+  );
+  const allowedRouteNames = listAllowedRoutes(useReadModel(readAccessLevel), routeNames);
+
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}
-    />
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}>
+      {allowedRouteNames.map(renderScreen)}
+      <Stack.Protected guard={false}>
+        {routeNames.filter((name) => !allowedRouteNames.includes(name)).map(renderScreen)}
+      </Stack.Protected>
+    </Stack>
   );
 }

@@ -26,11 +26,11 @@ export const onboarding = {
   },
   reminders: {
     title: 'Let Dosewren remind you',
+    message: 'Your phone will ask for permission. If you skip this, you can allow it later.',
   },
   lock: {
     title: 'Keep it to yourself',
     message:
       'If other people use your phone, Dosewren can ask for your face, fingerprint or phone passcode when it opens. You can change this in Settings.',
   },
-  skip: 'Skip for now',
 } as const;

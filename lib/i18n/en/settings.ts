@@ -7,6 +7,11 @@ export const settings = {
     defaultSnoozeHint: 'For medicines you add from now on.',
     repeats: 'Repeat reminders',
     repeatsHint: 'After 15 and 30 minutes, until you answer',
+    tones: {
+      title: 'Alarm tones',
+      subtitle: 'Listen to the four tones',
+      hint: 'You choose a tone when you add or edit a medicine.',
+    },
   },
   privacy: {
     title: 'Privacy',

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/lib/core/domain/time/durations';
 
-export const OFFLINE_WARNING_DAYS = 5;
+const OFFLINE_WARNING_DAYS = 5;
 export const OFFLINE_GRACE_DAYS = 7;
-export const LAPSE_REMINDER_DAYS = 14;
+const LAPSE_REMINDER_DAYS = 14;
 
 /** One answer from the store. */
 export interface Entitlement {
@@ -38,10 +38,6 @@ export type SubscriptionStatus =
   | { kind: 'offlineWarning'; accessEndsAt: number }
   | { kind: 'lapsed'; remindersEndAt: number; areRemindersStopped: boolean };
 
-export function getRemindersEndTime(lapsedAt: number): number {
-  return lapsedAt + LAPSE_REMINDER_DAYS * DAY_MS;
-}
-
 /**
  * Offline time is measured up to the latest failed check, not up to the current time. Otherwise an app that was
  * unopened for a week would show the Paywall until the store had answered.
@@ -50,7 +46,7 @@ export function getSubscriptionStatus(state: EntitlementState): SubscriptionStat
   const { checkedAt, firstFailedCheckAt, lastFailedCheckAt, lapsedAt, renewedAt, areRemindersStopped } =
     state;
   if (lapsedAt !== null && renewedAt === null) {
-    return { kind: 'lapsed', remindersEndAt: getRemindersEndTime(lapsedAt), areRemindersStopped };
+    return { kind: 'lapsed', remindersEndAt: lapsedAt + LAPSE_REMINDER_DAYS * DAY_MS, areRemindersStopped };
   }
   if (checkedAt === null) return { kind: 'unknown' };
   if (firstFailedCheckAt === null || lastFailedCheckAt === null) return { kind: 'active' };
@@ -76,19 +72,18 @@ export function applyFailedCheck(state: EntitlementState, now: number): Entitlem
   };
 }
 
+/** A lapse or a renewal that was recorded while the clock was ahead moves to the corrected time. */
 export function applyEntitlement(
   state: EntitlementState,
   { active, checkedAt }: Entitlement,
 ): EntitlementState {
-  const currentLapsedAt = state.renewedAt === null ? state.lapsedAt : null;
   if (active) {
-    const renewedAt = currentLapsedAt === null ? state.renewedAt : checkedAt;
+    const renewedAt = state.lapsedAt === null ? null : Math.min(state.renewedAt ?? checkedAt, checkedAt);
     return { ...state, checkedAt, firstFailedCheckAt: null, lastFailedCheckAt: null, renewedAt };
   }
   // A lapse dated before the last "active" answer would end reminders early and remove real history.
   if (state.checkedAt !== null && checkedAt < state.checkedAt) return applyFailedCheck(state, checkedAt);
-  if (currentLapsedAt === null)
+  if (state.lapsedAt === null || state.renewedAt !== null)
     return { ...state, lapsedAt: checkedAt, renewedAt: null, areRemindersStopped: false };
-  // A lapse that began while the clock was ahead moves to the corrected time.
-  return { ...state, lapsedAt: Math.min(currentLapsedAt, checkedAt) };
+  return { ...state, lapsedAt: Math.min(state.lapsedAt, checkedAt) };
 }

@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { selectEntitlementState, upsertEntitlementState } from '@/lib/core/db/entitlement';
+import { selectActiveMedicines } from '@/lib/core/db/medicines';
 import {
   applyEntitlement,
   type Entitlement,
   type EntitlementState,
   getSubscriptionStatus,
+  INITIAL_ENTITLEMENT_STATE,
   type SubscriptionStatus,
 } from '@/lib/core/domain/subscription/entitlement';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
@@ -25,7 +27,11 @@ export function updateEntitlementState(
 }
 
 export function recordEntitlement(context: UseCaseContext, entitlement: Entitlement): void {
-  updateEntitlementState(context, (state) => applyEntitlement(state, entitlement));
+  // A lapse without medicines is forgotten, or it would remove missed doses from a backup restored after it.
+  const shouldReset = entitlement.active && selectActiveMedicines(context.database).length === 0;
+  updateEntitlementState(context, (state) =>
+    applyEntitlement(shouldReset ? INITIAL_ENTITLEMENT_STATE : state, entitlement),
+  );
 }
 
 export function stopReminders(context: UseCaseContext): void {

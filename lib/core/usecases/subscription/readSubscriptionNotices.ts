@@ -1,8 +1,10 @@
 import { selectEntitlementState } from '@/lib/core/db/entitlement';
-import { hasScheduledMedicine } from '@/lib/core/db/scheduledMedicines';
+import { selectActiveMedicines } from '@/lib/core/db/medicines';
+import { isRunning } from '@/lib/core/domain/schedules/recurrence';
 import type { SubscriptionStatus } from '@/lib/core/domain/subscription/entitlement';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import { readSubscriptionStatus } from './entitlementState';
 
@@ -46,9 +48,13 @@ function getPaywallReason(
 
 export function readPaywall(context: UseCaseContext): PaywallModel {
   const status = readSubscriptionStatus(context);
+  const { today } = readScheduleTime(context);
+  const hasReminders = selectActiveMedicines(context.database).some(({ schedule }) =>
+    isRunning(schedule, today),
+  );
   return {
     reason: getPaywallReason(context, status),
-    reminderNotice: hasScheduledMedicine(context.database) ? getReminderNotice(context, status) : null,
+    reminderNotice: hasReminders ? getReminderNotice(context, status) : null,
   };
 }
 

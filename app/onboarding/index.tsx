@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PillBoxIllustration } from '@/components/onboarding/PillBoxIllustration';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { translateText } from '@/lib/i18n';
+
+export default function WelcomeScreen(): ReactNode {
+  const text = translateText('onboarding.welcome', { returnObjects: true });
+  return (
+    <ScreenContainer
+      isRoot
+      title={text.appName}
+      footer={<Button label={text.action} onPress={() => router.navigate('/onboarding/disclaimer')} />}
+    >
+      <PillBoxIllustration />
+      <View>
+        <AppText role="heading" variant="heading">
+          {text.title}
+        </AppText>
+        <ListRow leading={<Icon name="notifications-outline" color="action" />} {...text.reminders} />
+        <ListRow leading={<Icon name="pulse-outline" color="action" />} {...text.vitals} />
+        <ListRow leading={<Icon name="lock-closed-outline" color="action" />} {...text.privacy} />
+      </View>
+    </ScreenContainer>
+  );
+}
