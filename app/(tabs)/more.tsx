@@ -10,6 +10,12 @@ export default function MoreScreen(): ReactNode {
     <ScreenContainer isTab title={translateText('navigation.more')}>
       <View>
         <LinkRow
+          href="/reports"
+          icon="document-text-outline"
+          title={translateText('report.title')}
+          subtitle={translateText('report.summary')}
+        />
+        <LinkRow
           href="/reminder-check"
           icon="alarm-outline"
           title={translateText('reminders.check.title')}

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { AppText } from '@/components/ui/AppText';
+import { toInstantRange } from '@/lib/core/domain/time/instantRange';
 import type { DateRange, LocalDate } from '@/lib/core/domain/time/localDate';
 import type { TimeZone } from '@/lib/core/domain/time/wallTime';
-import { buildChartModel, type ChartReading, toInstantRange } from '@/lib/core/domain/vitals/chartModel';
+import { buildChartModel, type ChartReading } from '@/lib/core/domain/vitals/chartModel';
 import { formatRanges, summarizeReadings } from '@/lib/core/domain/vitals/formatVital';
 import type { Vital } from '@/lib/core/domain/vitals/resolveVital';
 import { useFormatter } from '@/lib/hooks/useAppContext';

@@ -9,6 +9,7 @@ import * as ImagePicker from 'expo-image-picker';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Localization from 'expo-localization';
 import * as Notifications from 'expo-notifications';
+import * as Print from 'expo-print';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
@@ -34,6 +35,7 @@ import { createDeviceHapticFeedback } from './hapticFeedback';
 import { createDeviceKeyStore } from './keyStore';
 import { createDeviceLocaleProvider } from './localeProvider';
 import { createDeviceNetworkStatus } from './networkStatus';
+import { createDevicePdfPrinter } from './pdfPrinter';
 import { createDevicePhotoPicker } from './photoPicker';
 import { createDeviceReminders } from './reminders';
 import { createDeviceSqlConnectionFactory } from './sqlConnection';
@@ -45,6 +47,12 @@ export function createDeviceServices(): AppServices {
   const doseAlarms = loadDoseAlarmsModule();
   const clock = createDeviceClock(Localization);
   const { drugNameSourceUrl, subscriptionProductIds } = Constants.expoConfig?.extra ?? {};
+  const fileSharing = createDeviceFileSharing({
+    documentPicker: DocumentPicker,
+    fileSystem: FileSystem,
+    platform: Platform,
+    sharing: Sharing,
+  });
   return {
     appLifecycle: createDeviceAppLifecycle(AppState),
     appSwitcherProtection: createDeviceAppSwitcherProtection(ScreenCapture, Platform),
@@ -60,17 +68,13 @@ export function createDeviceServices(): AppServices {
       clock,
       productIds: subscriptionProductIds,
     }),
-    fileSharing: createDeviceFileSharing({
-      documentPicker: DocumentPicker,
-      fileSystem: FileSystem,
-      platform: Platform,
-      sharing: Sharing,
-    }),
+    fileSharing,
     fileStore: createDeviceFileStore(FileSystem),
     hapticFeedback: createDeviceHapticFeedback(Haptics),
     keyStore: createDeviceKeyStore(SecureStore),
     localeProvider: createDeviceLocaleProvider(Localization),
     networkStatus: createDeviceNetworkStatus(NetInfo),
+    pdfPrinter: createDevicePdfPrinter(Print, FileSystem, fileSharing),
     photoPicker: createDevicePhotoPicker({
       fileSystem: FileSystem,
       imageManipulator: ImageManipulator,

@@ -12,6 +12,7 @@ import { createDirectoryFileStore } from './fileStore';
 import { createFakeKeyStore } from './keyStore';
 import { LOCALES } from './locales';
 import { createFakeNetworkStatus } from './networkStatus';
+import { createFakePdfPrinter } from './pdfPrinter';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakeReminderServices } from './reminders';
 import { createSqlCipherConnectionFactory } from './sqlConnection';
@@ -43,6 +44,7 @@ export function createTestServices(
     keyStore: createFakeKeyStore(),
     localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },
     networkStatus: createFakeNetworkStatus(),
+    pdfPrinter: createFakePdfPrinter(),
     photoPicker: createFakePhotoPicker(),
     sqlConnectionFactory: createSqlCipherConnectionFactory(join(dataDirectory, 'dosewren.db')),
     tonePlayer: { playTone: () => () => {} },

@@ -12,6 +12,7 @@ import { browserFileStore } from './fileStore';
 import { browserKeyStore } from './keyStore';
 import { browserLocaleProvider } from './localeProvider';
 import { browserNetworkStatus } from './networkStatus';
+import { browserPdfPrinter } from './pdfPrinter';
 import { browserPhotoPicker } from './photoPicker';
 import { browserSqlConnectionFactory } from './sqlConnection';
 import { browserTonePlayer } from './tonePlayer';
@@ -33,6 +34,7 @@ export function createBrowserServices(): AppServices {
     keyStore: browserKeyStore,
     localeProvider: browserLocaleProvider,
     networkStatus: browserNetworkStatus,
+    pdfPrinter: browserPdfPrinter,
     photoPicker: browserPhotoPicker,
     sqlConnectionFactory: browserSqlConnectionFactory,
     tonePlayer: browserTonePlayer,

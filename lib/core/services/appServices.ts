@@ -11,6 +11,7 @@ import type { HapticFeedback } from './hapticFeedback';
 import type { KeyStore } from './keyStore';
 import type { LocaleProvider } from './localeProvider';
 import type { NetworkStatus } from './networkStatus';
+import type { PdfPrinter } from './pdfPrinter';
 import type { PhotoPicker } from './photoPicker';
 import type { Reminders } from './reminders';
 import type { SqlConnectionFactory } from './sqlConnection';
@@ -33,6 +34,7 @@ export interface AppServices {
   keyStore: KeyStore;
   localeProvider: LocaleProvider;
   networkStatus: NetworkStatus;
+  pdfPrinter: PdfPrinter;
   photoPicker: PhotoPicker;
   reminders: Reminders;
   sqlConnectionFactory: SqlConnectionFactory;

@@ -9,6 +9,7 @@ export { onboarding } from './onboarding';
 export { photos } from './photos';
 export { progress } from './progress';
 export { reminders } from './reminders';
+export { report } from './report';
 export { settings } from './settings';
 export { storage } from './storage';
 export { subscription } from './subscription';

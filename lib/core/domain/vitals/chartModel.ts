@@ -1,6 +1,4 @@
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
-import { addDays, type DateRange } from '@/lib/core/domain/time/localDate';
-import { getStartOfDay, type TimeZone } from '@/lib/core/domain/time/wallTime';
 
 import { isValueOutsideTarget, type Vital } from './resolveVital';
 import { toDisplayValue } from './units';
@@ -14,12 +12,6 @@ import {
 } from './vital';
 
 export type ChartReading = ReadingValues & Pick<VitalReading, 'takenAt'>;
-
-/** `startAt` is inclusive and `endAt` is exclusive. */
-export interface InstantRange {
-  startAt: number;
-  endAt: number;
-}
 
 export interface ChartSeries {
   band: { minY: number; maxY: number } | null;
@@ -38,10 +30,6 @@ export interface ChartModel {
 
 const MAX_TICK_INTERVAL_COUNT = 5;
 const MAX_FULL_SIZE_MARKER_COUNT = 45;
-
-export function toInstantRange({ startDate, endDate }: DateRange, timeZone: TimeZone): InstantRange {
-  return { startAt: getStartOfDay(startDate, timeZone), endAt: getStartOfDay(addDays(endDate, 1), timeZone) };
-}
 
 /** Returns the smallest of 1, 2 and 5 times a power of ten that is at least `minStep`. */
 function calculateTickStep(minStep: number): number {

@@ -1,8 +1,8 @@
 import { selectLatestReadings, selectReadingsBetween } from '@/lib/core/db/vitalReadings';
+import { toInstantRange } from '@/lib/core/domain/time/instantRange';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 import { getPeriodRange, type PeriodDays } from '@/lib/core/domain/time/period';
 import { type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
-import { toInstantRange } from '@/lib/core/domain/vitals/chartModel';
 import type { Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import type { UseCaseContext } from '@/lib/core/usecases/context';

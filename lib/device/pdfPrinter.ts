@@ -1,0 +1,31 @@
+import type * as Print from 'expo-print';
+
+import type { Bytes } from '@/lib/core/domain/bytes';
+import type { FileSharing } from '@/lib/core/services/fileSharing';
+import type { PdfPrinter, PrintableDocument } from '@/lib/core/services/pdfPrinter';
+
+import { deleteIfExists, type FileSystemModule } from './fileSystem';
+
+export function createDevicePdfPrinter(
+  print: Pick<typeof Print, 'printToFileAsync'>,
+  { File }: FileSystemModule,
+  fileSharing: FileSharing,
+): PdfPrinter {
+  async function printPdf({ html, paper: { width, height, margin } }: PrintableDocument): Promise<Bytes> {
+    // iOS reads `margins` and ignores the document's `@page` rule; Android does the opposite.
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    const file = new File((await print.printToFileAsync({ html, width, height, margins })).uri);
+    try {
+      return await file.bytes();
+    } finally {
+      deleteIfExists(file);
+    }
+  }
+
+  return {
+    async sharePdf(document) {
+      const bytes = await printPdf(document);
+      await fileSharing.shareFile({ fileName: document.fileName, mimeType: 'application/pdf', bytes });
+    },
+  };
+}
