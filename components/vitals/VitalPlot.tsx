@@ -4,11 +4,7 @@ import { CartesianChart, Line, type PointsArray, Scatter } from 'victory-native'
 
 import { HIDDEN_AXES } from '@/components/charts/hiddenAxes';
 import type { InstantRange } from '@/lib/core/domain/time/instantRange';
-import {
-  type ChartModel,
-  type ChartSeries,
-  createDiamondPath,
-} from '@/lib/core/domain/vitals/chartModel';
+import { type ChartModel, type ChartSeries, createDiamondPath } from '@/lib/core/domain/vitals/chartModel';
 import type { Colors } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/useColors';
 

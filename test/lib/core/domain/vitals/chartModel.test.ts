@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+
+import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import { buildChartModel } from '@/lib/core/domain/vitals/chartModel';
+import { resolveVital } from '@/lib/core/domain/vitals/resolveVital';
+import { CANONICAL_UNITS } from '@/lib/core/domain/vitals/units';
+import { createBlankVitalType } from '@/lib/core/domain/vitals/vitalTypeForm';
+import { translateText } from '@/lib/i18n';
+import { LOCALES } from '@/test/fakes/locales';
+
+const formatter = createDisplayFormatter(LOCALES['en-GB'], translateText);
+
+function buildModel(values: number[], typeFields = {}) {
+  const vital = resolveVital(
+    { ...createBlankVitalType('id'), ...typeFields },
+    CANONICAL_UNITS,
+    translateText,
+  );
+  const readings = values.map((value1, takenAt) => ({ value1, value2: null, takenAt }));
+  return buildChartModel(vital, readings, formatter);
+}
+
+test('a reading below the target is drawn below the band and is marked', () => {
+  const { ticks, series } = buildModel([350, 400], { targetMin: 400, targetMax: 600 });
+  expect(ticks.map(({ label }) => label)).toEqual(['300', '400', '500', '600', '700']);
+  expect(series).toEqual([
+    {
+      band: { minY: 0.25, maxY: 0.75 },
+      points: [
+        { takenAt: 0, y: 0.125, isOutsideTarget: true },
+        { takenAt: 1, y: 0.25, isOutsideTarget: false },
+      ],
+    },
+  ]);
+});
+
+test.each([0, 70, -3])('equal readings of %d are centred', (value) => {
+  expect(buildModel([value, value]).series[0]?.points[0]?.y).toBeCloseTo(0.5);
+});
+
+test('every point and a one-sided band lie inside an axis with few, distinct labels', () => {
+  const value = fc
+    .tuple(fc.integer({ min: -99_999, max: 99_999 }), fc.integer({ min: -4, max: 4 }))
+    .map(([digits, exponent]) => Number(`${digits}e${exponent}`));
+  fc.assert(
+    fc.property(fc.array(value, { minLength: 1 }), value, (values, targetMax) => {
+      const { ticks, series } = buildModel(values, { targetMax });
+      expect(ticks.length).toBeGreaterThanOrEqual(2);
+      expect(ticks.length).toBeLessThanOrEqual(7);
+      expect(new Set(ticks.map(({ label }) => label)).size).toBe(ticks.length);
+      expect(series[0]?.band?.maxY).toBeGreaterThan(0);
+      expect(series[0]?.points.filter(({ y }) => !(y > 0 && y < 1))).toEqual([]);
+    }),
+  );
+});
