@@ -91,7 +91,7 @@ test('the unit of a custom vital is locked once it has readings', () => {
 
 test.each([
   [{ name: '  ' }, { name: 'Enter a name.' }],
-  [{ name: 'x'.repeat(81) }, { name: 'Use at most 80 characters.' }],
+  [{ name: 'x'.repeat(81) }, { name: 'Use at most 80 characters. This has 81.' }],
   [{ name: ' blood  PRESSURE' }, { name: 'There is already a vital with this name.' }],
   [{ targetMin: '600', targetMax: '400' }, { targetMax: '“To” cannot be less than “From”.' }],
   [{ targetMin: '5', allowedMin: '10' }, { targetMin: 'Keep the target within the allowed values.' }],
