@@ -21,11 +21,17 @@ async function printReport(app: PreviewApp) {
 }
 
 async function countSelectedReadings(app: PreviewApp) {
-  const labels = await app.screen.getByRole('checkbox', { checked: true }).getByText(/^\d+ readings?$/).allTextContents();
+  const labels = await app.screen
+    .getByRole('checkbox', { checked: true })
+    .getByText(/^\d+ readings?$/)
+    .allTextContents();
   return labels.reduce((total, label) => total + Number.parseInt(label), 0);
 }
 
-test('acceptance check 10: a 30-day PDF holds adherence, charts and readings, without network traffic', async ({ app, context }) => {
+test('acceptance check 10: a 30-day PDF holds adherence, charts and readings, without network traffic', async ({
+  app,
+  context,
+}) => {
   await app.launch({ fixture: 'demo' }, '/more');
   await app.pressButton(/^Reports/);
   await app.getField('Name on the report (optional)').fill('Zoë <Patient>');
@@ -36,7 +42,9 @@ test('acceptance check 10: a 30-day PDF holds adherence, charts and readings, wi
   context.on('request', (request) => requestUrls.push(request.url()));
   await app.pressButton('Create PDF');
   const preview = app.screen.getByTitle('Report preview').contentFrame();
-  await expect(preview.getByRole('img', { name: 'Target: 110–135 over 65–85 mmHg' }).locator('rect')).toHaveCount(2);
+  await expect(
+    preview.getByRole('img', { name: 'Target: 110–135 over 65–85 mmHg' }).locator('rect'),
+  ).toHaveCount(2);
 
   const sheets = await printReport(app);
   expect(sheets[0]).toContain('Zoë <Patient> 12 May 2026 – 10 Jun 2026 (30 days)');
@@ -52,7 +60,9 @@ test('acceptance check 10: a 30-day PDF holds adherence, charts and readings, wi
   expect(requestUrls).toEqual([]);
 });
 
-test('a 90-day report of 12 medicines on Letter paper lists every medicine on page one and every reading', async ({ app }) => {
+test('a 90-day report of 12 medicines on Letter paper lists every medicine on page one and every reading', async ({
+  app,
+}) => {
   await app.launch({ fixture: 'history-1-year', locale: 'en-US' }, '/reports');
   await app.screen.getByRole('radio', { name: '90 days' }).check();
   const readingCount = await countSelectedReadings(app);

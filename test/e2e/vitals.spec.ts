@@ -5,11 +5,14 @@ import { expect, test } from './support/test';
 /** Returns the first and last canvas rows that contain `hexColor`, or an empty array. */
 function findColorRows(canvas: HTMLCanvasElement, hexColor: string) {
   const { width, height } = canvas;
-  const pixels = new DataView((canvas.getContext('2d') as CanvasRenderingContext2D).getImageData(0, 0, width, height).data.buffer);
+  const pixels = new DataView(
+    (canvas.getContext('2d') as CanvasRenderingContext2D).getImageData(0, 0, width, height).data.buffer,
+  );
   const rgba = Number.parseInt(`${hexColor.slice(1)}ff`, 16);
   const rows: number[] = [];
   for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex += 1) {
-    if (pixels.getUint32(4 * pixelIndex) === rgba) rows[rows.length === 0 ? 0 : 1] = Math.floor(pixelIndex / width);
+    if (pixels.getUint32(4 * pixelIndex) === rgba)
+      rows[rows.length === 0 ? 0 : 1] = Math.floor(pixelIndex / width);
   }
   return rows;
 }
@@ -51,7 +54,9 @@ test('acceptance check 8: a custom reading is charted outside its target band', 
   await app.getField('Peak flow (L/min)').fill('350');
   await app.pressButton('Save');
 
-  const canvas = app.screen.getByRole('img', { name: '1 reading: 350 L/min. 1 outside the target.' }).locator('canvas');
+  const canvas = app.screen
+    .getByRole('img', { name: '1 reading: 350 L/min. 1 outside the target.' })
+    .locator('canvas');
   const { warning, actionContainer } = COLOR_SCHEMES.light;
   await expect(async () => {
     const [markerTop] = await canvas.evaluate(findColorRows, warning);

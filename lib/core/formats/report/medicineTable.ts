@@ -5,7 +5,14 @@ import type { TextContext } from '@/lib/core/domain/text/textContext';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 
 import { markup } from './markup';
-import { type Block, estimateTextHeight, HEADING_HEIGHT, LINE_HEIGHT, type Row, ROW_SPACING } from './pagination';
+import {
+  type Block,
+  estimateTextHeight,
+  HEADING_HEIGHT,
+  LINE_HEIGHT,
+  type Row,
+  ROW_SPACING,
+} from './pagination';
 import type { ReportContent, ReportMedicine } from './report';
 
 /** Percentages of the table's width. */
@@ -23,18 +30,25 @@ function describeDosage(dosage: DosageSummary, { formatter, translateText }: Tex
   const dates = [...new Set([dosage.startDate, dosage.endDate])];
   return translateText('report.medicines.dosage', {
     dates: dates.map((date) => formatter.formatDate(date, 'short')).join(' – '),
-    dosage: [dosage.strength, dosage.amount].filter(Boolean).join(', ') || translateText('report.medicines.noStrength'),
+    dosage:
+      [dosage.strength, dosage.amount].filter(Boolean).join(', ') ||
+      translateText('report.medicines.noStrength'),
     takenCount: dosage.takenCount,
   });
 }
 
-function listScheduleLines({ medicine, schedule }: ReportMedicine, dateRange: DateRange, context: TextContext): string[] {
+function listScheduleLines(
+  { medicine, schedule }: ReportMedicine,
+  dateRange: DateRange,
+  context: TextContext,
+): string[] {
   const { formatter, translateText } = context;
   const { startDate, endDate } = schedule;
   const qualifiers = [
     medicine.status !== 'active' && translateText(`report.medicines.status.${medicine.status}`),
     describeFrequency(schedule, context),
-    startDate > dateRange.startDate && translateText('report.medicines.startDate', { date: formatter.formatDate(startDate, 'withYear') }),
+    startDate > dateRange.startDate &&
+      translateText('report.medicines.startDate', { date: formatter.formatDate(startDate, 'withYear') }),
     endDate && translateText('report.medicines.endDate', { date: formatter.formatDate(endDate, 'withYear') }),
   ];
   return [qualifiers.filter(Boolean).join(' · '), describeTimes(schedule, context).join(' · ')];
@@ -60,7 +74,12 @@ function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, c
 
   const numbers = isOnlyAsNeeded
     ? [asNeededCount, NOT_APPLICABLE, NOT_APPLICABLE, NOT_APPLICABLE]
-    : percentage !== null && [counts.takenCount, counts.skippedCount, counts.missedCount, markup`<b>${percentage}%</b>`];
+    : percentage !== null && [
+        counts.takenCount,
+        counts.skippedCount,
+        counts.missedCount,
+        markup`<b>${percentage}%</b>`,
+      ];
   const numberCells = numbers
     ? numbers.map((number) => markup`<td class="number">${number}</td>`)
     : markup`<td class="number" colspan="4">${translateText('report.medicines.noDoses')}</td>`;
@@ -85,7 +104,11 @@ function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, c
   };
 }
 
-export function buildMedicineTable({ medicines, dateRange }: ReportContent, width: number, context: TextContext): Block {
+export function buildMedicineTable(
+  { medicines, dateRange }: ReportContent,
+  width: number,
+  context: TextContext,
+): Block {
   const { translateText } = context;
   const footnote = translateText('report.medicines.footnote');
   const headerCells = COLUMN_NAMES.map((columnName) => {
