@@ -25,7 +25,7 @@ export default function ProgressScreen(): ReactNode {
           <Button
             label={translateText('progress.empty.action')}
             variant={emptyReason === 'noMedicines' ? 'primary' : 'tonal'}
-            onPress={() => router.navigate('/medicines/new')}
+            onPress={() => router.navigate('/medicine/new')}
           />
         </EmptyState>
       ) : (

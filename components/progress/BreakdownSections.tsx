@@ -47,7 +47,7 @@ export const BreakdownSections = memo(function BreakdownSections({
             key={group.key}
             title={group.label}
             counts={group}
-            onPress={() => router.navigate(`/medicines/${group.key}`)}
+            onPress={() => router.navigate(`/medicine/${group.key}`)}
           />
         ))}
       </Section>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { listMonths, type Month, MONTHS_PER_YEAR } from '@/lib/core/domain/time/month';
+import { getYear, listMonths, type Month, MONTHS_PER_YEAR } from '@/lib/core/domain/time/month';
 import type { CalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
@@ -16,10 +16,6 @@ interface MonthPickerDialogProps {
   calendar: CalendarMonth;
   onSelect: (month: Month) => void;
   onDismiss: () => void;
-}
-
-function getYear(month: Month): number {
-  return Number(month.slice(0, 4));
 }
 
 export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPickerDialogProps): ReactNode {

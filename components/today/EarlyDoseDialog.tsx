@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { groupBy } from '@/lib/core/domain/collections';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import type { EarlyDose } from '@/lib/core/usecases/today/findEarlyDoses';
 import { useFormatter, useServices } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';

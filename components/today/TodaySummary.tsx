@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StreakLine } from '@/components/progress/StreakLine';
 import { AppText } from '@/components/ui/AppText';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { useRuntime } from '@/lib/hooks/useAppContext';
@@ -28,6 +29,7 @@ export function TodaySummary({
             ? translateText('today.noReminder')
             : translateText('today.nextReminder', { time: formatDoseTime(nextReminderAt, display, context) })}
         </AppText>
+        <StreakLine />
       </View>
     </View>
   );

@@ -42,6 +42,7 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
   insertDefaultRecords(context);
   const synchronizer = createSynchronizer(context);
   await synchronizer.reconcile();
+  tryRefreshMonthSummaries(context);
 
   const subscriptions = [
     commitEvents.subscribe(() => tryRefreshMonthSummaries(context)),

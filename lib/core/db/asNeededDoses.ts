@@ -1,9 +1,10 @@
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, between, desc, eq, lte } from 'drizzle-orm';
 
-import type { AsNeededDose } from '@/lib/core/domain/doses/asNeededDose';
+import type { AsNeededDose, NamedAsNeededDose } from '@/lib/core/domain/doses/asNeededDose';
 
 import type { Database } from './database';
 import { asNeededDoses } from './schema/asNeededDoses';
+import { medicines } from './schema/medicines';
 
 export function selectLastAsNeededDose(
   database: Database,
@@ -20,6 +21,21 @@ export function selectLastAsNeededDose(
       .limit(1)
       .get() ?? null
   );
+}
+
+/** Both bounds are inclusive. The cross join fixes the join order, so the index bounds each medicine's scan. */
+export function selectAsNeededDosesBetween(
+  database: Database,
+  startAt: number,
+  endAt: number,
+): NamedAsNeededDose[] {
+  return database
+    .select({ dose: asNeededDoses, medicineName: medicines.name })
+    .from(medicines)
+    .crossJoin(asNeededDoses)
+    .where(and(eq(asNeededDoses.medicineId, medicines.id), between(asNeededDoses.takenAt, startAt, endAt)))
+    .orderBy(asNeededDoses.takenAt)
+    .all();
 }
 
 export function insertAsNeededDose(database: Database, dose: AsNeededDose): void {

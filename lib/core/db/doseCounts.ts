@@ -1,4 +1,4 @@
-import { and, between, eq, gt, gte, inArray, lte, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, lte, min, type SQL, sql } from 'drizzle-orm';
 
 import { type DoseCounts, ON_TIME_TOLERANCE_MS } from '@/lib/core/domain/adherence/adherence';
 import type { ScheduledTimeCounts } from '@/lib/core/domain/adherence/breakdown';
@@ -6,13 +6,12 @@ import type { DayCounts } from '@/lib/core/domain/adherence/dayCounts';
 import type { DateRange, LocalDate } from '@/lib/core/domain/time/localDate';
 
 import type { Database } from './database';
+import { isUnlogged } from './doses';
 import { doses } from './schema/doses';
 
 export interface MedicineDoseCounts extends DoseCounts {
   medicineId: string;
 }
-
-const isUnlogged = inArray(doses.state, ['pending', 'snoozed']);
 
 /** The SQL counterpart of `isExpired` and `getDoseState`. */
 function isMissed(now: number): SQL | undefined {

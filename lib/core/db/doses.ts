@@ -10,7 +10,7 @@ import type { Database } from './database';
 import { doses } from './schema/doses';
 import { medicines } from './schema/medicines';
 
-const isUnlogged = inArray(doses.state, ['pending', 'snoozed']);
+export const isUnlogged = inArray(doses.state, ['pending', 'snoozed']);
 
 /** Binds the ids as one parameter, so their count is not subject to SQLite's parameter limit. */
 function hasIdIn(doseIds: string[]): SQL {

@@ -27,10 +27,10 @@ export const progress = {
     best: 'Your best is {{count}}',
     line: '{{count}}-day streak',
     milestone: {
-      7: 'Every dose for 7 days in a row.',
-      30: 'Every dose for 30 days in a row. Nicely done.',
-      100: 'Every dose for 100 days in a row. That takes care.',
-      365: 'Every dose for 365 days in a row. Quite something.',
+      days7: 'Seven full days. Nicely done.',
+      days30: 'Thirty full days. Nicely done.',
+      days100: 'A hundred full days. That takes care.',
+      days365: 'A year’s worth of full days. Well done.',
     },
   },
   chart: {

@@ -1,4 +1,4 @@
-import { groupBy } from '@/lib/core/domain/collections';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import { formatMedicineLabel, type Medicine } from '@/lib/core/domain/medicines/medicine';
 import { getWeekday, listWeekdays, type LocalDate, type Weekday } from '@/lib/core/domain/time/localDate';
 import type { LocalTime } from '@/lib/core/domain/time/localTime';

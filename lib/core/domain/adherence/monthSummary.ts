@@ -1,4 +1,4 @@
-import { groupBy } from '@/lib/core/domain/collections';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import { DAY_MS } from '@/lib/core/domain/time/durations';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 import { getMonth, type Month } from '@/lib/core/domain/time/month';

@@ -4,3 +4,8 @@ import type { Dose } from './dose';
 export interface AsNeededDose extends Pick<Dose, 'id' | 'medicineId' | 'timeZone' | 'strength' | 'amount'> {
   takenAt: number;
 }
+
+export interface NamedAsNeededDose {
+  dose: AsNeededDose;
+  medicineName: string;
+}

@@ -1,6 +1,6 @@
-import { groupBy } from '@/lib/core/domain/collections';
 import { type Dose, formatDoseDetail } from '@/lib/core/domain/doses/dose';
 import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { Settings } from '@/lib/core/domain/settings';
 import type { TranslateText } from '@/lib/core/domain/text/translateText';

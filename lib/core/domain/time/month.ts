@@ -5,6 +5,10 @@ export type Month = LocalDate;
 
 export const MONTHS_PER_YEAR = 12;
 
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function getMonth(date: LocalDate): Month {
   return `${date.slice(0, 7)}-01`;
 }

@@ -1,5 +1,5 @@
-import { groupBy } from '@/lib/core/domain/collections';
 import { isOpen } from '@/lib/core/domain/doses/dose';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 
 import type { TodayDose } from './todayDose';

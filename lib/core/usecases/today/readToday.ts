@@ -5,8 +5,8 @@ import {
   selectNextPendingInstant,
   selectTodayDoses,
 } from '@/lib/core/db/todayDoses';
-import { groupBy } from '@/lib/core/domain/collections';
 import { isExpired } from '@/lib/core/domain/doses/dose';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
 import { hasEnded } from '@/lib/core/domain/schedules/recurrence';
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';

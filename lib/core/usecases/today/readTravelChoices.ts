@@ -1,5 +1,5 @@
-import { groupBy } from '@/lib/core/domain/collections';
 import type { Dose } from '@/lib/core/domain/doses/dose';
+import { groupBy } from '@/lib/core/domain/groupBy';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import { MINUTE_MS } from '@/lib/core/domain/time/durations';
 import { toInstant } from '@/lib/core/domain/time/wallTime';

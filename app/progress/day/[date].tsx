@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AsNeededDoseSection } from '@/components/progress/AsNeededDoseSection';
+import { formatCounts } from '@/components/progress/countsText';
+import { ScheduledDoseSections } from '@/components/progress/ScheduledDoseSections';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { getYear } from '@/lib/core/domain/time/month';
+import { readDayDoses } from '@/lib/core/usecases/progress/readDayDoses';
+import { useFormatter } from '@/lib/hooks/useAppContext';
+import { useReadModel } from '@/lib/hooks/useReadModel';
+import { translateText } from '@/lib/i18n';
+
+export default function DayDosesScreen(): ReactNode {
+  const { date } = useLocalSearchParams<{ date: string }>();
+  const day = useReadModel(readDayDoses, date);
+  const formatter = useFormatter();
+  if (!day) return <NotFoundScreen />;
+  const { today, counts, records, asNeededDoses } = day;
+
+  return (
+    <ScreenContainer
+      title={formatter.formatDate(date, getYear(date) === getYear(today) ? 'long' : 'withYear')}
+    >
+      {counts && (
+        <View>
+          <AppText weight="medium" aria-live="polite">
+            {formatCounts(counts)}
+          </AppText>
+          {records.some((record) => !record.isUpcoming) && (
+            <AppText variant="caption" color="textSecondary">
+              {translateText('progress.day.correctionHint')}
+            </AppText>
+          )}
+        </View>
+      )}
+      <ScheduledDoseSections records={records} />
+      {asNeededDoses.length > 0 && <AsNeededDoseSection doses={asNeededDoses} />}
+      {records.length + asNeededDoses.length === 0 && (
+        <EmptyState
+          icon="calendar-clear-outline"
+          title={translateText('progress.day.empty.title')}
+          message={translateText('progress.day.empty.message')}
+        />
+      )}
+    </ScreenContainer>
+  );
+}
