@@ -1,5 +1,5 @@
 import type { TextContext } from '@/lib/core/domain/text/textContext';
-import { listWeekdays, WEEKDAYS } from '@/lib/core/domain/time/localDate';
+import { listWeekdays, type LocalDate, WEEKDAYS } from '@/lib/core/domain/time/localDate';
 
 import type { Schedule } from './schedule';
 
@@ -27,4 +27,27 @@ export function describeTimes({ times, asNeededAmount }: Schedule, { formatter }
   return times.map(({ time, amount, instruction }) =>
     [formatter.formatTime(time), amount, instruction].filter(Boolean).join(', '),
   );
+}
+
+/** Returns text such as "Starts today". */
+export function describeStart(
+  { startDate }: Pick<Schedule, 'startDate'>,
+  today: LocalDate,
+  { formatter, translateText }: TextContext,
+): string {
+  const date = formatter.formatRelativeDate(startDate, today, 'inline');
+  return translateText(startDate < today ? 'medicines.schedule.started' : 'medicines.schedule.starts', {
+    date,
+  });
+}
+
+/** Returns text such as "Last day tomorrow" or "No end date". */
+export function describeEnd(
+  { endDate }: Pick<Schedule, 'endDate'>,
+  today: LocalDate,
+  { formatter, translateText }: TextContext,
+): string {
+  if (endDate === null) return translateText('medicines.schedule.noEnd');
+  const date = formatter.formatRelativeDate(endDate, today, 'inline');
+  return translateText(endDate < today ? 'medicines.schedule.ended' : 'medicines.schedule.ends', { date });
 }

@@ -1,0 +1,42 @@
+import { memo, type ReactNode, useSyncExternalStore } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { describeMedicineSave } from '@/lib/core/usecases/medicines/describeMedicineChange';
+import type { MedicineEditor } from '@/lib/core/usecases/medicines/readMedicineEditor';
+import { useRuntime } from '@/lib/hooks/useAppContext';
+
+import type { MedicineFieldProps } from './fieldProps';
+
+/** Tells what saving would do. Memoized, because each render plans the medicine's doses. */
+export const SavePreview = memo(function SavePreview({
+  control,
+  editor,
+}: MedicineFieldProps & { editor: MedicineEditor }): ReactNode {
+  const { context, revisionCounter } = useRuntime();
+  // The outcome also depends on the time and on doses that are logged while the form is open.
+  useSyncExternalStore(revisionCounter.subscribe, revisionCounter.getRevision);
+  const lines = describeMedicineSave(context, editor, useWatch({ control, name: 'schedule' }));
+  if (lines.length === 0) return null;
+
+  return (
+    <ScrollView role="status" aria-live="polite" tabIndex={0} persistentScrollbar style={styles.preview}>
+      {lines.map((line, lineIndex) => (
+        <AppText
+          key={line}
+          variant="caption"
+          color={lineIndex === lines.length - 1 ? 'textSecondary' : 'textPrimary'}
+          align="center"
+        >
+          {line}
+        </AppText>
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Leaves room for the fields above the keyboard.
+  preview: { flexGrow: 0, maxHeight: 110 },
+});
