@@ -13,6 +13,8 @@ export interface Instrument {
 export const MELODY_SECONDS = 4;
 
 export interface Score {
+  /** Equalizes the A-weighted levels, since the ear is more sensitive to the higher melodies. */
+  gainDb: number;
   instrument: Instrument;
   notes: [startSeconds: number, midiNote: number][];
 }
@@ -24,6 +26,7 @@ function spaceNotes(startSeconds: number, stepSeconds: number, midiNotes: number
 /** Keyed by file name. MIDI notes 72 to 93 span 523 to 1,760 Hz, which older ears and phone speakers handle best. */
 export const SCORES: Record<string, Score> = {
   morning_chime: {
+    gainDb: 0,
     instrument: {
       partials: [
         [1, 1],
@@ -38,6 +41,7 @@ export const SCORES: Record<string, Score> = {
     notes: spaceNotes(0, 0.55, [72, 76, 79, 84]),
   },
   soft_marimba: {
+    gainDb: 0,
     instrument: {
       partials: [
         [1, 1],
@@ -54,6 +58,7 @@ export const SCORES: Record<string, Score> = {
     ],
   },
   wren_song: {
+    gainDb: -1.9,
     instrument: {
       partials: [
         [1, 1],
@@ -72,6 +77,7 @@ export const SCORES: Record<string, Score> = {
     ],
   },
   calm_pulse: {
+    gainDb: 0.5,
     instrument: {
       partials: [
         [1, 1],

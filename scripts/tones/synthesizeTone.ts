@@ -2,7 +2,7 @@ import { type Instrument, MELODY_SECONDS, type Score } from './scores';
 
 const SAMPLE_RATE = 22_050;
 const MELODY_COUNT = 2;
-/** About −15 dBFS: the highest level at which the most percussive tone does not clip. */
+/** About −15 dBFS: the highest peak then stays about 2 dB below clipping. */
 const TARGET_RMS = 0.18;
 const WAV_HEADER_BYTE_COUNT = 44;
 
@@ -52,7 +52,7 @@ function encodeWav(samples: number[]): Buffer {
   return wav;
 }
 
-export function synthesizeTone({ instrument, notes }: Score): Buffer {
+export function synthesizeTone({ gainDb, instrument, notes }: Score): Buffer {
   const melody = Array.from({ length: MELODY_SECONDS * SAMPLE_RATE }, (_, sampleIndex) =>
     notes.reduce(
       (sum, [startSeconds, midiNote]) =>
@@ -61,6 +61,7 @@ export function synthesizeTone({ instrument, notes }: Score): Buffer {
     ),
   );
   const rms = Math.sqrt(melody.reduce((sum, sample) => sum + sample ** 2, 0) / melody.length);
-  const normalizedMelody = melody.map((sample) => (sample * TARGET_RMS) / rms);
+  const gain = (TARGET_RMS / rms) * 10 ** (gainDb / 20);
+  const normalizedMelody = melody.map((sample) => sample * gain);
   return encodeWav(Array.from({ length: MELODY_COUNT }, () => normalizedMelody).flat());
 }

@@ -18,6 +18,7 @@ export const ALLOWED_STATUS_BY_SYSTEM = {
     alarmVolume: 'allowed',
     doNotDisturb: 'allowed',
     notificationSound: 'allowed',
+    hibernation: 'allowed',
   },
   'iOS 26.1': IOS_STATUS,
   'iOS 18': { ...IOS_STATUS, systemAlarms: 'unsupported' },

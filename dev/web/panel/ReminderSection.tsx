@@ -1,6 +1,9 @@
 import { ALLOWED_STATUS_BY_SYSTEM } from '@/dev/fakes/reminders/systemStatus';
 import type { ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
+import type { AppServices } from '@/lib/core/services/appServices';
+import { useServices } from '@/lib/hooks/useAppContext';
+import { synchronizeInBackground } from '@/lib/runtime/synchronizeInBackground';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -19,7 +22,15 @@ function getSystemName({ systemAlarms }: ReminderStatus): SystemName {
   return systemAlarms === 'unsupported' ? 'iOS 18' : 'iOS 26.1';
 }
 
+async function jumpToNextReminder(services: AppServices): Promise<void> {
+  // The latest commit may not have been published yet.
+  await synchronizeInBackground(services);
+  const [nextNotification] = browserAlarmSystem.store.getState().pendingNotifications;
+  if (nextNotification) setPreviewTime(nextNotification.fireAt);
+}
+
 export function ReminderSection(): ReactNode {
+  const services = useServices();
   const { status, pendingNotifications } = useStore(browserAlarmSystem.store);
   const { isSilenced, isVisible } = useSystemUiStore();
   const nextFireAt = pendingNotifications[0]?.fireAt;
@@ -31,9 +42,7 @@ export function ReminderSection(): ReactNode {
         {pendingNotifications.length} pending
         {nextWallTime && `, next on ${nextWallTime.localDate} at ${nextWallTime.localTime}`}
       </p>
-      <button disabled={!nextFireAt} onClick={() => nextFireAt && setPreviewTime(nextFireAt)}>
-        Jump to next reminder
-      </button>
+      <button onClick={() => jumpToNextReminder(services)}>Jump to next reminder</button>
       <PanelCheckbox
         label="Silent switch"
         value={isSilenced}

@@ -89,7 +89,7 @@
   display: flex;
   flex-direction: column;
   gap: 14px;
-  padding: 0 18px 36px;
+  padding: 0 18px min(36px, 3vh);
   background: var(--background);
   color: var(--textSecondary);
   color-scheme: dark;
@@ -99,7 +99,7 @@
 
 .alarm-content {
   flex: 1;
-  padding-top: min(94px, 10vh);
+  padding-top: clamp(24px, 25vh - 118px, 94px);
   overflow-y: auto;
 }
 

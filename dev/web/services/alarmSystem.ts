@@ -48,7 +48,6 @@ function scheduleExecution({ pendingNotifications, ringingAlarm }: AlarmSystemSt
 store.setState(usePersistedState.getState());
 store.subscribe(persistState);
 store.subscribe(scheduleExecution);
-browserClock.subscribe(deliverDueReminders);
 
 /** On a phone the user then returns to the app, so the app's current lifecycle state is emitted again. */
 export function changeSystemSettings(status: ReminderStatus): void {

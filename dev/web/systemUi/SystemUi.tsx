@@ -53,8 +53,9 @@ export function mountSystemUi(services: AppServices): void {
     const { isVisible, isSilenced } = useSystemUiStore.getState();
     const hasSound = isVisible && !isSilenced && store.getState().status.notificationSound === 'allowed';
     if (hasSound && !findRingingNotification(store.getState())) playNotificationSound();
-    // Android runs its headless task after each delivery.
-    void synchronizeInBackground(services);
   });
+  // Android runs its headless task on both events. Publishing the plan delivers what the clock has passed.
+  for (const events of [deliveryEvents, services.clock])
+    events.subscribe(() => void synchronizeInBackground(services));
   createRoot(document.getElementById('system-ui') as HTMLElement).render(<SystemUi />);
 }
