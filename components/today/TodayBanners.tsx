@@ -1,11 +1,14 @@
 import { memo, type ReactNode } from 'react';
 
+import { ReminderProblemBanner } from '@/components/reminders/ReminderProblemBanner';
+
 import { TravelBanner } from './TravelNotice';
 
 /** Each banner reads its own state, and renders null when it has nothing to say. */
 export const TodayBanners = memo(function TodayBanners(): ReactNode {
   return (
     <>
+      <ReminderProblemBanner />
       <TravelBanner />
     </>
   );

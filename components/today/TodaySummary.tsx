@@ -5,6 +5,7 @@ import { StreakLine } from '@/components/progress/StreakLine';
 import { AppText } from '@/components/ui/AppText';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { useRuntime } from '@/lib/hooks/useAppContext';
+import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -17,6 +18,7 @@ export function TodaySummary({
   model: TodayModel;
 }): ReactNode {
   const { context } = useRuntime();
+  const canNotify = useReminderStatus().reminderStatus.notifications === 'allowed';
   return (
     <View style={styles.summary}>
       <ProgressRing takenCount={summary.takenCount} scheduledCount={summary.scheduledCount} />
@@ -25,7 +27,7 @@ export function TodaySummary({
           {translateText(`today.status.${summary.status}`, { count: summary.statusCount })}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {nextReminderAt === null
+          {nextReminderAt === null || !canNotify
             ? translateText('today.noReminder')
             : translateText('today.nextReminder', { time: formatDoseTime(nextReminderAt, display, context) })}
         </AppText>
