@@ -29,8 +29,8 @@ export function createFakeExpoFileSystem(rootDirectory: string) {
     write(content: string | Uint8Array) {
       fs.writeFileSync(this.uri, content);
     }
-    moveSync(destination: Entry, { overwrite = false } = {}) {
-      if (destination.exists && !overwrite) throw new Error(`${destination.uri} already exists`);
+    moveSync(destination: Entry) {
+      if (destination.exists) throw new Error(`${destination.uri} already exists`);
       fs.renameSync(this.uri, destination.uri);
       this.uri = destination.uri;
     }

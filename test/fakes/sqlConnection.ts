@@ -1,4 +1,4 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 
 import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
 
@@ -24,10 +24,17 @@ export function openSqlCipherFile(databasePath: string, hexKey: string): SqlConn
 }
 
 export function createSqlCipherConnectionFactory(databasePath: string) {
+  const stagingPath = `${databasePath}.staging`;
   return {
     databasePath,
     hasDatabase: async () => existsSync(databasePath),
     openConnection: async (hexKey: string) => openSqlCipherFile(databasePath, hexKey),
     deleteDatabase: async () => rmSync(databasePath, { force: true }),
+    async openStagingConnection(hexKey: string) {
+      rmSync(stagingPath, { force: true });
+      return openSqlCipherFile(stagingPath, hexKey);
+    },
+    promoteStagingDatabase: async () => renameSync(stagingPath, databasePath),
+    deleteStagingDatabase: async () => rmSync(stagingPath, { force: true }),
   };
 }

@@ -24,6 +24,7 @@ interface DatabasePersistence {
   loadState: () => Promise<{ databaseBytes: Uint8Array | null; journal: JournalEntry[] }>;
   /** Calls `exportDatabase` when the journal is full and a snapshot replaces it. */
   saveTransaction: (entry: JournalEntry, exportDatabase: () => Uint8Array) => void;
+  replaceDatabase: (databaseBytes: Uint8Array) => Promise<void>;
 }
 
 const SNAPSHOT_KEY = 'database';
@@ -94,6 +95,10 @@ export async function createDatabasePersistence(hexKey: string): Promise<Databas
         snapshot &&
         (await crypto.subtle.decrypt({ name: 'AES-GCM', iv: snapshot.iv }, snapshotKey, snapshot.ciphertext));
       return { databaseBytes: plaintext ? new Uint8Array(plaintext) : null, journal: readJournal() };
+    },
+    async replaceDatabase(databaseBytes) {
+      await deleteStoredDatabase();
+      await writeSnapshot(databaseBytes, 0);
     },
     saveTransaction(entry, exportDatabase) {
       const entryText = JSON.stringify(entry);

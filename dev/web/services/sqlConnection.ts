@@ -4,7 +4,7 @@ import type {
   SqlResult,
   SqlValue,
 } from '@/lib/core/services/sqlConnection';
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import {
   createDatabasePersistence,
@@ -31,8 +31,12 @@ function isWrite(sqlText: string, { changeCount }: SqlResult): boolean {
   return /^\s*(insert|update|delete)/i.test(sqlText) ? changeCount > 0 : !/^\s*select/i.test(sqlText);
 }
 
+function loadSqlJs(): Promise<SqlJsStatic> {
+  return initSqlJs({ locateFile: (fileName) => `/${fileName}` });
+}
+
 async function openConnection(hexKey: string): Promise<SqlConnection> {
-  const sqlJs = await initSqlJs({ locateFile: (fileName) => `/${fileName}` });
+  const sqlJs = await loadSqlJs();
   const loadStartTime = performance.now();
   const persistence = await createDatabasePersistence(hexKey);
   const database = await persistence.loadState().then(({ databaseBytes, journal }) => {
@@ -79,8 +83,34 @@ async function openConnection(hexKey: string): Promise<SqlConnection> {
   };
 }
 
+/** The closed staging database. It exists only in memory. */
+let stagingDatabase: { hexKey: string; databaseBytes: Uint8Array } | null = null;
+
+async function openStagingConnection(hexKey: string): Promise<SqlConnection> {
+  assertDiskSpace();
+  const database = new (await loadSqlJs()).Database();
+  return {
+    execute: (sqlText, parameters = []) => executeStatement(database, sqlText, parameters),
+    isCipherActive: () => true,
+    close() {
+      stagingDatabase = { hexKey, databaseBytes: database.export() };
+      database.close();
+    },
+  };
+}
+
 export const browserSqlConnectionFactory: SqlConnectionFactory = {
   hasDatabase: hasStoredDatabase,
   openConnection,
   deleteDatabase: deleteStoredDatabase,
+  openStagingConnection,
+  async promoteStagingDatabase() {
+    if (!stagingDatabase) throw new Error('No staging database exists');
+    const { hexKey, databaseBytes } = stagingDatabase;
+    stagingDatabase = null;
+    await (await createDatabasePersistence(hexKey)).replaceDatabase(databaseBytes);
+  },
+  async deleteStagingDatabase() {
+    stagingDatabase = null;
+  },
 };

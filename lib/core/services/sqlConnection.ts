@@ -20,4 +20,9 @@ export interface SqlConnectionFactory {
   openConnection: (hexKey: string) => Promise<SqlConnection>;
   /** Every connection must be closed first. */
   deleteDatabase: () => Promise<void>;
+  /** Opens an empty second database, in which a restore is prepared. The main database must exist. */
+  openStagingConnection: (hexKey: string) => Promise<SqlConnection>;
+  /** Replaces the main database with the staging database. Every connection must be closed first. */
+  promoteStagingDatabase: () => Promise<void>;
+  deleteStagingDatabase: () => Promise<void>;
 }

@@ -2,16 +2,20 @@ import { selectPhotoFileNames } from '@/lib/core/db/photos';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 /**
- * Deletes unreferenced photos and cached plaintext. It must not run while a medicine form is open, whose new
- * photo is not referenced yet. Never rejects.
+ * Deletes unreferenced photos, cached plaintext and an interrupted restore's database. It must not run while a
+ * medicine form is open, whose new photo is not referenced yet. Never rejects.
  */
 export async function deleteResidualFiles({
   database,
-  services: { fileStore },
+  services: { fileStore, sqlConnectionFactory },
 }: UseCaseContext): Promise<void> {
   try {
     const referencedFileNames = new Set(selectPhotoFileNames(database));
-    const [fileNames] = await Promise.all([fileStore.listFileNames(), fileStore.clearCache()]);
+    const [fileNames] = await Promise.all([
+      fileStore.listFileNames(),
+      fileStore.clearCache(),
+      sqlConnectionFactory.deleteStagingDatabase(),
+    ]);
     for (const fileName of fileNames) {
       if (!referencedFileNames.has(fileName)) await fileStore.deleteFile(fileName);
     }

@@ -16,9 +16,8 @@ async function loadDatabaseKey({ crypto, keyStore, sqlConnectionFactory }: AppSe
   return generatedKey;
 }
 
-/** Opens and migrates the encrypted database. There is no unencrypted fallback. */
-export async function openDatabase(services: AppServices): Promise<SqlConnection> {
-  const connection = await services.sqlConnectionFactory.openConnection(await loadDatabaseKey(services));
+/** Verifies the cipher and migrates, or closes `connection` and throws. There is no unencrypted fallback. */
+export function initializeConnection(connection: SqlConnection): SqlConnection {
   try {
     if (!connection.isCipherActive())
       throw new StorageError('cipherInactive', 'The connection has no cipher');
@@ -28,4 +27,9 @@ export async function openDatabase(services: AppServices): Promise<SqlConnection
     connection.close();
     throw error;
   }
+}
+
+export async function openDatabase(services: AppServices): Promise<SqlConnection> {
+  const hexKey = await loadDatabaseKey(services);
+  return initializeConnection(await services.sqlConnectionFactory.openConnection(hexKey));
 }

@@ -1,0 +1,54 @@
+/** Whole-table access for backup, restore and export. Values are as SQLite stores them, without Drizzle's mapping. */
+import { sql } from 'drizzle-orm';
+
+import type { SqlConnection, SqlValue } from '@/lib/core/services/sqlConnection';
+
+import type { Database } from './database';
+
+/** With SQLite's limit of 32,766 parameters, one INSERT holds a page of up to 65 columns. */
+export const MAX_PAGE_ROW_COUNT = 500;
+
+export interface RowPage {
+  tableName: string;
+  columnNames: string[];
+  rows: SqlValue[][];
+}
+
+export function countRows(database: Database, tableName: string): number {
+  return database.values<[number]>(sql`select count(*) from ${sql.identifier(tableName)}`)[0]?.[0] ?? 0;
+}
+
+/** Returns a number that changes with every write on this connection. */
+export function countTotalChanges(database: Database): number {
+  return database.values<[number]>(sql`select total_changes()`)[0]?.[0] ?? 0;
+}
+
+/** Yields the rows in insertion order. Each page is a separate query, so the caller can await between pages. */
+export function* iterateRowPages(
+  database: Database,
+  tableName: string,
+  columnNames: string[],
+): Generator<RowPage> {
+  const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
+  let lastRowId: SqlValue = 0;
+  for (;;) {
+    const rows: SqlValue[][] = database.values(
+      sql`select ${columns}, rowid from ${sql.identifier(tableName)} where rowid > ${lastRowId} order by rowid limit ${MAX_PAGE_ROW_COUNT}`,
+    );
+    if (rows.length === 0) return;
+    for (const row of rows) lastRowId = row.pop() ?? null;
+    yield { tableName, columnNames, rows };
+  }
+}
+
+/**
+ * `tableName` and `columnNames` must be names from the schema. Drizzle is bypassed because its query builder
+ * takes longer per value than SQLite takes to insert it.
+ */
+export function insertRowPage(connection: SqlConnection, { tableName, columnNames, rows }: RowPage): void {
+  const rowPlaceholders = `(${columnNames.map(() => '?').join()})`;
+  connection.execute(
+    `insert into "${tableName}" ("${columnNames.join('", "')}") values ${rows.map(() => rowPlaceholders).join()}`,
+    ([] as SqlValue[]).concat(...rows),
+  );
+}
