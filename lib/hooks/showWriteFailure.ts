@@ -3,13 +3,9 @@ import { translateText } from '@/lib/i18n';
 
 import { showMessage } from './prompts';
 
-/** Shows `defaultText` unless the disk is full. The error's own text is never shown: it can quote records. */
-export function showWriteFailure(
-  error: unknown,
-  defaultText: { title: string; message: string },
-): Promise<void> {
-  const isDiskFull = getStorageErrorCode(error) === 'diskFull';
-  return showMessage(
-    isDiskFull ? { ...defaultText, message: translateText('storage.diskFull') } : defaultText,
-  );
+/** Shows `text`, with the cause when it is known. The error's own text is never shown: it can quote records. */
+export function showWriteFailure(error: unknown, text: { title: string; message: string }): Promise<void> {
+  const code = getStorageErrorCode(error);
+  const hasKnownCause = code === 'diskFull' || code === 'corruptFile';
+  return showMessage(hasKnownCause ? { ...text, message: translateText(`storage.${code}`) } : text);
 }

@@ -4,6 +4,8 @@ import type { SqlConnection } from '@/lib/core/services/sqlConnection';
 import { StorageError } from './storageError';
 import { createTransactionRunner } from './transaction';
 
+export const SCHEMA_VERSION = bundledMigrations.length;
+
 /** The SQL statements of one schema version. */
 export type Migration = readonly string[];
 

@@ -36,3 +36,7 @@ export function getStorageErrorCode(error: unknown): StorageErrorCode {
   if (hasMessage(error, CORRUPT_FILE_PATTERN)) return 'corruptFile';
   return error instanceof StorageError ? error.code : 'unknown';
 }
+
+export function isConstraintViolation(error: unknown): boolean {
+  return hasMessage(error, /constraint failed/i);
+}

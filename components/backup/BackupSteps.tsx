@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+
+import { generatePasscode } from '@/lib/core/crypto/passcode';
+import type { PasscodeKind } from '@/lib/core/crypto/passcodeForm';
+import type { BackupFile } from '@/lib/core/usecases/backup/createBackup';
+import { useServices } from '@/lib/hooks/useAppContext';
+
+import { ChoosePasscodeStep } from './ChoosePasscodeStep';
+import { RetypePasscodeStep } from './RetypePasscodeStep';
+import { ShareBackupStep } from './ShareBackupStep';
+
+export function BackupSteps(): ReactNode {
+  const { crypto } = useServices();
+  const [generatedPasscode] = useState(() => generatePasscode(crypto));
+  const [kind, setKind] = useState<PasscodeKind>('passcode');
+  const [chosenPasscode, setChosenPasscode] = useState<string | null>(null);
+  const [backupFile, setBackupFile] = useState<BackupFile | null>(null);
+
+  if (backupFile) return <ShareBackupStep backupFile={backupFile} />;
+  return chosenPasscode === null ? (
+    <ChoosePasscodeStep
+      kind={kind}
+      generatedPasscode={generatedPasscode}
+      onKindChange={setKind}
+      onChoose={setChosenPasscode}
+    />
+  ) : (
+    <RetypePasscodeStep
+      kind={kind}
+      expectedPasscode={chosenPasscode}
+      onBack={() => setChosenPasscode(null)}
+      onCreated={setBackupFile}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { type BackupFile, recordBackup } from '@/lib/core/usecases/backup/createBackup';
+import { navigateBack } from '@/lib/hooks/navigateBack';
+import { showWriteFailure } from '@/lib/hooks/showWriteFailure';
+import { useServices } from '@/lib/hooks/useAppContext';
+import { useCommand } from '@/lib/hooks/useCommand';
+import { translateText } from '@/lib/i18n';
+
+export function ShareBackupStep({ backupFile }: { backupFile: BackupFile }): ReactNode {
+  const { fileSharing } = useServices();
+  const runRecordBackup = useCommand(recordBackup);
+  const [stage, setStage] = useState<'ready' | 'shared'>('ready');
+
+  async function shareBackup(): Promise<void> {
+    try {
+      await fileSharing.shareFile(backupFile);
+      setStage('shared');
+    } catch (error) {
+      await showWriteFailure(error, translateText('backup.failed', { returnObjects: true }));
+    }
+  }
+
+  async function confirmSaved(): Promise<void> {
+    if ((await runRecordBackup(backupFile.createdAt)).isSuccess) navigateBack();
+  }
+
+  return (
+    <EmptyState
+      icon="document-lock-outline"
+      title={translateText(`backup.${stage}.title`)}
+      message={translateText(`backup.${stage}.message`, { fileName: backupFile.fileName })}
+    >
+      {stage === 'shared' && <Button label={translateText('backup.shared.confirm')} onPress={confirmSaved} />}
+      <Button
+        variant={stage === 'ready' ? 'primary' : 'secondary'}
+        icon="share-outline"
+        label={translateText(`backup.${stage}.share`)}
+        onPress={shareBackup}
+      />
+    </EmptyState>
+  );
+}

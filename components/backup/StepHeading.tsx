@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/lib/theme/layout';
+
+export function StepHeading({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <View aria-live="polite" style={{ gap: SPACING.sm }}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText color="textSecondary">{message}</AppText>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { createPasscodeSchema, type PasscodeKind } from '@/lib/core/crypto/passcodeForm';
+import { useExclusiveHandler } from '@/lib/hooks/useExclusiveHandler';
+import { translateText } from '@/lib/i18n';
+
+interface PasscodeFormProps {
+  kind: PasscodeKind;
+  submitLabel: string;
+  /** Receives the normalized text, and a function that shows a message beside the field. */
+  onSubmit: (passcode: string, showError: (message: string) => void) => unknown;
+}
+
+export function PasscodeForm({ kind, submitLabel, onSubmit }: PasscodeFormProps): ReactNode {
+  const [isRevealed, setIsRevealed] = useState(false);
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { passcode: '' },
+    resolver: zodResolver(createPasscodeSchema(kind, translateText)),
+  });
+  const { runHandler: submitForm } = useExclusiveHandler(
+    handleSubmit(({ passcode }) => onSubmit(passcode, (message) => setError('passcode', { message }))),
+  );
+  const isPassphrase = kind === 'passphrase';
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="passcode"
+        label={translateText(`passcode.label.${kind}`)}
+        autoFocus
+        autoCapitalize="none"
+        inputMode={isPassphrase ? 'text' : 'numeric'}
+        secureTextEntry={isPassphrase && !isRevealed}
+        onSubmitEditing={submitForm}
+        trailing={
+          isPassphrase && (
+            <IconButton
+              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+              accessibilityLabel={translateText(isRevealed ? 'passcode.hide' : 'passcode.show')}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          )
+        }
+      />
+      <Button label={submitLabel} onPress={submitForm} />
+    </>
+  );
+}

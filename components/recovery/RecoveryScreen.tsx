@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+
+import { RestoreSteps } from '@/components/backup/RestoreSteps';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { OverlayHost } from '@/components/ui/Overlay';
+import { PromptHost } from '@/components/ui/PromptHost';
+import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import type { StorageErrorCode } from '@/lib/core/db/storageError';
+import { useDeleteAllData } from '@/lib/hooks/useDeleteAllData';
+import { useRestartRuntime } from '@/lib/hooks/useRestartRuntime';
+import { translateText } from '@/lib/i18n';
+
+/** Replaces the whole app, navigator included, while the database cannot be opened. */
+export function RecoveryScreen({ errorCode }: { errorCode: StorageErrorCode }): ReactNode {
+  const restartRuntime = useRestartRuntime();
+  const deleteAllData = useDeleteAllData();
+  const [isRestoring, setIsRestoring] = useState(false);
+  const text = translateText('storage.recovery', { returnObjects: true });
+
+  return (
+    <OverlayHost>
+      {isRestoring ? (
+        <ScreenContainer
+          key="restore"
+          isRoot
+          title={translateText('restore.title')}
+          headerAction={
+            <Button
+              variant="text"
+              label={translateText('common.cancel')}
+              onPress={() => setIsRestoring(false)}
+            />
+          }
+        >
+          <RestoreSteps database={null} />
+        </ScreenContainer>
+      ) : (
+        <ScreenContainer isRoot>
+          <EmptyState
+            icon="key-outline"
+            title={text.title}
+            message={`${text.causes[errorCode]}\n\n${text.unchanged}`}
+          >
+            <Button label={translateText('common.tryAgain')} onPress={() => restartRuntime()} />
+            <Button
+              variant="secondary"
+              label={translateText('restore.title')}
+              onPress={() => setIsRestoring(true)}
+            />
+            <Button variant="destructive" label={text.startFresh} onPress={deleteAllData} />
+          </EmptyState>
+          <Banner {...text.reminders} />
+        </ScreenContainer>
+      )}
+      <PromptHost />
+    </OverlayHost>
+  );
+}
