@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DataSection } from '@/components/backup/DataSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
 import { RemindersSection } from '@/components/settings/RemindersSection';
@@ -14,6 +15,7 @@ export default function SettingsScreen(): ReactNode {
       <RemindersSection />
       <UnitsSection />
       <PrivacySection />
+      <DataSection />
       <SubscriptionSection />
       <AboutSection />
     </ScreenContainer>

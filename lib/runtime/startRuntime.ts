@@ -3,8 +3,10 @@ import { createTransactionRunner } from '@/lib/core/db/transaction';
 import { createEventEmitter } from '@/lib/core/domain/eventEmitter';
 import { createDisplayFormatter, type DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { AppServices } from '@/lib/core/services/appServices';
+import type { SqlConnection } from '@/lib/core/services/sqlConnection';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
+import { deleteResidualFiles } from '@/lib/core/usecases/storage/deleteResidualFiles';
 import { openDatabase } from '@/lib/core/usecases/storage/openDatabase';
 import { translateText } from '@/lib/i18n';
 
@@ -24,9 +26,9 @@ export interface Runtime {
 }
 
 const runtimeByServices = new WeakMap<AppServices, Promise<Runtime>>();
+const stoppedTaskByServices = new WeakMap<AppServices, Promise<void>>();
 
-async function createRuntime(services: AppServices): Promise<Runtime> {
-  const connection = await openDatabase(services);
+async function createRuntime(services: AppServices, connection: SqlConnection): Promise<Runtime> {
   const commitEvents = createEventEmitter();
   const revisionCounter = createRevisionCounter();
   const createFormatter = (): DisplayFormatter =>
@@ -40,6 +42,7 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
     formatter: createFormatter(),
   };
   insertDefaultRecords(context);
+  void deleteResidualFiles(context);
   const synchronizer = createSynchronizer(context);
   await synchronizer.reconcile();
   tryRefreshMonthSummaries(context);
@@ -67,13 +70,34 @@ async function createRuntime(services: AppServices): Promise<Runtime> {
   return { context, revisionCounter, synchronizer, stop: () => (shutdown ??= shutDown()) };
 }
 
+async function openRuntime(services: AppServices): Promise<Runtime> {
+  const connection = await openDatabase(services);
+  return createRuntime(services, connection).catch((error: unknown) => {
+    connection.close();
+    throw error;
+  });
+}
+
 /** Starts the runtime once per process, outside React. Screens and headless tasks both await it. */
 export function startRuntime(services: AppServices): Promise<Runtime> {
+  const stoppedTask = stoppedTaskByServices.get(services);
+  if (stoppedTask) return Promise.allSettled([stoppedTask]).then(() => startRuntime(services));
+
   let runtime = runtimeByServices.get(services);
   if (!runtime) {
-    runtime = createRuntime(services);
+    runtime = openRuntime(services);
     runtimeByServices.set(services, runtime);
     runtime.catch(() => runtimeByServices.delete(services));
   }
   return runtime;
+}
+
+/** Stops the runtime and runs `task`. Until it settles, `startRuntime` waits, so the database stays closed. */
+export function runWhileStopped(services: AppServices, task?: () => Promise<void>): Promise<void> {
+  const stoppedTask = Promise.allSettled([runtimeByServices.get(services)])
+    .then(([start]) => (start.status === 'fulfilled' ? start.value?.stop() : undefined))
+    .then(task)
+    .finally(() => stoppedTaskByServices.delete(services));
+  stoppedTaskByServices.set(services, stoppedTask);
+  return stoppedTask;
 }

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { assertAndroidAlarms } from './assertions/androidAlarms';
 import { assertIosAlarms } from './assertions/iosAlarms';
 import { assertAndroidPermissions, assertIosPermissions } from './assertions/permissions';
+import { assertAndroidStorage, assertIosStorage } from './assertions/storage';
 import { assertTones } from './assertions/tones';
 import { readNativeProject } from './nativeProject';
 import { runTool } from './runTool';
@@ -14,6 +15,8 @@ const ASSERTIONS = [
   assertIosPermissions,
   assertAndroidAlarms,
   assertIosAlarms,
+  assertAndroidStorage,
+  assertIosStorage,
   assertTones,
 ];
 
