@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { resolveTakenAt } from '@/lib/core/domain/doses/resolveTakenAt';
+import { resolveEditedInstant } from '@/lib/core/domain/time/resolveEditedInstant';
 import { getUtcOffset, type TimeZone, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
 import { useServices } from '@/lib/hooks/useAppContext';
 
@@ -31,9 +31,10 @@ export function useTakenAtInput(defaultInstant: number, timeZone: TimeZone): Tak
       setHasError(false);
     },
     validateInstant() {
-      const takenAt = resolveTakenAt(wallTime, initialInstant, timeZone, clock.getTime());
-      setHasError(takenAt === null);
-      return takenAt;
+      const takenAt = resolveEditedInstant(wallTime, initialInstant, timeZone);
+      const isFuture = takenAt > clock.getTime();
+      setHasError(isFuture);
+      return isFuture ? null : takenAt;
     },
   };
 }

@@ -2,6 +2,7 @@ import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
+import { TapGuardView } from '@/components/ui/TapGuardView';
 import { findCurrentGroup } from '@/lib/core/domain/today/doseGroup';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { translateText } from '@/lib/i18n';
@@ -9,7 +10,6 @@ import { SPACING } from '@/lib/theme/layout';
 
 import { AsNeededRow } from './AsNeededRow';
 import { DoseGroupSection } from './DoseGroupSection';
-import { TapGuardView } from './TapGuardView';
 import { TodayEmptyState } from './TodayEmptyState';
 import { useDoseActions } from './useDoseActions';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,10 +7,6 @@ import { groupBy } from '@/lib/core/domain/groupBy';
 import type { EarlyDose } from '@/lib/core/usecases/today/findEarlyDoses';
 import { useFormatter, useServices } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
-import { SPACING } from '@/lib/theme/layout';
-
-import { useAreTapsBlocked } from './doubleTapGuard';
-import { TapGuardView } from './TapGuardView';
 
 export interface EarlyAction {
   actionType: 'take' | 'skip';
@@ -34,7 +29,6 @@ export function EarlyDoseDialog({
 }: EarlyDoseDialogProps): ReactNode {
   const formatter = useFormatter();
   const { clock } = useServices();
-  const areTapsBlocked = useAreTapsBlocked();
   const formatTime = (instant: number): string => formatter.formatInstantTime(instant, clock.getTimeZone());
 
   const logSentences = [...groupBy(earlyDoses, ({ lastLoggedAt }) => formatTime(lastLoggedAt))].map(
@@ -50,16 +44,10 @@ export function EarlyDoseDialog({
   });
 
   return (
-    <Dialog title={translateText('today.earlyDose.title')} onDismiss={() => !areTapsBlocked && onDismiss()}>
+    <Dialog title={translateText('today.earlyDose.title')} onDismiss={onDismiss}>
       <AppText>{[...logSentences, question].join(' ')}</AppText>
-      <TapGuardView style={styles.buttons}>
-        <Button label={translateText(`today.earlyDose.confirm.${actionType}`)} onPress={onConfirm} />
-        <Button variant="text" label={translateText('common.cancel')} onPress={onDismiss} />
-      </TapGuardView>
+      <Button label={translateText(`today.earlyDose.confirm.${actionType}`)} onPress={onConfirm} />
+      <Button variant="text" label={translateText('common.cancel')} onPress={onDismiss} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: SPACING.md },
-});

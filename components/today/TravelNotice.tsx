@@ -8,11 +8,11 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { formatTimeZoneName } from '@/lib/core/domain/time/timeZoneName';
 import { readTravelStatus, type TravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
+import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
-import { blockTaps } from './doubleTapGuard';
 import { TravelChoices } from './TravelChoices';
 
 function getPromptText({

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { create } from 'zustand';
 
 import type { DoseActionType } from '@/lib/core/domain/doses/doseAction';
-
-const DOUBLE_TAP_WINDOW_MS = 500;
+import { areTapsBlocked, DOUBLE_TAP_WINDOW_MS } from '@/lib/hooks/tapBlocking';
 
 export type RowActionType = DoseActionType | 'undo';
 
@@ -16,11 +15,9 @@ interface RowAction {
 
 interface GuardState {
   recentActions: RowAction[];
-  /** The number of `blockTaps` calls within the double-tap window. */
-  blockCount: number;
 }
 
-const useGuardStore = create<GuardState>(() => ({ recentActions: [], blockCount: 0 }));
+const useGuardStore = create<GuardState>(() => ({ recentActions: [] }));
 let unfreezeTimer: ReturnType<typeof setTimeout> | undefined;
 
 function findRecentAction({ recentActions }: GuardState, rowId: string): RowActionType | undefined {
@@ -34,25 +31,12 @@ export function freezeLayout(action: RowAction): void {
   unfreezeTimer = setTimeout(() => useGuardStore.setState({ recentActions: [] }), DOUBLE_TAP_WINDOW_MS);
 }
 
-/** Blocks every tap for the double-tap window. For a tap that puts other controls under the finger. */
-export function blockTaps(): void {
-  const addBlocks = (count: number): void =>
-    useGuardStore.setState(({ blockCount }) => ({ blockCount: blockCount + count }));
-  addBlocks(1);
-  setTimeout(() => addBlocks(-1), DOUBLE_TAP_WINDOW_MS);
-}
-
 export function isRowLocked(rowId: string): boolean {
-  const state = useGuardStore.getState();
-  return state.blockCount > 0 || findRecentAction(state, rowId) !== undefined;
+  return areTapsBlocked() || findRecentAction(useGuardStore.getState(), rowId) !== undefined;
 }
 
 export function useRecentAction(rowId: string): RowActionType | undefined {
   return useGuardStore((state) => findRecentAction(state, rowId));
-}
-
-export function useAreTapsBlocked(): boolean {
-  return useGuardStore(({ blockCount }) => blockCount > 0);
 }
 
 export function useIsLayoutFrozen(): boolean {

@@ -3,10 +3,11 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { DoseCorrectionDialog } from '@/components/doses/DoseCorrectionDialog';
 import type { TodayDose } from '@/lib/core/domain/today/todayDose';
 import { findEarlyDoses } from '@/lib/core/usecases/today/findEarlyDoses';
+import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
 
-import { blockTaps, isRowLocked, type RowActionType } from './doubleTapGuard';
+import { isRowLocked, type RowActionType } from './doubleTapGuard';
 import { type EarlyAction, EarlyDoseDialog } from './EarlyDoseDialog';
 import { applyRowAction } from './rowCommands';
 

@@ -10,6 +10,7 @@ import { useColors } from '@/lib/theme/useColors';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { OverlayPortal } from './Overlay';
+import { TapGuardView } from './TapGuardView';
 
 interface DialogProps {
   title: string;
@@ -21,7 +22,9 @@ interface DialogProps {
 export function Dialog(props: DialogProps): ReactNode {
   return (
     <OverlayPortal>
-      <DialogSheet {...props} />
+      <TapGuardView style={StyleSheet.absoluteFill}>
+        <DialogSheet {...props} />
+      </TapGuardView>
     </OverlayPortal>
   );
 }

@@ -1,6 +1,6 @@
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
-import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import { translateText } from '@/lib/i18n';
 
@@ -10,9 +10,5 @@ export function formatReadingTime(
   today: LocalDate,
   formatter: DisplayFormatter,
 ): string {
-  const { localDate, localTime } = toWallTime(takenAt, timeZone);
-  return translateText('vitals.dateAndTime', {
-    date: formatter.formatRelativeDate(localDate, today),
-    time: formatter.formatTime(localTime),
-  });
+  return formatRelativeInstant(takenAt, timeZone, today, { formatter, translateText });
 }

@@ -19,10 +19,9 @@ function requestRemovalKind(name: string): Promise<'archive' | 'delete' | null> 
   return requestChoice({
     title: translateText('medicines.removal.title', { name }),
     message: translateText('medicines.removal.message'),
-    // Delete comes first, so that a double tap on it cannot reach the button of `confirmDeletion`.
     choices: [
-      { value: 'delete', label: translateText('medicines.removal.delete'), variant: 'destructive' },
       { value: 'archive', label: translateText('medicines.removal.archive') },
+      { value: 'delete', label: translateText('medicines.removal.delete'), variant: 'destructive' },
     ],
   });
 }

@@ -6,6 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { describeMedicineSave } from '@/lib/core/usecases/medicines/describeMedicineChange';
 import type { MedicineEditor } from '@/lib/core/usecases/medicines/readMedicineEditor';
 import { useRuntime } from '@/lib/hooks/useAppContext';
+import { SPACING } from '@/lib/theme/layout';
+import { useColors } from '@/lib/theme/useColors';
 
 import type { MedicineFieldProps } from './fieldProps';
 
@@ -14,6 +16,7 @@ export const SavePreview = memo(function SavePreview({
   control,
   editor,
 }: MedicineFieldProps & { editor: MedicineEditor }): ReactNode {
+  const colors = useColors();
   const { context, revisionCounter } = useRuntime();
   // The outcome also depends on the time and on doses that are logged while the form is open.
   useSyncExternalStore(revisionCounter.subscribe, revisionCounter.getRevision);
@@ -21,7 +24,13 @@ export const SavePreview = memo(function SavePreview({
   if (lines.length === 0) return null;
 
   return (
-    <ScrollView role="status" aria-live="polite" tabIndex={0} persistentScrollbar style={styles.preview}>
+    <ScrollView
+      role="status"
+      aria-live="polite"
+      tabIndex={0}
+      persistentScrollbar
+      style={[styles.preview, { borderTopColor: colors.divider }]}
+    >
       {lines.map((line, lineIndex) => (
         <AppText
           key={line}
@@ -37,6 +46,12 @@ export const SavePreview = memo(function SavePreview({
 });
 
 const styles = StyleSheet.create({
-  // Leaves room for the fields above the keyboard.
-  preview: { flexGrow: 0, maxHeight: 110 },
+  preview: {
+    flexGrow: 0,
+    // Leaves room for the fields above the keyboard.
+    maxHeight: 148,
+    marginTop: -SPACING.md,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });

@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldContainer, FieldError } from '@/components/ui/FieldContainer';
+import { TapGuardView } from '@/components/ui/TapGuardView';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { ScheduledTime } from '@/lib/core/domain/schedules/schedule';
 import { sortScheduledTimes } from '@/lib/core/domain/schedules/scheduleForm';
 import { listPresetTimes, TIME_PRESETS, suggestNextTime } from '@/lib/core/domain/schedules/suggestTimes';
 import type { LocalTime } from '@/lib/core/domain/time/localTime';
+import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -34,9 +36,11 @@ export function TimesField({
   const omitTime = (omittedIndex: number): ScheduledTime[] =>
     scheduledTimes.filter((_, index) => index !== omittedIndex);
 
-  function applyPreset(times: LocalTime[]): void {
+  /** Another row's Remove button can move under the finger, so a double tap must not reach it. */
+  function replaceTimes(newTimes: ScheduledTime[]): void {
     Keyboard.dismiss();
-    onChange(times.map(createScheduledTime));
+    blockTaps();
+    onChange(newTimes);
   }
 
   function renderDialog(index: number): ReactNode {
@@ -54,7 +58,7 @@ export function TimesField({
   }
 
   return (
-    <View>
+    <TapGuardView>
       {scheduledTimes.length === 0 && (
         <FieldContainer label={translateText('medicines.times.presetsLabel')}>
           <WrappingRow>
@@ -63,7 +67,7 @@ export function TimesField({
                 key={preset}
                 variant="secondary"
                 label={translateText(`medicines.times.presets.${preset}`)}
-                onPress={() => applyPreset(listPresetTimes(preset, timesInUse))}
+                onPress={() => replaceTimes(listPresetTimes(preset, timesInUse).map(createScheduledTime))}
               />
             ))}
           </WrappingRow>
@@ -74,7 +78,7 @@ export function TimesField({
           key={scheduledTime.time}
           scheduledTime={scheduledTime}
           onEdit={() => setEditedIndex(index)}
-          onRemove={() => onChange(omitTime(index))}
+          onRemove={() => replaceTimes(omitTime(index))}
         />
       ))}
       <FieldAnchor ref={ref}>
@@ -88,7 +92,7 @@ export function TimesField({
         <FieldError message={fieldState.error?.message} />
       </FieldAnchor>
       {editedIndex !== null && renderDialog(editedIndex)}
-    </View>
+    </TapGuardView>
   );
 }
 

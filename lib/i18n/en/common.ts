@@ -17,6 +17,7 @@ export const common = {
   minuteCount_one: '{{count}} minute',
   minuteCount_other: '{{count}} minutes',
   textTooLong: 'Use at most {{maxLength, number}} characters. This has {{length, number}}.',
+  dateAndTime: { standalone: '{{date}}, {{time}}', inline: '{{date}} at {{time}}' },
   relativeDate: {
     standalone: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
     inline: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow' },

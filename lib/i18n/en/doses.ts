@@ -1,5 +1,4 @@
 export const doses = {
-  dateAndTime: { standalone: '{{date}}, {{time}}', inline: '{{date}} at {{time}}' },
   state: { taken: 'Taken', skipped: 'Skipped', missed: 'Missed', unlogged: 'Not logged' },
   status: {
     taken: 'Taken at {{time}}',

@@ -28,7 +28,6 @@ export const vitals = {
   addReading: 'Add a reading',
   noReadings: 'No readings yet',
   outsideTarget: 'Outside target',
-  dateAndTime: '{{date}}, {{time}}',
   noneEnabled: {
     title: 'No vitals are turned on',
     message: 'Choose what you would like to keep track of.',

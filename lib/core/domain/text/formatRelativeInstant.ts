@@ -12,7 +12,7 @@ export function formatRelativeInstant(
   position: 'standalone' | 'inline' = 'standalone',
 ): string {
   const { localDate, localTime } = toWallTime(instant, timeZone);
-  return translateText(`doses.dateAndTime.${position}`, {
+  return translateText(`common.dateAndTime.${position}`, {
     date: formatter.formatRelativeDate(localDate, today, position),
     time: formatter.formatTime(localTime),
   });

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import { createOptionalTextSchema } from '@/lib/core/domain/text/textSchema';
-import { toInstant, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
+import { resolveEditedInstant } from '@/lib/core/domain/time/resolveEditedInstant';
+import { toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
 
 import { hasTwoValues, type Vital } from './resolveVital';
 import { createValueSchema, formatFieldText } from './valueSchema';
@@ -59,13 +60,6 @@ export function createReadingSchema(
     );
   }
 
-  function resolveInstant(wallTime: WallTime): number {
-    const { localDate, localTime } = toWallTime(draft.takenAt, draft.timeZone);
-    // An unchanged wall time keeps its instant, which matters in the repeated hour at the end of DST.
-    const isUnchanged = wallTime.localDate === localDate && wallTime.localTime === localTime;
-    return isUnchanged ? draft.takenAt : toInstant(wallTime, draft.timeZone);
-  }
-
   return z
     .object({
       value1: createRequiredValueSchema(0, draft.value1),
@@ -74,7 +68,7 @@ export function createReadingSchema(
         : z.string().transform(() => null),
       takenAt: z
         .object({ localDate: z.string(), localTime: z.string() })
-        .transform(resolveInstant)
+        .transform((wallTime) => resolveEditedInstant(wallTime, draft.takenAt, draft.timeZone))
         .refine(
           (takenAt) => takenAt === draft.takenAt || takenAt <= getTime(),
           translateText('vitals.errors.futureTime'),

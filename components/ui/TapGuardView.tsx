@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useAreTapsBlocked } from './doubleTapGuard';
+import { useAreTapsBlocked } from '@/lib/hooks/tapBlocking';
 
 interface TapGuardViewProps {
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
