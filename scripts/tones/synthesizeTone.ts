@@ -1,5 +1,7 @@
 import { type Instrument, MELODY_SECONDS, type Score } from './scores';
 
+const { exp, min, PI, round, sin, sqrt } = Math;
+
 const SAMPLE_RATE = 22_050;
 const MELODY_COUNT = 2;
 /** About −15 dBFS: the highest peak then stays about 2 dB below clipping. */
@@ -8,7 +10,7 @@ const WAV_HEADER_BYTE_COUNT = 44;
 
 /** Rises smoothly from 0 to 1 as `progress` does, then stays at 1. */
 function easeIn(progress: number): number {
-  return Math.sin((Math.PI / 2) * Math.min(1, progress)) ** 2;
+  return sin((PI / 2) * min(1, progress)) ** 2;
 }
 
 function sampleNote(instrument: Instrument, midiNote: number, seconds: number): number {
@@ -17,16 +19,13 @@ function sampleNote(instrument: Instrument, midiNote: number, seconds: number): 
 
   const progress = seconds / durationSeconds;
   const frequency = 440 * 2 ** ((midiNote - 69) / 12);
-  const phase = 2 * Math.PI * frequency * seconds * (1 + ((glideRatio - 1) * progress) / 2);
+  const phase = 2 * PI * frequency * seconds * (1 + ((glideRatio - 1) * progress) / 2);
   // The release reaches zero, so that neither a note's end nor the loop seam clicks.
   const envelope = easeIn(seconds / attackSeconds) * easeIn((1 - progress) / 0.4);
   return partials.reduce(
     (sum, [frequencyRatio, amplitude]) =>
       sum +
-      envelope *
-        amplitude *
-        Math.exp((-seconds * frequencyRatio) / decaySeconds) *
-        Math.sin(phase * frequencyRatio),
+      envelope * amplitude * exp((-seconds * frequencyRatio) / decaySeconds) * sin(phase * frequencyRatio),
     0,
   );
 }
@@ -47,7 +46,7 @@ function encodeWav(samples: number[]): Buffer {
   wav.write('data', 36);
   wav.writeUInt32LE(2 * samples.length, 40);
   samples.forEach((sample, sampleIndex) =>
-    wav.writeInt16LE(Math.round(sample * 32_767), WAV_HEADER_BYTE_COUNT + 2 * sampleIndex),
+    wav.writeInt16LE(round(sample * 32_767), WAV_HEADER_BYTE_COUNT + 2 * sampleIndex),
   );
   return wav;
 }
@@ -60,7 +59,7 @@ export function synthesizeTone({ gainDb, instrument, notes }: Score): Buffer {
       0,
     ),
   );
-  const rms = Math.sqrt(melody.reduce((sum, sample) => sum + sample ** 2, 0) / melody.length);
+  const rms = sqrt(melody.reduce((sum, sample) => sum + sample ** 2, 0) / melody.length);
   const gain = (TARGET_RMS / rms) * 10 ** (gainDb / 20);
   const normalizedMelody = melody.map((sample) => sample * gain);
   return encodeWav(Array.from({ length: MELODY_COUNT }, () => normalizedMelody).flat());
