@@ -22,6 +22,10 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
   const colors = useColors();
   const formatter = useFormatter();
   const weekdays = listWeekdays(formatter.locale.firstWeekday);
+  const firstFutureWeekIndex = days.findIndex(
+    (day) => day.status === 'future' && getWeekday(day.localDate) === weekdays[0],
+  );
+  const visibleDays = firstFutureWeekIndex < 0 ? days : days.slice(0, firstFutureWeekIndex);
 
   return (
     <View style={styles.grid}>
@@ -40,7 +44,7 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
         </AppText>
       ))}
       <View style={{ width: `${weekdays.indexOf(getWeekday(month)) * COLUMN_PERCENTAGE}%` }} />
-      {days.map((day, dayIndex) => {
+      {visibleDays.map((day, dayIndex) => {
         const shape = (
           <View style={[styles.shape, getDayShapeStyle(day.status, colors)]}>
             <AppText

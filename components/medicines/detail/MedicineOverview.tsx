@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TimeZoneNote } from '@/components/medicines/TimeZoneNote';
+import { MedicineAdherence } from '@/components/progress/MedicineAdherence';
 import { Section } from '@/components/ui/Section';
 import type { MedicineDetail } from '@/lib/core/usecases/medicines/readMedicineDetail';
 import { translateText } from '@/lib/i18n';
@@ -25,6 +26,7 @@ export function MedicineOverview({ detail, onRemoved }: MedicineOverviewProps): 
     <View style={styles.overview}>
       <MedicineHeader medicine={medicine} />
       <InactiveBanner medicine={medicine} />
+      {isScheduled && <MedicineAdherence medicineId={medicine.id} />}
       {isScheduled && <TimeZoneNote />}
       <MedicineFacts detail={detail} />
       <MedicineActions medicine={medicine} onRemoved={onRemoved} />

@@ -13,7 +13,7 @@ import {
 import { type Breakdown, buildBreakdown } from '@/lib/core/domain/adherence/breakdown';
 import { type AdherenceSeries, buildPeriodSeries } from '@/lib/core/domain/adherence/chartBars';
 import { findMissedDosePattern, type MissedDosePattern } from '@/lib/core/domain/adherence/missedDosePattern';
-import { addDays, type LocalDate } from '@/lib/core/domain/time/localDate';
+import { addDays, countDaysBetween, type LocalDate } from '@/lib/core/domain/time/localDate';
 import { getPeriodRange, type PeriodDays } from '@/lib/core/domain/time/period';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
@@ -27,15 +27,16 @@ export interface AdherenceSummary {
 }
 
 export interface PeriodAdherence extends AdherenceSummary {
-  /** The adherence of the equally long period before this one. */
+  /** The adherence of the equally long period before this one. Null if the history covers less than half of it. */
   previousPercentage: number | null;
   onTimeCount: number;
   breakdown: Breakdown;
   pattern: MissedDosePattern | null;
 }
 
-function hasDosesBefore(database: Database, medicineId: string | null, date: LocalDate): boolean {
-  return (selectFirstDoseDate(database, medicineId) ?? date) < date;
+/** Returns how many days the history reaches back before `date`; not positive if it starts later. */
+function countHistoryDaysBefore(database: Database, medicineId: string | null, date: LocalDate): number {
+  return countDaysBetween(selectFirstDoseDate(database, medicineId) ?? date, date);
 }
 
 export function readPeriodAdherence(context: UseCaseContext, periodDays: PeriodDays): PeriodAdherence {
@@ -46,16 +47,18 @@ export function readPeriodAdherence(context: UseCaseContext, periodDays: PeriodD
   const daysWithPrevious = selectDoseCountsByDate(database, null, rangeWithPrevious, now);
   const previousDays = daysWithPrevious.filter((day) => day.localDate < range.startDate);
   const days = daysWithPrevious.slice(previousDays.length);
+  const earlierDayCount = countHistoryDaysBefore(database, null, range.startDate);
   const timeCounts = selectDoseCountsByScheduledTime(database, range, now);
   const medicines = selectMedicines(database).map(({ medicine }) => medicine);
   const breakdown = buildBreakdown(timeCounts, days, medicines, formatter.locale.firstWeekday);
 
   return {
     periodDays,
-    hasEarlierDoses: hasDosesBefore(database, null, range.startDate),
+    hasEarlierDoses: earlierDayCount > 0,
     counts: sumDoseCounts(days),
     series: buildPeriodSeries(range, days),
-    previousPercentage: calculateAdherencePercentage(sumDoseCounts(previousDays)),
+    previousPercentage:
+      earlierDayCount < periodDays / 2 ? null : calculateAdherencePercentage(sumDoseCounts(previousDays)),
     onTimeCount: timeCounts.reduce((total, { onTimeCount }) => total + onTimeCount, 0),
     breakdown,
     pattern: findMissedDosePattern(breakdown),
@@ -72,7 +75,7 @@ export function readMedicineAdherence(
   const days = selectDoseCountsByDate(context.database, medicineId, range, now);
   return {
     periodDays,
-    hasEarlierDoses: hasDosesBefore(context.database, medicineId, range.startDate),
+    hasEarlierDoses: countHistoryDaysBefore(context.database, medicineId, range.startDate) > 0,
     counts: sumDoseCounts(days),
     series: buildPeriodSeries(range, days),
   };
