@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 import { appendUnit, formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
 import { isReadingOutsideTarget, type Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import { useFormatter } from '@/lib/hooks/useAppContext';
+import { translateText } from '@/lib/i18n';
 
-import { formatReadingTime } from './formatReadingTime';
 import { OutsideTargetLabel } from './OutsideTargetLabel';
 
 interface ReadingRowProps {
@@ -22,7 +23,12 @@ export function ReadingRow({ reading, vital, today, onPress }: ReadingRowProps):
   return (
     <ListRow
       title={appendUnit(formatReadingValues(reading, vital.unit, formatter), vital.unit)}
-      subtitle={[formatReadingTime(reading, today, formatter), reading.note].filter(Boolean).join(' · ')}
+      subtitle={[
+        formatRelativeInstant(reading.takenAt, reading.timeZone, today, { formatter, translateText }),
+        reading.note,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={onPress}
     >
       {isReadingOutsideTarget(reading, vital) && <OutsideTargetLabel />}

@@ -8,6 +8,7 @@ import { Figure } from '@/components/ui/Figure';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
+import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
 import { formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
 import { hasBound, type VitalReading } from '@/lib/core/domain/vitals/vital';
@@ -16,7 +17,6 @@ import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
-import { formatReadingTime } from './formatReadingTime';
 import { ReadingRow } from './ReadingRow';
 import { VitalChart } from './VitalChart';
 
@@ -43,7 +43,12 @@ export function VitalHistory({
       <Figure
         value={formatReadingValues(latestReading, vital.unit, formatter)}
         unit={vital.unit.symbol}
-        captions={[formatReadingTime(latestReading, today, formatter)]}
+        captions={[
+          formatRelativeInstant(latestReading.takenAt, latestReading.timeZone, today, {
+            formatter,
+            translateText,
+          }),
+        ]}
       />
       <PeriodSelector value={periodDays} onChange={onChangePeriod} />
       <VitalChart

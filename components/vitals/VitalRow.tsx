@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 import { formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
 import { isReadingOutsideTarget, type Vital } from '@/lib/core/domain/vitals/resolveVital';
@@ -12,7 +13,6 @@ import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
-import { formatReadingTime } from './formatReadingTime';
 import { OutsideTargetLabel } from './OutsideTargetLabel';
 
 const Sparkline = lazy(() => import('./Sparkline'));
@@ -53,7 +53,10 @@ export function VitalRow({ vital, recentReadings, today }: VitalRowProps): React
       </View>
       <View style={styles.line}>
         <AppText variant="caption" color="textSecondary">
-          {formatReadingTime(latestReading, today, formatter)}
+          {formatRelativeInstant(latestReading.takenAt, latestReading.timeZone, today, {
+            formatter,
+            translateText,
+          })}
         </AppText>
         {isReadingOutsideTarget(latestReading, vital) && <OutsideTargetLabel />}
       </View>

@@ -1,4 +1,5 @@
 import { getRegionalPaper } from '@/lib/core/domain/paper';
+import { normalizeText } from '@/lib/core/domain/text/textSchema';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
 import { renderReportHtml } from '@/lib/core/formats/report/renderReportHtml';
 import type { PrintableDocument } from '@/lib/core/services/pdfPrinter';
@@ -28,7 +29,7 @@ export function buildReport(
   };
   const paper = getRegionalPaper(context.formatter.locale.regionCode);
   return {
-    html: renderReportHtml(includedContent, name.trim(), paper, context),
+    html: renderReportHtml(includedContent, normalizeText(name), paper, context),
     paper,
     fileName: `dosewren-report-${content.dateRange.endDate}.pdf`,
   };
