@@ -27,13 +27,14 @@ export function ReadingValueFields({ control, vital, unitSymbol }: ValueFieldsPr
   const keyboardType = getNumberKeyboardType(vital.allowedRanges.some(({ min }) => min === null || min < 0));
   const firstLabel = hasTwoValues(vital) ? translateText('vitals.reading.systolic') : vital.name;
   return (
-    <WrappingRow>
+    <View style={styles.valueFields}>
       <FormTextField
         control={control}
         name="value1"
         label={formatLabelWithUnit(firstLabel, unitSymbol)}
         keyboardType={keyboardType}
         autoFocus
+        style={styles.valueField}
       />
       {hasTwoValues(vital) && (
         <FormTextField
@@ -41,9 +42,10 @@ export function ReadingValueFields({ control, vital, unitSymbol }: ValueFieldsPr
           name="value2"
           label={formatLabelWithUnit(translateText('vitals.reading.diastolic'), unitSymbol)}
           keyboardType={keyboardType}
+          style={styles.valueField}
         />
       )}
-    </WrappingRow>
+    </View>
   );
 }
 
@@ -71,5 +73,7 @@ export function ReadingTimeFields({ control }: FieldsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  valueFields: { flexDirection: 'row', gap: SPACING.sm },
+  valueField: { flex: 1 },
   timeFields: { gap: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -28,6 +28,8 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
   });
   const vital = selectableVitals.find(({ id }) => id === selection.typeId) ?? editor.vital;
   const unit = vital.units.find(({ symbol }) => symbol === selection.unitSymbol) ?? vital.unit;
+  // A new key focuses the first field again. It is deferred because the screen is inert until the dialog closes.
+  const valueFieldsKey = useDeferredValue(vital.id);
 
   const form = useForm({
     defaultValues: createReadingFormValues(draft, editor.vital, formatter),
@@ -62,8 +64,12 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
           onChange={(typeId) => setSelection({ typeId })}
         />
       )}
-      {/* The key mounts the fields again, which returns the focus to the first one. */}
-      <ReadingValueFields key={vital.id} control={form.control} vital={vital} unitSymbol={unit.symbol} />
+      <ReadingValueFields
+        key={valueFieldsKey}
+        control={form.control}
+        vital={vital}
+        unitSymbol={unit.symbol}
+      />
       {vital.units.length > 1 && (
         <SegmentedControl
           label={translateText('vitals.reading.unit')}

@@ -28,18 +28,10 @@ function SeriesMarks({ series, positions, markerScale, colors }: SeriesMarksProp
   );
   return (
     <>
+      <Scatter points={outsidePositions} color={colors.warningContainer} radius={HALO_RADIUS * markerScale} />
       <Line points={positions} color={colors.action} strokeWidth={2 * markerScale} strokeJoin="round" />
       <Scatter points={positions} color={colors.action} radius={CIRCLE_RADIUS * markerScale} />
-      {diamondPaths.length > 0 && (
-        <>
-          <Scatter
-            points={outsidePositions}
-            color={colors.warningContainer}
-            radius={HALO_RADIUS * markerScale}
-          />
-          <Path path={diamondPaths.join('')} color={colors.warning} />
-        </>
-      )}
+      {diamondPaths.length > 0 && <Path path={diamondPaths.join('')} color={colors.warning} />}
     </>
   );
 }

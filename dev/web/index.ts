@@ -13,7 +13,11 @@ import { browserPlatformViews } from './views/platformViews';
 async function loadSkia(): Promise<void> {
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
   CanvasKit.MakeWebGLCanvasSurface = (canvas) => {
-    (canvas as HTMLCanvasElement).getContext('2d');
+    const element = canvas as HTMLCanvasElement;
+    // A canvas on a hidden screen has no size, and CanvasKit cannot create an empty surface.
+    element.width ||= 1;
+    element.height ||= 1;
+    element.getContext('2d');
     return CanvasKit.MakeSWCanvasSurface(canvas);
   };
 }

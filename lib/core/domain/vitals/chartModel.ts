@@ -29,7 +29,8 @@ export interface ChartModel {
 }
 
 const MAX_TICK_INTERVAL_COUNT = 5;
-const MAX_FULL_SIZE_MARKER_COUNT = 45;
+const MAX_FULL_SIZE_MARKER_COUNT = 24;
+const MIN_MARKER_SCALE = 0.55;
 
 /** Returns the smallest of 1, 2 and 5 times a power of ten that is at least `minStep`. */
 function calculateTickStep(minStep: number): number {
@@ -80,7 +81,10 @@ export function buildChartModel(
         }),
       };
     }),
-    markerScale: readings.length > MAX_FULL_SIZE_MARKER_COUNT ? 0.65 : 1,
+    markerScale: Math.max(
+      MIN_MARKER_SCALE,
+      Math.min(1, Math.sqrt(MAX_FULL_SIZE_MARKER_COUNT / readings.length)),
+    ),
   };
 }
 

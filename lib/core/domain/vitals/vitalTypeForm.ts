@@ -55,7 +55,7 @@ export function createVitalTypeFormValues(
 }
 
 function normalizeName(name: string): string {
-  return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+  return name.normalize('NFKC').toLowerCase();
 }
 
 export function createVitalTypeSchema(

@@ -6,12 +6,12 @@ import { getStartOfDay } from '@/lib/core/domain/time/wallTime';
 import { type ChartModel, type ChartSeries, createDiamondPath } from '@/lib/core/domain/vitals/chartModel';
 
 import { type Markup, markup } from './markup';
+import { DIGIT_WIDTH } from './pagination';
 import type { ReportContent } from './report';
 
 export const CHART_HEIGHT = 140;
 const CHART_WIDTH = 720;
 const PLOT = { top: 12, bottom: CHART_HEIGHT - 26, right: CHART_WIDTH - 10 };
-const DIGIT_WIDTH = 6.2;
 const MIN_LABEL_LENGTH = 4;
 const LABEL_GAP = 10;
 const MIN_BAND_HEIGHT = 1;

@@ -1,6 +1,7 @@
 import { calculateAdherencePercentage } from '@/lib/core/domain/adherence/adherence';
 import { type DosageSummary, isCurrentDosage } from '@/lib/core/domain/medicines/dosage';
 import { describeFrequency, describeTimes } from '@/lib/core/domain/schedules/describeSchedule';
+import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 
@@ -16,10 +17,12 @@ import {
 import type { ReportContent, ReportMedicine } from './report';
 
 /** Percentages of the table's width. */
-const TEXT_COLUMN_WIDTHS = { name: 22, strength: 12, schedule: 32 };
+const TEXT_COLUMN_WIDTHS = { name: 20, strength: 11, schedule: 35 };
 const NUMBER_COLUMN_WIDTHS = { taken: 6.5, skipped: 8.5, missed: 8, adherence: 11 };
 const COLUMN_WIDTHS = { ...TEXT_COLUMN_WIDTHS, ...NUMBER_COLUMN_WIDTHS };
 const COLUMN_NAMES = Object.keys(COLUMN_WIDTHS) as (keyof typeof COLUMN_WIDTHS)[];
+/** Two times of at most this many characters fit on one line of the schedule column. */
+const MAX_PAIRED_TIME_LENGTH = 19;
 const NOT_APPLICABLE = '–';
 
 function estimateLinesHeight(lines: string[], width: number): number {
@@ -51,7 +54,11 @@ function listScheduleLines(
       translateText('report.medicines.startDate', { date: formatter.formatDate(startDate, 'withYear') }),
     endDate && translateText('report.medicines.endDate', { date: formatter.formatDate(endDate, 'withYear') }),
   ];
-  return [qualifiers.filter(Boolean).join(' · '), describeTimes(schedule, context).join(' · ')];
+  const times = describeTimes(schedule, context);
+  const timesPerLine = times.every((text) => text.length <= MAX_PAIRED_TIME_LENGTH) ? 2 : 1;
+  return [qualifiers.filter(Boolean), ...splitIntoChunks(times, timesPerLine)].map((texts) =>
+    texts.join(' · '),
+  );
 }
 
 function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, context: TextContext): Row {

@@ -14,8 +14,15 @@ export const ROW_SPACING = 7;
 
 /** WebKit prints a CSS pixel at 0.8 points and Chromium at 0.75, so WebKit's page is the smaller one. */
 const POINTS_PER_PIXEL = 0.8;
-const AVERAGE_CHARACTER_WIDTH = 6.2;
-const WIDE_CHARACTER_PATTERN = /[A-Z\u1100-\u11ff\u2e80-\uffff]/g;
+export const DIGIT_WIDTH = 6.7;
+/** Widths in 12 px Helvetica, relative to a digit. */
+const CHARACTER_CLASSES = [
+  { pattern: /[ ,.:·fijlrt]/g, extraWidth: -3.3 },
+  { pattern: /[A-Zmw]/g, extraWidth: 2.5 },
+  { pattern: /[\u1100-\u11ff\u2e80-\uffff]/g, extraWidth: 5.3 },
+];
+/** The part of a line that is filled before a word moves to the next one. */
+const WRAPPED_LINE_FRACTION = 0.8;
 
 export interface Row {
   markup: Markup;
@@ -35,8 +42,12 @@ export function getContentSize({ width, height, margin }: Paper): { width: numbe
 
 /** Returns the height of body text that wraps at `width`. */
 export function estimateTextHeight(text: string, width: number): number {
-  const characterCount = text.length + 0.8 * (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
-  return Math.ceil((characterCount * AVERAGE_CHARACTER_WIDTH) / width) * LINE_HEIGHT;
+  const textWidth = CHARACTER_CLASSES.reduce(
+    (total, { pattern, extraWidth }) => total + extraWidth * (text.match(pattern)?.length ?? 0),
+    text.length * DIGIT_WIDTH,
+  );
+  const lineWidth = textWidth > width ? WRAPPED_LINE_FRACTION * width : width;
+  return Math.ceil(textWidth / lineWidth) * LINE_HEIGHT;
 }
 
 /** Fills pages, or columns, of `maxHeight` in order and returns the parts on each. */

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import { appendUnit, formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
@@ -61,10 +62,9 @@ export function renderReadingPages(
   const columns = paginateBlocks(tables, height - HEADING_HEIGHT - LINE_HEIGHT).map(
     (parts) => markup`<div class="column">${parts}</div>`,
   );
-  return Array.from(
-    { length: Math.ceil(columns.length / COLUMN_COUNT) },
-    (_, pageIndex) => markup`<h2>${translateText('vitals.detail.readings')}</h2>
+  return splitIntoChunks(columns, COLUMN_COUNT).map(
+    (pageColumns) => markup`<h2>${translateText('vitals.detail.readings')}</h2>
       <p class="secondary">${translateText('report.readings.legend')}</p>
-      <div class="columns">${columns.slice(pageIndex * COLUMN_COUNT, (pageIndex + 1) * COLUMN_COUNT)}</div>`,
+      <div class="columns">${pageColumns}</div>`,
   );
 }
