@@ -6,6 +6,9 @@ import { SPACING } from '@/lib/theme/layout';
 
 import { AppText } from './AppText';
 
+/** A longer value would not fit a 320 dp screen at the largest text size. */
+const MAX_FIGURE_LENGTH = 7;
+
 interface FigureProps {
   value: string;
   unit?: string;
@@ -19,7 +22,7 @@ export function Figure({ value, unit, color, captions }: FigureProps): ReactNode
   return (
     <View accessible>
       <View style={styles.valueRow}>
-        <AppText variant="figure" color={color}>
+        <AppText variant={value.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'} color={color}>
           {value}
         </AppText>
         {unit ? (
