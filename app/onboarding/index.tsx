@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { PillBoxIllustration } from '@/components/onboarding/PillBoxIllustration';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -19,14 +20,15 @@ export default function WelcomeScreen(): ReactNode {
       footer={<Button label={text.action} onPress={() => router.navigate('/onboarding/disclaimer')} />}
     >
       <PillBoxIllustration />
+      <AppText role="heading" variant="title">
+        {text.title}
+      </AppText>
       <View>
-        <AppText role="heading" variant="heading">
-          {text.title}
-        </AppText>
         <ListRow leading={<Icon name="notifications-outline" color="action" />} {...text.reminders} />
         <ListRow leading={<Icon name="pulse-outline" color="action" />} {...text.vitals} />
         <ListRow leading={<Icon name="lock-closed-outline" color="action" />} {...text.privacy} />
       </View>
+      <LegalLinks />
     </ScreenContainer>
   );
 }

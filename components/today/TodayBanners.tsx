@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { ReminderProblemBanner } from '@/components/reminders/ReminderProblemBanner';
+import { OfflineWarningBanner } from '@/components/subscription/OfflineWarningBanner';
 
 import { TravelBanner } from './TravelNotice';
 
@@ -10,6 +11,7 @@ export const TodayBanners = memo(function TodayBanners(): ReactNode {
     <>
       <ReminderProblemBanner />
       <TravelBanner />
+      <OfflineWarningBanner />
     </>
   );
 });

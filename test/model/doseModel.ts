@@ -12,6 +12,7 @@ import {
 } from './invariants';
 import { createSimulation, openApp, takeSnapshot } from './simulation';
 import { scheduleArbitrary, stepArbitrary, STEPS, timeZoneArbitrary } from './steps';
+import { assertSubscriptionRules } from './subscriptionModel';
 
 /** Apart from the first, each is the day before a DST transition in one of the simulated time zones. */
 const START_DATES = [
@@ -52,6 +53,7 @@ async function runSequence(startOptions, firstSchedule, steps) {
     if (step.name === 'moveTime') assertDoseCountsPreserved(before, after);
     assertDosesFollowSchedules(after);
     assertRemindersMatchDoses(after);
+    assertSubscriptionRules(simulation.subscriptionModel, after);
     before = after;
   }
   assertSameHistory(before, takeSnapshot(oftenOpenedSimulation));

@@ -5,6 +5,8 @@ import { DAY_MS } from '@/lib/core/domain/time/durations';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import { toInstant } from '@/lib/core/domain/time/wallTime';
 
+import { getRemindersEndTime } from './subscriptionModel';
+
 const listDayDoses = ({ doses }, medicineId, date) =>
   doses.filter((dose) => dose.medicineId === medicineId && dose.localDate === date);
 
@@ -31,11 +33,18 @@ export function assertDoseCountsPreserved(before, after) {
   }
 }
 
-export function assertRemindersMatchDoses({ doses, notifications, now, hasSynchronizationFailed }) {
+export function assertRemindersMatchDoses({
+  doses,
+  notifications,
+  now,
+  hasSynchronizationFailed,
+  subscriptionStatus,
+}) {
   assert(!hasSynchronizationFailed, 'Synchronization failed');
   assert(notifications.length <= 60, `${notifications.length} reminders are pending`);
 
-  const lastNoticeAt = notifications.find(({ id }) => id === 'lastNotice')?.fireAt ?? Infinity;
+  const lastNoticeAt =
+    notifications.find(({ id }) => id === 'lastNotice')?.fireAt ?? getRemindersEndTime(subscriptionStatus);
   const firstFireAtByDoseId = new Map(
     [...notifications].reverse().flatMap(({ doseIds, fireAt }) => doseIds.map((doseId) => [doseId, fireAt])),
   );

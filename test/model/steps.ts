@@ -12,6 +12,7 @@ import { keepScheduleTimeZone, switchToPhoneTimeZone } from '@/lib/core/usecases
 import { addMedicine } from '@/test/support/medicines';
 
 import { openApp } from './simulation';
+import { SUBSCRIPTION_STEPS } from './subscriptionModel';
 
 const MAX_SIMULATED_MEDICINE_COUNT = 3;
 /** Includes midnight and the hours in which the time zones below change their offset. */
@@ -219,6 +220,7 @@ export const STEPS = {
     parameters: { direction: fc.constantFrom(-1, 1), duration: durationArbitrary },
     run: ({ app }, { direction, duration }) => app.clock.advanceTime(direction * duration),
   },
+  ...SUBSCRIPTION_STEPS,
 };
 
 export const stepArbitrary = fc.oneof(

@@ -31,6 +31,6 @@ export const onboarding = {
   lock: {
     title: 'Keep it to yourself',
     message:
-      'If other people use your phone, Dosewren can ask for your face, fingerprint or phone passcode when it opens. You can change this in Settings.',
+      'These help if other people use or see your phone. Both are optional, and you can change them in Settings.',
   },
 } as const;

@@ -48,7 +48,7 @@ export const subscription = {
     paidPhase: '{{price}} for {{duration}}',
     phaseSeparator: ', then ',
     renewal:
-      '{{terms}}. Renews automatically until you cancel in your store account, at least 24 hours before the next payment.',
+      '{{terms}}. Renews automatically unless you cancel in the store at least 24 hours before a payment.',
   },
   outcome: {
     pending: {
@@ -87,6 +87,12 @@ export const subscription = {
       message: 'Dosewren will not remind you of any medicine until you renew.',
       cancel: 'Keep reminders',
     },
+  },
+  lastNotice: {
+    title: 'Your medicine reminders have stopped',
+    body: 'They ended on {{endTime}} because your subscription has ended. Open Dosewren to renew.',
+    limitBody:
+      'A dose is due now, and this is your last reminder until you open the app. Unless you renew your subscription, reminders end on {{endTime}}.',
   },
   dateAndTime: '{{date}} at {{time}}',
   offlineWarning: {

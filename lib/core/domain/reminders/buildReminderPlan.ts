@@ -23,14 +23,20 @@ export interface ReminderOptions extends Pick<Settings, 'repeatsEnabled' | 'hide
   translateText: TranslateText;
   /** The earliest cutoff applies, unless the limit on pending reminders is reached before it. */
   cutoffs: ReminderCutoff[];
+  /** Replaces the body of the notice that is shown when that limit is reached. */
+  limitNoticeBody?: string;
 }
 
 /** The cutoff at a dose time that has no reminder until the app runs again. */
-export function createRenewalCutoff(fireAt: number, translateText: TranslateText): ReminderCutoff {
+export function createRenewalCutoff(
+  fireAt: number,
+  translateText: TranslateText,
+  body: string = translateText('reminders.lastNotice.body'),
+): ReminderCutoff {
   return {
     fireAt,
     title: translateText('reminders.lastNotice.title'),
-    body: translateText('reminders.lastNotice.body'),
+    body,
   };
 }
 
@@ -40,14 +46,16 @@ function getRemindAt(dose: Dose): number {
 
 function findCutoff(
   doses: MedicineDose[],
-  { now, cutoffs, translateText }: ReminderOptions,
+  { now, cutoffs, limitNoticeBody, translateText }: ReminderOptions,
 ): ReminderCutoff | undefined {
   const futureInstants = [...new Set(doses.map(({ dose }) => getRemindAt(dose)))].filter(
     (instant) => instant > now,
   );
   const uncoveredInstant = futureInstants.sort((first, second) => first - second)[MAX_DOSE_TIME_COUNT];
   const limitCutoffs =
-    uncoveredInstant === undefined ? [] : [createRenewalCutoff(uncoveredInstant, translateText)];
+    uncoveredInstant === undefined
+      ? []
+      : [createRenewalCutoff(uncoveredInstant, translateText, limitNoticeBody)];
   return [...cutoffs, ...limitCutoffs].sort((first, second) => first.fireAt - second.fireAt)[0];
 }
 

@@ -6,7 +6,7 @@ import type { Schedule } from './schedule';
 export interface GenerationState {
   /** Generation resumes on the day after this date. */
   generatedThroughDate: LocalDate;
-  /** The time of the latest edit, status change or time zone switch. */
+  /** The time of the latest edit, status change, time zone switch or removal during a lapse. */
   replannedAt: number;
   /** The schedule applies from this date. It can be after today following a westward time zone switch. */
   effectiveDate: LocalDate;

@@ -14,7 +14,7 @@ export interface Entitlement {
 export interface EntitlementState {
   /** The time of the latest "active" answer. */
   checkedAt: number | null;
-  /** The earliest and the most recent failed check since that answer. */
+  /** The earliest and the most recent check that confirmed no subscription, since that answer or the lapse. */
   firstFailedCheckAt: number | null;
   lastFailedCheckAt: number | null;
   /** The latest lapse. It is in progress while `renewedAt` is null. */
@@ -39,20 +39,31 @@ export type SubscriptionStatus =
   | { kind: 'lapsed'; remindersEndAt: number; areRemindersStopped: boolean };
 
 /**
- * Offline time is measured up to the latest failed check, not up to the current time. Otherwise an app that was
- * unopened for a week would show the Paywall until the store had answered.
+ * `recordedAt` is in the future when the clock was wrong then or is wrong now. Until it has passed, time counts from
+ * the earliest check since; it is never overwritten, because it may be the correct one of the two.
  */
-export function getSubscriptionStatus(state: EntitlementState): SubscriptionStatus {
-  const { checkedAt, firstFailedCheckAt, lastFailedCheckAt, lapsedAt, renewedAt, areRemindersStopped } =
-    state;
+export function resolveStartTime(
+  { firstFailedCheckAt }: EntitlementState,
+  recordedAt: number,
+  now: number,
+): number {
+  return recordedAt <= now ? recordedAt : (firstFailedCheckAt ?? recordedAt);
+}
+
+/**
+ * Offline time is measured up to the latest failed check, not up to `now`. Otherwise an app that was unopened for a
+ * week would show the Paywall until the store had answered.
+ */
+export function getSubscriptionStatus(state: EntitlementState, now: number): SubscriptionStatus {
+  const { checkedAt, lastFailedCheckAt, lapsedAt, renewedAt, areRemindersStopped } = state;
   if (lapsedAt !== null && renewedAt === null) {
-    return { kind: 'lapsed', remindersEndAt: lapsedAt + LAPSE_REMINDER_DAYS * DAY_MS, areRemindersStopped };
+    const remindersEndAt = resolveStartTime(state, lapsedAt, now) + LAPSE_REMINDER_DAYS * DAY_MS;
+    return { kind: 'lapsed', remindersEndAt, areRemindersStopped };
   }
   if (checkedAt === null) return { kind: 'unknown' };
-  if (firstFailedCheckAt === null || lastFailedCheckAt === null) return { kind: 'active' };
+  if (lastFailedCheckAt === null) return { kind: 'active' };
 
-  // `checkedAt` is in the future after the clock was set back, and must not extend the grace period.
-  const graceStartedAt = checkedAt <= lastFailedCheckAt ? checkedAt : firstFailedCheckAt;
+  const graceStartedAt = resolveStartTime(state, checkedAt, lastFailedCheckAt);
   const accessEndsAt = graceStartedAt + OFFLINE_GRACE_DAYS * DAY_MS;
   if (lastFailedCheckAt > accessEndsAt) return { kind: 'offlineExpired' };
   return lastFailedCheckAt >= graceStartedAt + OFFLINE_WARNING_DAYS * DAY_MS
@@ -72,18 +83,24 @@ export function applyFailedCheck(state: EntitlementState, now: number): Entitlem
   };
 }
 
-/** A lapse or a renewal that was recorded while the clock was ahead moves to the corrected time. */
+function applyActiveAnswer(state: EntitlementState, now: number): EntitlementState {
+  const activeState = { ...INITIAL_ENTITLEMENT_STATE, checkedAt: now };
+  if (state.lapsedAt === null) return activeState;
+  // A renewal recorded while the clock was ahead must not make later doses count as lapsed.
+  return { ...activeState, lapsedAt: state.lapsedAt, renewedAt: Math.min(state.renewedAt ?? now, now) };
+}
+
+function applyInactiveAnswer(state: EntitlementState, now: number): EntitlementState {
+  // A lapse dated before the last "active" answer would end reminders early and remove real history.
+  const isClockBehind = state.checkedAt !== null && now < state.checkedAt;
+  if (isClockBehind || getSubscriptionStatus(state, now).kind === 'lapsed')
+    return applyFailedCheck(state, now);
+  return { ...INITIAL_ENTITLEMENT_STATE, checkedAt: state.checkedAt, lapsedAt: now };
+}
+
 export function applyEntitlement(
   state: EntitlementState,
   { active, checkedAt }: Entitlement,
 ): EntitlementState {
-  if (active) {
-    const renewedAt = state.lapsedAt === null ? null : Math.min(state.renewedAt ?? checkedAt, checkedAt);
-    return { ...state, checkedAt, firstFailedCheckAt: null, lastFailedCheckAt: null, renewedAt };
-  }
-  // A lapse dated before the last "active" answer would end reminders early and remove real history.
-  if (state.checkedAt !== null && checkedAt < state.checkedAt) return applyFailedCheck(state, checkedAt);
-  if (state.lapsedAt === null || state.renewedAt !== null)
-    return { ...state, lapsedAt: checkedAt, renewedAt: null, areRemindersStopped: false };
-  return { ...state, lapsedAt: Math.min(state.lapsedAt, checkedAt) };
+  return active ? applyActiveAnswer(state, checkedAt) : applyInactiveAnswer(state, checkedAt);
 }

@@ -6,6 +6,7 @@ import type { QueuedDoseAction } from '@/lib/core/domain/doses/doseAction';
 import { DAY_MS } from '@/lib/core/domain/time/durations';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime, type ScheduleTime } from '@/lib/core/usecases/scheduleTime';
+import { removeLapsedDoses } from '@/lib/core/usecases/subscription/removeLapsedDoses';
 import { reconcileTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 
 import { applyDoseAction } from './applyDoseAction';
@@ -33,6 +34,7 @@ export function reconcileDoses(context: UseCaseContext, queuedActions: readonly 
     deleteExpiredDoses(database, time.now);
     replanAfterClockCorrection(database, time);
     generateDoses(database, time);
+    removeLapsedDoses(database, time.now);
     reconcileTimeZone(context);
   });
 }

@@ -11,6 +11,7 @@ import { findScheduledDate } from '@/lib/core/domain/schedules/recurrence';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { applyLapseToReminders } from '@/lib/core/usecases/subscription/applyLapseToReminders';
 
 /** A sparse schedule runs out of generated doses before it fills the plan, and must not end without a notice. */
 function listGenerationCutoffs(
@@ -43,5 +44,9 @@ export function readReminderOptions(context: UseCaseContext): ReminderOptions {
 
 export async function publishReminders(context: UseCaseContext): Promise<void> {
   const options = readReminderOptions(context);
-  await context.services.reminders.schedule(selectOpenDoses(context.database, options.now), options);
+  const input = applyLapseToReminders(context, {
+    doses: selectOpenDoses(context.database, options.now),
+    options,
+  });
+  await context.services.reminders.schedule(input.doses, input.options);
 }

@@ -12,8 +12,8 @@ import {
 } from '@/lib/core/domain/subscription/entitlement';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
-export function readSubscriptionStatus({ database }: UseCaseContext): SubscriptionStatus {
-  return getSubscriptionStatus(selectEntitlementState(database));
+export function readSubscriptionStatus({ database, services }: UseCaseContext): SubscriptionStatus {
+  return getSubscriptionStatus(selectEntitlementState(database), services.clock.getTime());
 }
 
 /** Writes only a changed state, because each commit publishes the reminders and widgets again. */
@@ -35,7 +35,7 @@ export function recordEntitlement(context: UseCaseContext, entitlement: Entitlem
 }
 
 export function stopReminders(context: UseCaseContext): void {
-  updateEntitlementState(context, (state) =>
-    getSubscriptionStatus(state).kind === 'lapsed' ? { ...state, areRemindersStopped: true } : state,
-  );
+  // A renewal can arrive while the confirmation is open.
+  if (readSubscriptionStatus(context).kind !== 'lapsed') return;
+  updateEntitlementState(context, (state) => ({ ...state, areRemindersStopped: true }));
 }
