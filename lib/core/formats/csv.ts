@@ -9,15 +9,17 @@ const LINE_ENDING = '\r\n';
 /** Without it Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = encodeUtf8('\uFEFF');
 
-/** Also matches after a separator, where a spreadsheet that expects another delimiter would start a cell. */
-const FORMULA_START = /^(?=\s*[=+\-@＝＋－＠])|[,;\t\r\n](?="*[=+\-@＝＋－＠])/g;
+const FORMULA_AT_START = /^\s*[=+\-@＝＋－＠]/;
+/** A spreadsheet that assumes another delimiter ignores the quoting and starts a cell after the separator. */
+const SEPARATOR_BEFORE_FORMULA = /[,;\t\r\n](?="*[=+\-@＝＋－＠])/g;
 /** Text such as "1/2" or "1-2", which a spreadsheet would turn into a date. */
 const DATE_LIKE_TEXT = /^\d+([/:-]\d+)+$/;
 
 /** Prefixes an apostrophe wherever a spreadsheet would interpret what the user typed. */
 export function escapeCsvText(text: string | null): string {
   if (text === null) return '';
-  return DATE_LIKE_TEXT.test(text) ? `'${text}` : text.replace(FORMULA_START, "$&'");
+  const prefix = FORMULA_AT_START.test(text) || DATE_LIKE_TEXT.test(text) ? "'" : '';
+  return prefix + text.replace(SEPARATOR_BEFORE_FORMULA, "$&'");
 }
 
 /** Spreadsheets expect semicolons where the decimal separator is a comma. */

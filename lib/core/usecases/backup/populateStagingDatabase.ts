@@ -3,7 +3,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { ContainerError } from '@/lib/core/crypto/containerError';
 import { createDatabase, type Database } from '@/lib/core/db/database';
 import { replacePhotoFileNames } from '@/lib/core/db/photos';
-import { insertRowPage, iterateRowPages, type RowPage } from '@/lib/core/db/rawRows';
+import { countRows, insertRowPage, iterateRowPages, type RowPage } from '@/lib/core/db/rawRows';
 import { selectSettings, updateSettings } from '@/lib/core/db/settings';
 import { isConstraintViolation } from '@/lib/core/db/storageError';
 import { createTransactionRunner } from '@/lib/core/db/transaction';
@@ -65,6 +65,10 @@ export async function populateStagingDatabase(
   connection.execute('commit');
 
   const database = createDatabase(connection);
+  // No constraint requires a medicine to have a schedule, and one without would be invisible and silent.
+  if (countRows(database, 'medicines') !== countRows(database, 'schedules')) {
+    throw new ContainerError('damaged', 'Each medicine must have a schedule');
+  }
   const stagingContext: UseCaseContext = {
     database,
     runTransaction: createTransactionRunner(connection),
