@@ -17,6 +17,11 @@ export function TodayEmptyState({ regimenStatus }: Pick<TodayModel, 'regimenStat
           label={translateText('today.addFirstMedicine')}
           onPress={() => router.navigate('/medicine/new')}
         />
+        <Button
+          variant="text"
+          label={translateText('restore.title')}
+          onPress={() => router.navigate('/settings/restore')}
+        />
       </EmptyState>
     );
   }
