@@ -37,7 +37,7 @@ function awaitQuery<Value>(query: Promise<Value>): Promise<Value> {
 interface DeviceEntitlementsOptions {
   storeBilling: StoreBillingModule;
   linking: Pick<typeof Linking, 'openURL'>;
-  clock: Clock;
+  clock: Pick<Clock, 'getTime'>;
   /** The products on sale, in the order that the Paywall lists them. */
   productIds: string[];
 }

@@ -87,7 +87,11 @@ function applyActiveAnswer(state: EntitlementState, now: number): EntitlementSta
   const activeState = { ...INITIAL_ENTITLEMENT_STATE, checkedAt: now };
   if (state.lapsedAt === null) return activeState;
   // A renewal recorded while the clock was ahead must not make later doses count as lapsed.
-  return { ...activeState, lapsedAt: state.lapsedAt, renewedAt: Math.min(state.renewedAt ?? now, now) };
+  return {
+    ...activeState,
+    lapsedAt: resolveStartTime(state, state.lapsedAt, now),
+    renewedAt: Math.min(state.renewedAt ?? now, now),
+  };
 }
 
 function applyInactiveAnswer(state: EntitlementState, now: number): EntitlementState {
