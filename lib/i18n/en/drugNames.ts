@@ -6,6 +6,6 @@ export const drugNames = {
   failure: {
     tooShort: 'Type at least {{minLength}} letters first.',
     unavailable: 'Lookup unavailable offline',
-    noMatches: 'No matches. You can keep what you typed.',
+    noMatches: 'No matching names found.',
   },
 } as const;
