@@ -3,6 +3,7 @@ import { eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 import type { GenerationState, ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { medicines } from './schema/medicines';
 import { schedules } from './schema/schedules';
 
@@ -14,35 +15,45 @@ const {
   ...scheduleColumns
 } = getTableColumns(schedules);
 
-function selectMedicinesWhere(database: Database, condition?: SQL): ScheduledMedicine[] {
-  return database
-    .select({
-      medicine: medicines,
-      schedule: scheduleColumns,
-      generation: { generatedThroughDate, replannedAt, effectiveDate },
-    })
-    .from(medicines)
-    .innerJoin(schedules, eq(schedules.medicineId, medicines.id))
-    .where(condition)
-    .orderBy(sql`${medicines.name} collate nocase`, medicines.createdAt)
-    .all();
+type MedicineQuery = (database: Database) => {
+  all: (placeholders?: Record<string, unknown>) => ScheduledMedicine[];
+};
+
+function defineMedicineQuery(condition?: SQL): MedicineQuery {
+  return definePreparedQuery((database) =>
+    database
+      .select({
+        medicine: medicines,
+        schedule: scheduleColumns,
+        generation: { generatedThroughDate, replannedAt, effectiveDate },
+      })
+      .from(medicines)
+      .innerJoin(schedules, eq(schedules.medicineId, medicines.id))
+      .where(condition)
+      .orderBy(sql`${medicines.name} collate nocase`, medicines.createdAt),
+  );
 }
+
+const getAllQuery = defineMedicineQuery();
+const getActiveQuery = defineMedicineQuery(eq(medicines.status, 'active'));
+const getReplannedQuery = defineMedicineQuery(gt(schedules.replannedAt, sql.placeholder('instant')));
+const getByIdQuery = defineMedicineQuery(eq(medicines.id, sql.placeholder('medicineId')));
 
 /** Returns every medicine, archived ones included, ordered by name. */
 export function selectMedicines(database: Database): ScheduledMedicine[] {
-  return selectMedicinesWhere(database);
+  return getAllQuery(database).all();
 }
 
 export function selectActiveMedicines(database: Database): ScheduledMedicine[] {
-  return selectMedicinesWhere(database, eq(medicines.status, 'active'));
+  return getActiveQuery(database).all();
 }
 
 export function selectMedicinesReplannedAfter(database: Database, instant: number): ScheduledMedicine[] {
-  return selectMedicinesWhere(database, gt(schedules.replannedAt, instant));
+  return getReplannedQuery(database).all({ instant });
 }
 
 export function selectMedicine(database: Database, medicineId: string): ScheduledMedicine | null {
-  return selectMedicinesWhere(database, eq(medicines.id, medicineId))[0] ?? null;
+  return getByIdQuery(database).all({ medicineId })[0] ?? null;
 }
 
 export function selectRequiredMedicine(database: Database, medicineId: string): ScheduledMedicine {

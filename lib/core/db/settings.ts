@@ -2,6 +2,7 @@ import type { Settings, UnitSettings } from '@/lib/core/domain/settings';
 import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { settings } from './schema/settings';
 
 export function insertDefaultSettings(
@@ -16,8 +17,10 @@ export function insertDefaultSettings(
     .run();
 }
 
+const getSettingsQuery = definePreparedQuery((database) => database.select().from(settings));
+
 export function selectSettings(database: Database): Settings {
-  const row = database.select().from(settings).get();
+  const row = getSettingsQuery(database).get();
   if (!row) throw new Error('The settings table has no row');
   const { id, ...storedSettings } = row;
   return storedSettings;
