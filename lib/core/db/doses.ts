@@ -106,6 +106,16 @@ export function selectLastTakenAt(
   );
 }
 
+export function hasLoggedDatesAfter(database: Database, date: LocalDate, minDateCount: number): boolean {
+  const loggedDates = database
+    .selectDistinct({ localDate: doses.localDate })
+    .from(doses)
+    .where(and(gt(doses.localDate, date), not(isUnlogged)))
+    .limit(minDateCount)
+    .all();
+  return loggedDates.length === minDateCount;
+}
+
 export function updateDose(
   database: Database,
   { id, medicineId, localDate, localTime, ...values }: Dose,

@@ -160,6 +160,21 @@ describe('a wrong clock', () => {
     },
   );
 
+  test('set back over logged days and corrected, it leaves history unchanged', async () => {
+    const app = await createTestApp();
+    const medicine = addMedicine(app);
+    for (const date of ['2026-06-15', '2026-06-16', '2026-06-17']) {
+      openAppAt(app, `${date} 08:00`);
+      medicine.applyAction('take', '08:00');
+    }
+    medicine.setStatus('paused');
+    const expectedDoses = medicine.listDoses();
+
+    openAppAt(app, '2026-06-12 07:00');
+    openAppAt(app, '2026-06-17 08:00');
+    expect(medicine.listDoses()).toEqual(expectedDoses);
+  });
+
   test('reset to the year 2000 and corrected, it leaves history unchanged', async () => {
     const app = await createTestApp();
     const medicine = addMedicine(app);
