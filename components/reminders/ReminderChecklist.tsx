@@ -49,7 +49,7 @@ function CoverageRow(): ReactNode {
         subtitle={translateText(
           lastDate === null
             ? 'reminders.check.coverage.emptyReason'
-            : 'reminders.requirements.notifications.headline',
+            : 'reminders.check.coverage.blockedReason',
         )}
       />
     );

@@ -16,10 +16,7 @@ function UrgentProblemBanner({ status }: { status: ReminderStatus }): ReactNode 
   const problem = findUrgentProblem(status, useReadModel(readAlarmToneInUse) !== null);
   if (!problem) return null;
   return (
-    <RequirementBanner
-      title={translateText(`reminders.requirements.${problem}.headline`)}
-      requirement={problem}
-    >
+    <RequirementBanner title={translateText('reminders.problemTitle')} requirement={problem}>
       <Button
         variant="text"
         label={translateText('reminders.check.open')}

@@ -93,7 +93,7 @@ test('Today and Reminder check lead to each missing permission, and the test ala
   await app.selectPanelOption('exactAlarms', 'blocked');
   await app.selectPanelOption('alarmVolume', 'blocked');
   await app.pressButton('Allow reminders');
-  await expect(app.getText('Reminders may come late')).toBeVisible();
+  await expect(app.getText(/^Alarms are not allowed/)).toBeVisible();
 
   await app.pressButton('Open Reminder check');
   await expect(app.getText('2 things need your attention')).toBeVisible();

@@ -46,8 +46,8 @@ function canSnoozeUntil(dose: PlannedDose, snoozeUntil: number): boolean {
 
 function mergeAction(doses: PlannedDose[], action: QueuedDoseAction, now: number): PlannedDose[] {
   const targets = doses.filter(({ id, actedAt }) => {
-    const hasNewerAction = actedAt !== null && action.actedAt < actedAt && actedAt <= now;
-    return action.doseIds.includes(id) && !hasNewerAction;
+    const isSuperseded = actedAt !== null && action.actedAt <= actedAt && actedAt <= now;
+    return action.doseIds.includes(id) && !isSuperseded;
   });
   if (targets.length === 0) return doses;
   if (action.actionType !== 'snooze') return doses.filter((dose) => !targets.includes(dose));

@@ -11,7 +11,7 @@ const actionArbitrary = fc.record({
   doseIndexes: fc.subarray([0, 1, 2], { minLength: 1 }),
 });
 
-test('committing the queue leaves the reminders that native code derived from it unchanged', async () => {
+test('committing and replaying the queue leaves the reminders that native code derived from it unchanged', async () => {
   const property = fc.asyncProperty(
     fc.array(actionArbitrary, { minLength: 1, maxLength: 5 }),
     async (actions) => {
@@ -27,6 +27,7 @@ test('committing the queue leaves the reminders that native code derived from it
         return [displayedNotifications, pendingNotifications.slice(0, 12)];
       };
       await app.runtime.stop();
+      app.clock.setTime('2026-06-10 08:15');
 
       for (const { delayMinutes, actionType, doseIndexes } of actions) {
         app.clock.advanceTime(delayMinutes * MINUTE_MS);
@@ -37,11 +38,23 @@ test('committing the queue leaves the reminders that native code derived from it
       }
       const expectedReminders = getNearestReminders();
       await app.relaunch();
+      // Nothing has been acknowledged yet, so this replays the queue.
+      await app.runtime.synchronizer.reconcile();
       await app.runtime.stop();
 
       expect(reminders.getState().queuedActions).toEqual([]);
       expect(getNearestReminders()).toEqual(expectedReminders);
     },
   );
-  await fc.assert(property, { numRuns: 300 });
+  await fc.assert(property, {
+    numRuns: 300,
+    examples: [
+      [
+        [
+          { delayMinutes: 1, actionType: 'snooze', doseIndexes: [0, 1] },
+          { delayMinutes: 1, actionType: 'take', doseIndexes: [0] },
+        ],
+      ],
+    ],
+  });
 });

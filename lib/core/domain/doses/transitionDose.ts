@@ -32,7 +32,9 @@ function isSuperseded(action: DoseAction, { state, actedAt }: Dose, now: number)
   if (action.source === 'app' || actedAt === null) return false;
   // The stored time came from a clock that has since been corrected, so it says nothing about the order.
   if (actedAt > now && action.actedAt <= now) return false;
-  return state === 'snoozed' ? actedAt > action.actedAt : actedAt >= action.actedAt;
+  // On a tie, only Take or Skip replaces a snooze. A replayed Snooze could compute another length for its group.
+  const winsTie = state === 'snoozed' && action.actionType !== 'snooze';
+  return winsTie ? actedAt > action.actedAt : actedAt >= action.actedAt;
 }
 
 function getStateChange(

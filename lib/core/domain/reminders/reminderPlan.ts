@@ -34,7 +34,7 @@ export interface PlannedDose {
   remindAt: number;
   /** From this instant the dose neither rings nor is displayed. A snooze must end before it. */
   deadlineAt: number;
-  /** The latest committed action. Rings up to this instant and queued actions before it are ignored. */
+  /** The latest committed action. Rings and queued actions up to this instant are ignored. */
   actedAt: number | null;
   /** Null when the medicine's alarm is off. */
   alarmTone: AlarmTone | null;
