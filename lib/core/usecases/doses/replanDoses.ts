@@ -29,7 +29,10 @@ export function computeReplan(
 ): Replan {
   const doses = selectMedicineDosesFrom(database, medicine.id, addDays(today, -MAX_OPEN_DOSE_AGE_DAYS));
   const openDoses = doses.filter((dose) => isOpenAt(dose, now));
-  const effectiveDate = generation.replannedAt > now ? today : getLatestDate(today, generation.effectiveDate);
+  const isClockSetBack =
+    Math.max(generation.replannedAt, medicine.createdAt) > now ||
+    generation.effectiveDate > addDays(today, MAX_OPEN_DOSE_AGE_DAYS);
+  const effectiveDate = isClockSetBack ? today : getLatestDate(today, generation.effectiveDate);
   if (medicine.status !== 'active') {
     const plan = { ...createEmptyChangeSet(), deletedDoses: openDoses, outcomes: [] };
     return { plan, generation: { ...generation, effectiveDate, replannedAt: now }, retainedDoses: [] };
