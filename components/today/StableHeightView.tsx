@@ -1,5 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type LayoutChangeEvent, type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { blockTaps } from '@/lib/hooks/tapBlocking';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/layout';
 
 import { useFrozenValue, useIsLayoutFrozen } from './doubleTapGuard';
 
@@ -13,9 +16,18 @@ export function StableHeightView({
 }): ReactNode {
   const [contentHeight, setContentHeight] = useState<number>();
   const height = useFrozenValue(contentHeight);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isScreenHidden = layout.width === 0;
+    if (isScreenHidden) return;
+    // A dismissed banner moves the rows under the finger that dismissed it.
+    if (contentHeight !== undefined && contentHeight - layout.height >= MIN_TOUCH_SIZE) blockTaps();
+    setContentHeight(layout.height);
+  }
+
   return (
     <View style={useIsLayoutFrozen() && { height, overflow: 'hidden' }}>
-      <View style={style} onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
+      <View style={style} onLayout={handleLayout}>
         {children}
       </View>
     </View>

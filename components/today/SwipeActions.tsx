@@ -5,6 +5,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
+import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { ANIMATION_DURATION_MS, BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
@@ -33,6 +34,8 @@ export function SwipeActions({ onSwipe, children }: SwipeActionsProps): ReactNod
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && Math.abs(translationX) >= COMMIT_DISTANCE)
         scheduleOnRN(onSwipe, translationX > 0 ? 'take' : 'skip');
+      // The buttons moved with the finger, and must not take its release for a tap.
+      else scheduleOnRN(blockTaps);
       const timing = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
       offset.set(withTiming(0, timing, () => scheduleOnRN(setIsSwiping, false)));
     });
@@ -54,8 +57,6 @@ export function SwipeActions({ onSwipe, children }: SwipeActionsProps): ReactNod
         <Animated.View style={[styles.content, { backgroundColor: colors.background }, offsetStyle]}>
           {children}
         </Animated.View>
-        {/* The buttons move with the finger, and must not take the end of the swipe for a tap. */}
-        {isSwiping && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

@@ -16,10 +16,7 @@ import { useScrollToCurrentGroup } from './useScrollToCurrentGroup';
 export function TodayContent({ scrollViewRef }: { scrollViewRef: RefObject<ScrollView | null> }): ReactNode {
   const model = useReadModel(readToday);
   const frozenModel = useFrozenValue(model);
-  const { contentRef, summaryRef, currentGroupRef } = useScrollToCurrentGroup(
-    scrollViewRef,
-    frozenModel.groups,
-  );
+  const { contentRef, summaryRef, currentGroupRef } = useScrollToCurrentGroup(scrollViewRef, frozenModel);
 
   return (
     <View ref={contentRef} style={[styles.stack, styles.content]}>

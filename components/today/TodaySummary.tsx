@@ -18,6 +18,7 @@ export function TodaySummary({
   model: TodayModel;
 }): ReactNode {
   const { context } = useRuntime();
+  const canRemind = useReminderStatus().reminderStatus.notifications === 'allowed';
   const canNotify = useReminderStatus().reminderStatus.notifications === 'allowed';
   return (
     <View style={styles.summary}>
@@ -29,7 +30,9 @@ export function TodaySummary({
         <AppText variant="caption" color="textSecondary">
           {nextReminderAt === null || !canNotify
             ? translateText('today.noReminder')
-            : translateText('today.nextReminder', { time: formatDoseTime(nextReminderAt, display, context) })}
+            : translateText(canRemind ? 'today.nextReminder' : 'today.nextDose', {
+                time: formatDoseTime(nextReminderAt, display, context),
+              })}
         </AppText>
         <StreakLine />
       </View>

@@ -46,9 +46,9 @@ export const KeptTimeZoneLine = memo(function KeptTimeZoneLine(): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (!status?.isSwitchDeclined) return null;
 
-  function closeDialog(): void {
+  function toggleDialog(): void {
     blockTaps();
-    setIsDialogOpen(false);
+    setIsDialogOpen(!isDialogOpen);
   }
 
   const { city, title, message } = getPromptText(status);
@@ -62,12 +62,12 @@ export const KeptTimeZoneLine = memo(function KeptTimeZoneLine(): ReactNode {
         variant="text"
         label={translateText('travel.change')}
         accessibilityLabel={translateText('travel.changeLabel')}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={toggleDialog}
       />
       {isDialogOpen && (
-        <Dialog title={title} onDismiss={closeDialog}>
+        <Dialog title={title} onDismiss={toggleDialog}>
           <AppText>{message}</AppText>
-          <TravelChoices scheduleCity={city} onAnswer={closeDialog} />
+          <TravelChoices scheduleCity={city} onAnswer={toggleDialog} />
         </Dialog>
       )}
     </View>

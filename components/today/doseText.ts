@@ -1,4 +1,3 @@
-import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import { toLocalDate, toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { DisplayContext } from '@/lib/core/usecases/today/displayContext';
@@ -18,15 +17,8 @@ export function formatDoseTime(
   });
 }
 
-export function formatLastTaken(
-  takenAt: number,
-  { timeZone, today }: DisplayContext,
-  textContext: TextContext,
-): string {
-  const { formatter, translateText } = textContext;
-  return toLocalDate(takenAt, timeZone) === today
-    ? translateText('today.lastTakenToday', { time: formatter.formatInstantTime(takenAt, timeZone) })
-    : translateText('today.lastTakenEarlier', {
-        time: formatRelativeInstant(takenAt, timeZone, today, textContext, 'inline'),
-      });
+export function formatLastTaken(takenAt: number, display: DisplayContext, textContext: TextContext): string {
+  const isToday = toLocalDate(takenAt, display.timeZone) === display.today;
+  const time = formatDoseTime(takenAt, display, textContext);
+  return textContext.translateText(isToday ? 'today.lastTakenToday' : 'today.lastTakenEarlier', { time });
 }

@@ -1,4 +1,4 @@
-/** Keeps the second tap of a double tap from reaching Undo, another dose or a confirmation. */
+/** Keeps the second tap of a double tap from reaching Undo or another dose. */
 import { useState } from 'react';
 import { create } from 'zustand';
 

@@ -1,7 +1,7 @@
-import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 
-import type { DoseGroup } from '@/lib/core/domain/today/doseGroup';
+import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { useServices } from '@/lib/hooks/useAppContext';
 
 /** A group that starts within this fraction of the window is usable with the summary still in view. */
@@ -19,12 +19,26 @@ function measureOffset(view: View | null, ancestor: View | null): Promise<number
   );
 }
 
+/** Counts the returns from the background. A system prompt, which only makes the app inactive, is not one. */
+function useResumeCount(): number {
+  const { appLifecycle } = useServices();
+  const [resumeCount, setResumeCount] = useState(0);
+  useEffect(() => {
+    let previousState = appLifecycle.getState();
+    return appLifecycle.subscribe((state) => {
+      if (previousState === 'background') setResumeCount((count) => count + 1);
+      previousState = state;
+    });
+  }, [appLifecycle]);
+  return resumeCount;
+}
+
 /** Scrolls to the current group at launch, on resume and when a dose time arrives, but never after an action. */
 export function useScrollToCurrentGroup(
   scrollViewRef: RefObject<ScrollView | null>,
-  groups: DoseGroup[],
+  { groups, display }: TodayModel,
 ): ScrollRefs {
-  const { appLifecycle } = useServices();
+  const resumeCount = useResumeCount();
   const { height: windowHeight } = useWindowDimensions();
   const contentRef = useRef<View>(null);
   const summaryRef = useRef<View>(null);
@@ -41,12 +55,7 @@ export function useScrollToCurrentGroup(
 
   useEffect(() => {
     void scrollToCurrentGroup();
-    let wasInBackground = false;
-    return appLifecycle.subscribe((state) => {
-      if (state === 'active' && wasInBackground) void scrollToCurrentGroup();
-      if (state !== 'inactive') wasInBackground = state === 'background';
-    });
-  }, [appLifecycle, latestDoseTime]);
+  }, [resumeCount, latestDoseTime, display.timeZone]);
 
   return { contentRef, summaryRef, currentGroupRef };
 }

@@ -3,7 +3,7 @@ export const travel = {
   message: 'Reminders stay on {{city}} time until you choose. The times below are local.',
   heading: { switch: 'If you switch', keep: 'If you keep {{city}} time' },
   action: { switch: 'Switch to local time', keep: 'Keep {{city}} time' },
-  firstInterval: '{{time}} · {{duration}} after the last dose',
+  firstInterval: '{{time}} · {{duration}} after the one before',
   nextInterval: '{{time}} · {{duration}} later',
   hourCount_one: '{{count}} hour',
   hourCount_other: '{{count}} hours',

@@ -119,10 +119,19 @@ describe('open rows', () => {
     expect(listRows('2026-06-11 08:03')).toMatchObject([{ lastTakenAt: null }]);
   });
 
+  test('shows the latest of several taken doses, whatever their order in the schedule', () => {
+    const medicine = addMedicine(app, { times: ['08:00', '12:00', '20:00'] });
+    app.clock.setTime('2026-06-10 12:00');
+    medicine.applyAction('take', '12:00');
+    app.clock.setTime('2026-06-10 15:00');
+    medicine.applyAction('take', '08:00');
+    expect(listRows().map(({ lastTakenAt }) => lastTakenAt)).toEqual([null, null, app.clock.getTime()]);
+  });
+
   test('keeps the last taken time when an edit changes the schedule kind', () => {
     const medicine = addMedicine(app, { times: [] });
     logAsNeededDose(app.context, medicine.id);
-    medicine.saveEdit({ times: ['08:00'] });
+    medicine.saveEdit({ times: ['08:00'] }, 'keepDose');
     expect(listRows('2026-06-10 08:00')).toMatchObject([{ lastTakenAt: parseWallTime('2026-06-10 07:00') }]);
 
     medicine.applyAction('take', '08:00');
