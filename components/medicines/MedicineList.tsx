@@ -50,10 +50,12 @@ export function MedicineList({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContentStyle}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.lg },
+  footer: { paddingTop: SPACING.xl },
 });

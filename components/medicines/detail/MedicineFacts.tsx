@@ -15,6 +15,9 @@ import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useCanRingAlarms } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 
+/** Longer text would wrap between a time and its amount, so each time gets its own line. */
+const MAX_JOINED_TIMES_LENGTH = 36;
+
 export function MedicineFacts({
   detail: { medicine, schedule, today, nextDoseText },
 }: {
@@ -22,8 +25,9 @@ export function MedicineFacts({
 }): ReactNode {
   const { context } = useRuntime();
   const canRingAlarms = useCanRingAlarms();
-  const hasInstructions = schedule.times.some(({ instruction }) => instruction !== null);
-  const scheduleLines = [describeTimes(schedule, context).join(hasInstructions ? '\n' : ' · ')];
+  const timeTexts = describeTimes(schedule, context);
+  const joinedTimes = timeTexts.join(' · ');
+  const scheduleLines = joinedTimes.length > MAX_JOINED_TIMES_LENGTH ? timeTexts : [joinedTimes];
   if (schedule.kind !== 'daily' && nextDoseText !== null)
     scheduleLines.push(translateText('medicines.schedule.nextDose', { time: nextDoseText }));
   const alarmLines = [describeAlarm(medicine)];

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldContainer } from '@/components/ui/FieldContainer';
@@ -14,6 +13,8 @@ import type { LocalTime } from '@/lib/core/domain/time/localTime';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { confirmDiscard } from '@/lib/hooks/useDiscardConfirmation';
 import { translateText } from '@/lib/i18n';
+
+import { DoneButton } from './DoneButton';
 
 interface TimeDialogProps {
   title: string;
@@ -89,7 +90,7 @@ export function TimeDialog({
           returnKeyType="done"
         />
       ))}
-      <Button label={translateText('common.done')} onPress={submitForm} />
+      <DoneButton onPress={submitForm} />
     </Dialog>
   );
 }

@@ -169,7 +169,7 @@ export const medicines = {
   pause: {
     action: 'Pause',
     title: 'Pause {{name}}?',
-    message: 'Its reminders stop and its waiting doses leave Today until you resume it.',
+    message: 'Until you resume it, you get no reminders for it and Today lists no dose of it to take.',
     confirm: 'Pause medicine',
   },
   removal: {
