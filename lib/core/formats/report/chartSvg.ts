@@ -9,7 +9,7 @@ import { type Markup, markup } from './markup';
 import { DIGIT_WIDTH } from './pagination';
 import type { ReportContent } from './report';
 
-export const CHART_HEIGHT = 140;
+export const CHART_HEIGHT = 156;
 const CHART_WIDTH = 720;
 const PLOT = { top: 12, bottom: CHART_HEIGHT - 26, right: CHART_WIDTH - 10 };
 const MIN_LABEL_LENGTH = 4;

@@ -1,11 +1,11 @@
-import { calculateAdherencePercentage } from '@/lib/core/domain/adherence/adherence';
+import { calculateAdherencePercentage, getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
 import { type DosageSummary, isCurrentDosage } from '@/lib/core/domain/medicines/dosage';
 import { describeFrequency, describeTimes } from '@/lib/core/domain/schedules/describeSchedule';
 import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 
-import { markup } from './markup';
+import { type Markup, markup } from './markup';
 import {
   type Block,
   estimateTextHeight,
@@ -23,6 +23,8 @@ const COLUMN_WIDTHS = { ...TEXT_COLUMN_WIDTHS, ...NUMBER_COLUMN_WIDTHS };
 const COLUMN_NAMES = Object.keys(COLUMN_WIDTHS) as (keyof typeof COLUMN_WIDTHS)[];
 /** Two times of at most this many characters fit on one line of the schedule column. */
 const MAX_PAIRED_TIME_LENGTH = 19;
+/** The part of a cell that bold text can fill, measured as regular text. */
+const BOLD_WIDTH_FRACTION = 0.88;
 const NOT_APPLICABLE = '–';
 
 function estimateLinesHeight(lines: string[], width: number): number {
@@ -61,13 +63,28 @@ function listScheduleLines(
   );
 }
 
-function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, context: TextContext): Row {
-  const { medicine, schedule, counts, asNeededCount, dosages } = entry;
-  const { translateText } = context;
+function isOnlyAsNeeded({ schedule, counts }: ReportMedicine): boolean {
+  return schedule.kind === 'asNeeded' && getCountedDoseCount(counts) === 0;
+}
+
+function renderNumberCells(entry: ReportMedicine, { translateText }: TextContext): Markup[] {
+  const { counts, asNeededCount } = entry;
   const percentage = calculateAdherencePercentage(counts);
+  if (percentage === null && !isOnlyAsNeeded(entry)) {
+    return [markup`<td class="number" colspan="4">${translateText('report.medicines.noDoses')}</td>`];
+  }
+  const values =
+    percentage === null
+      ? [asNeededCount, NOT_APPLICABLE, NOT_APPLICABLE, NOT_APPLICABLE]
+      : [counts.takenCount, counts.skippedCount, counts.missedCount, markup`<b>${percentage}%</b>`];
+  return values.map((value) => markup`<td class="number">${value}</td>`);
+}
+
+function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, context: TextContext): Row {
+  const { medicine, schedule, asNeededCount, dosages } = entry;
+  const { translateText } = context;
   const hasDosageChanged = dosages.some((dosage) => !isCurrentDosage(dosage, medicine, schedule));
   const hasStrengthChanged = dosages.some(({ strength }) => strength !== medicine.strength);
-  const isOnlyAsNeeded = percentage === null && schedule.kind === 'asNeeded';
 
   const strength =
     medicine.strength && hasStrengthChanged
@@ -75,33 +92,34 @@ function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, c
       : (medicine.strength ?? NOT_APPLICABLE);
   const scheduleLines = listScheduleLines(entry, dateRange, context);
   const detailLines = hasDosageChanged ? dosages.map((dosage) => describeDosage(dosage, context)) : [];
-  if (asNeededCount > 0 && !isOnlyAsNeeded) {
+  if (asNeededCount > 0 && !isOnlyAsNeeded(entry)) {
     detailLines.push(translateText('report.medicines.alsoAsNeeded', { takenCount: asNeededCount }));
   }
 
-  const numbers = isOnlyAsNeeded
-    ? [asNeededCount, NOT_APPLICABLE, NOT_APPLICABLE, NOT_APPLICABLE]
-    : percentage !== null && [
-        counts.takenCount,
-        counts.skippedCount,
-        counts.missedCount,
-        markup`<b>${percentage}%</b>`,
-      ];
-  const numberCells = numbers
-    ? numbers.map((number) => markup`<td class="number">${number}</td>`)
-    : markup`<td class="number" colspan="4">${translateText('report.medicines.noDoses')}</td>`;
-
+  const nameHeight = estimateTextHeight(
+    medicine.name,
+    (BOLD_WIDTH_FRACTION * width * COLUMN_WIDTHS.name) / 100,
+  );
+  // A long name spans the table, so that more medicines fit on the first page.
+  const isNameSpanning = nameHeight > 2 * LINE_HEIGHT;
+  const nameCell = isNameSpanning
+    ? markup`<th scope="rowgroup" class="spanning" colspan="7">${medicine.name}</th></tr><tr><td></td>`
+    : markup`<th scope="row">${medicine.name}</th>`;
   const cellHeight = Math.max(
-    estimateTextHeight(medicine.name, (width * COLUMN_WIDTHS.name) / 100),
+    isNameSpanning ? 0 : nameHeight,
     estimateTextHeight(strength, (width * COLUMN_WIDTHS.strength) / 100),
     estimateLinesHeight(scheduleLines, (width * COLUMN_WIDTHS.schedule) / 100),
   );
   return {
-    height: cellHeight + estimateLinesHeight(detailLines, width) + ROW_SPACING,
+    height:
+      (isNameSpanning ? estimateTextHeight(medicine.name, width) + ROW_SPACING / 2 : 0) +
+      cellHeight +
+      estimateLinesHeight(detailLines, width) +
+      ROW_SPACING,
     markup: markup`<tbody>
       <tr>
-        <th scope="row">${medicine.name}</th><td>${strength}</td>
-        <td>${scheduleLines.map((line) => markup`<p>${line}</p>`)}</td>${numberCells}
+        ${nameCell}<td>${strength}</td>
+        <td>${scheduleLines.map((line) => markup`<p>${line}</p>`)}</td>${renderNumberCells(entry, context)}
       </tr>
       ${
         detailLines.length > 0 &&

@@ -25,6 +25,7 @@ export function renderStylesheet({ width, height, margin }: Paper): Markup {
     thead { border-bottom: 1px solid #000; }
     tbody { border-bottom: 1px solid #bbb; page-break-inside: avoid; }
     .number { padding-right: 0; text-align: right; }
+    .spanning { padding-bottom: 0; }
     .detail { padding-top: 0; padding-left: 12px; }
     .outside-target { background: #e6e6e6; }
     .outside-target .number { font-weight: bold; }
