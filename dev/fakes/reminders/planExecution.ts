@@ -45,9 +45,9 @@ function canSnoozeUntil(dose: PlannedDose, snoozeUntil: number): boolean {
 }
 
 function mergeAction(doses: PlannedDose[], action: QueuedDoseAction, now: number): PlannedDose[] {
-  const targets = doses.filter(({ id, actedAt }) => {
+  const targets = doses.filter(({ id, actedAt, deadlineAt }) => {
     const isSuperseded = actedAt !== null && action.actedAt <= actedAt && actedAt <= now;
-    return action.doseIds.includes(id) && !isSuperseded;
+    return action.doseIds.includes(id) && action.actedAt < deadlineAt && !isSuperseded;
   });
   if (targets.length === 0) return doses;
   if (action.actionType !== 'snooze') return doses.filter((dose) => !targets.includes(dose));
