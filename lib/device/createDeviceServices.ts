@@ -21,6 +21,7 @@ import type { AppServices } from '@/lib/core/services/appServices';
 import type { WebCrypto } from '@/lib/core/services/webCrypto';
 import { loadDoseAlarmsModule } from '@/modules/dose-alarms';
 import { StoreBilling } from '@/modules/store-billing';
+import { redrawAndroidWidgets } from '@/widgets/androidWidgets';
 
 import { createDeviceAppLifecycle } from './appLifecycle';
 import { createDeviceAppSwitcherProtection } from './appSwitcherProtection';
@@ -41,11 +42,13 @@ import { createDeviceReminders } from './reminders';
 import { createDeviceSqlConnectionFactory } from './sqlConnection';
 import { TONE_ASSETS } from './toneAssets';
 import { createDeviceTonePlayer } from './tonePlayer';
+import { createDeviceWidgetPublisher } from './widgetPublisher';
 
 /** Passes the native modules to the adapters, which import only their types and therefore run in Jest. */
 export function createDeviceServices(): AppServices {
   const doseAlarms = loadDoseAlarmsModule();
   const clock = createDeviceClock(Localization);
+  const doseActionQueue = createDeviceDoseActionQueue(doseAlarms);
   const { drugNameSourceUrl, subscriptionProductIds } = Constants.expoConfig?.extra ?? {};
   const fileSharing = createDeviceFileSharing({
     documentPicker: DocumentPicker,
@@ -60,7 +63,7 @@ export function createDeviceServices(): AppServices {
     clock,
     // The library declares its own CryptoKey class in place of the DOM interface.
     crypto: QuickCrypto as unknown as WebCrypto,
-    doseActionQueue: createDeviceDoseActionQueue(doseAlarms),
+    doseActionQueue,
     drugNames: createDeviceDrugNames(drugNameSourceUrl),
     entitlements: createDeviceEntitlements({
       storeBilling: StoreBilling,
@@ -83,5 +86,8 @@ export function createDeviceServices(): AppServices {
     reminders: createDeviceReminders(doseAlarms, Notifications),
     sqlConnectionFactory: createDeviceSqlConnectionFactory(SQLite, FileSystem),
     tonePlayer: createDeviceTonePlayer(Audio, TONE_ASSETS),
+    widgetPublisher: createDeviceWidgetPublisher(doseAlarms, () =>
+      redrawAndroidWidgets({ clock, doseActionQueue }),
+    ),
   };
 }

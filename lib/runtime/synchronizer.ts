@@ -5,11 +5,12 @@ import type { ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus'
 import type { UseCase, UseCaseContext } from '@/lib/core/usecases/context';
 import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
 import { publishReminders } from '@/lib/core/usecases/reminders/publishReminders';
+import { publishWidgets } from '@/lib/core/usecases/widgets/publishWidgets';
 
 import { createSerialQueue } from './serialQueue';
 
 /** Each copies part of the database to native code. One that fails does not hold up the others. */
-const PUBLISHERS: UseCase<[], Promise<void>>[] = [publishReminders];
+const PUBLISHERS: UseCase<[], Promise<void>>[] = [publishReminders, publishWidgets];
 
 export interface SynchronizationState {
   /** The reminders may not match the database. The next clock tick tries again. */

@@ -6,6 +6,7 @@ import { assertIosAlarms } from './assertions/iosAlarms';
 import { assertAndroidPermissions, assertIosPermissions } from './assertions/permissions';
 import { assertAndroidStorage, assertIosStorage } from './assertions/storage';
 import { assertTones } from './assertions/tones';
+import { assertAndroidWidgets, assertIosWidgets } from './assertions/widgets';
 import { readNativeProject } from './nativeProject';
 import { runTool } from './runTool';
 
@@ -18,6 +19,8 @@ const ASSERTIONS = [
   assertAndroidStorage,
   assertIosStorage,
   assertTones,
+  assertAndroidWidgets,
+  assertIosWidgets,
 ];
 
 /** Generates both native projects in `projectDirectory` and asserts on what the config plugins wrote. */

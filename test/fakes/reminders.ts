@@ -21,11 +21,12 @@ function recordCalls(reminders: Reminders, calls: string[]) {
 export function createFakeReminderServices(clock: ReturnType<typeof createFakeClock>) {
   const alarmSystem = createAlarmSystem(clock);
   const { store, deliverDueReminders, queueAction, stopRinging, dismissNotification } = alarmSystem;
-  const { doseActionQueue, reminders } = createReminderServices(alarmSystem);
+  const { doseActionQueue, reminders, widgetPublisher } = createReminderServices(alarmSystem);
   const calls: string[] = [];
 
   return {
     doseActionQueue,
+    widgetPublisher,
     reminders: {
       ...recordCalls(reminders, calls),
       /** The names of the `Reminders` methods called so far. */

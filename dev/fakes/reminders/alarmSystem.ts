@@ -9,6 +9,7 @@ import {
   type ReminderRequirement,
   type ReminderStatus,
 } from '@/lib/core/domain/reminders/reminderStatus';
+import type { WidgetSnapshot } from '@/lib/core/domain/widgets/widgetSnapshot';
 import type { Clock } from '@/lib/core/services/clock';
 
 import { executePlan } from './planExecution';
@@ -20,6 +21,7 @@ export interface AlarmSystemState {
   /** The system settings screen that the app has opened. */
   openedSetting: ReminderRequirement | null;
   plan: ReminderPlan | null;
+  widgetSnapshot: WidgetSnapshot | null;
   queuedActions: QueuedDoseAction[];
   executedAt: number | null;
   pendingNotifications: SystemNotification[];
@@ -40,6 +42,7 @@ export interface AlarmSystem {
 
 export const CLEARED_STATE: Omit<AlarmSystemState, 'status' | 'openedSetting'> = {
   plan: null,
+  widgetSnapshot: null,
   queuedActions: [],
   executedAt: null,
   pendingNotifications: [],

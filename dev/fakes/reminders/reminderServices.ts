@@ -2,6 +2,7 @@ import type { ReminderRequirement, RequirementState } from '@/lib/core/domain/re
 import type { AppServices } from '@/lib/core/services/appServices';
 import { createDeviceDoseActionQueue } from '@/lib/device/doseActionQueue';
 import { createDeviceReminders, type NotificationPermissions } from '@/lib/device/reminders';
+import { createDeviceWidgetPublisher } from '@/lib/device/widgetPublisher';
 import type { DoseAlarmsModule } from '@/modules/dose-alarms';
 
 import { type AlarmSystem, CLEARED_STATE } from './alarmSystem';
@@ -21,6 +22,7 @@ function createDoseAlarmsModule(alarmSystem: AlarmSystem): DoseAlarmsModule {
       store.setState({ plan: { schedule: JSON.parse(scheduleJson), doseTexts: JSON.parse(doseTextsJson) } });
       deliverDueReminders();
     },
+    setWidgetSnapshot: async (snapshotJson) => store.setState({ widgetSnapshot: JSON.parse(snapshotJson) }),
     listQueuedActions: async () => store.getState().queuedActions.map((action) => JSON.stringify(action)),
     async acknowledgeActions(actionIds) {
       store.setState(({ queuedActions }) => ({
@@ -53,10 +55,12 @@ function createNotificationPermissions(alarmSystem: AlarmSystem): NotificationPe
 /** Runs the phone's own adapters on simulated native modules. */
 export function createReminderServices(
   alarmSystem: AlarmSystem,
-): Pick<AppServices, 'doseActionQueue' | 'reminders'> {
+): Pick<AppServices, 'doseActionQueue' | 'reminders' | 'widgetPublisher'> {
   const doseAlarms = createDoseAlarmsModule(alarmSystem);
   return {
     doseActionQueue: createDeviceDoseActionQueue(doseAlarms),
     reminders: createDeviceReminders(doseAlarms, createNotificationPermissions(alarmSystem)),
+    // The dev panel redraws by observing the store.
+    widgetPublisher: createDeviceWidgetPublisher(doseAlarms, () => Promise.resolve()),
   };
 }

@@ -11,6 +11,7 @@ import { PhoneSection } from './PhoneSection';
 import { ReminderSection } from './ReminderSection';
 import { StorageSection } from './StorageSection';
 import { StoreSection } from './StoreSection';
+import { WidgetSection } from './WidgetSection';
 
 function DevPanel(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -28,6 +29,7 @@ function DevPanel(): ReactNode {
         <h2>Simulated phone: {profileName}</h2>
         <ClockSection />
         <ReminderSection />
+        <WidgetSection />
         <PhoneSection />
         <StorageSection />
         <StoreSection />

@@ -8,6 +8,7 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
     <link rel="stylesheet" href="/systemUi.css" />
+    <link rel="stylesheet" href="/widgets.css" />
   </head>
   <body>
     <div id="phone">

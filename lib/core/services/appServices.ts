@@ -17,6 +17,7 @@ import type { Reminders } from './reminders';
 import type { SqlConnectionFactory } from './sqlConnection';
 import type { TonePlayer } from './tonePlayer';
 import type { WebCrypto } from './webCrypto';
+import type { WidgetPublisher } from './widgetPublisher';
 
 /** Everything outside the app. Each entry point builds one and passes it to `registerApp`. */
 export interface AppServices {
@@ -39,4 +40,5 @@ export interface AppServices {
   reminders: Reminders;
   sqlConnectionFactory: SqlConnectionFactory;
   tonePlayer: TonePlayer;
+  widgetPublisher: WidgetPublisher;
 }

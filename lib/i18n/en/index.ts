@@ -20,3 +20,4 @@ export { subscription } from './subscription';
 export { today } from './today';
 export { travel } from './travel';
 export { vitals } from './vitals';
+export { widgets } from './widgets';

@@ -1,4 +1,5 @@
-import { addDays, type LocalDate } from '@/lib/core/domain/time/localDate';
+import { type Dose, isLogged } from '@/lib/core/domain/doses/dose';
+import { addDays, listDates, type LocalDate } from '@/lib/core/domain/time/localDate';
 import {
   getStartOfDay,
   type TimeZone,
@@ -24,6 +25,32 @@ function getWindowEnd(now: number, timeZone: TimeZone): number {
   const { localDate, localTime } = toWallTime(now, timeZone);
   const endTime = localTime >= EVENING_START_TIME ? NIGHT_END_TIME : '00:00';
   return toInstant({ localDate: addDays(localDate, 1), localTime: endTime }, timeZone);
+}
+
+/** The condition of `selectTodayDoses`, for doses that are already in memory. */
+export function isInTodayWindow(dose: Dose, { now, today, startAt, endAt }: TodayWindow): boolean {
+  if (dose.localDate === today) return true;
+  return isLogged(dose.state)
+    ? (dose.actedAt ?? 0) >= startAt && !dose.isLoggedLater
+    : dose.deadlineAt > now && dose.scheduledAt < endAt;
+}
+
+/** Returns the instants at which the window changes, on the dates from `startAt` through `endAt`. */
+export function listWindowChanges(
+  startAt: number,
+  endAt: number,
+  scheduleTimeZone: TimeZone,
+  phoneTimeZone: TimeZone,
+): number[] {
+  const listInstants = (localTime: string, timeZone: TimeZone): number[] =>
+    listDates({ startDate: toLocalDate(startAt, timeZone), endDate: toLocalDate(endAt, timeZone) }).map(
+      (localDate) => toInstant({ localDate, localTime }, timeZone),
+    );
+  return [
+    ...listInstants('00:00', scheduleTimeZone),
+    ...listInstants('00:00', phoneTimeZone),
+    ...listInstants(EVENING_START_TIME, phoneTimeZone),
+  ];
 }
 
 /** The end follows `phoneTimeZone`, because that is where the user goes to bed. */

@@ -38,7 +38,7 @@ export interface TodayModel {
   asNeededMedicines: AsNeededMedicine[];
 }
 
-function getRegimenStatus(medicines: ScheduledMedicine[]): TodayModel['regimenStatus'] {
+export function getRegimenStatus(medicines: ScheduledMedicine[]): TodayModel['regimenStatus'] {
   const statuses = medicines.map(({ medicine }) => medicine.status);
   return (['active', 'paused'] as const).find((status) => statuses.includes(status)) ?? 'empty';
 }

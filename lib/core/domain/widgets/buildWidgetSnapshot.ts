@@ -1,0 +1,80 @@
+import isEqual from 'fast-deep-equal';
+
+import { DAY_MS, SECOND_MS } from '@/lib/core/domain/time/durations';
+import { listWindowChanges } from '@/lib/core/domain/today/todayWindow';
+
+import { createEntryBuilder, type EntryInput } from './widgetEntry';
+import { COUNT_PLACEHOLDER, type WidgetEntry, type WidgetSnapshot } from './widgetSnapshot';
+
+const MIN_COVERAGE_MS = 2 * DAY_MS;
+/** Applies beyond `MIN_COVERAGE_MS`. iOS renders every entry in advance. */
+const MAX_ENTRY_COUNT = 48;
+const MAX_ROW_COUNT = 150;
+const PAGE_DELAY_MS = 5 * SECOND_MS;
+
+export interface WidgetInput extends EntryInput {
+  status: 'active' | 'empty' | 'paused' | 'unsubscribed';
+  /** `doses` has every dose that Today lists before this instant. */
+  endAt: number;
+}
+
+/** Returns each instant at which the display can change, beginning with the latest that has passed. */
+function listEntryInstants(
+  { doses, now, endAt, scheduleTimeZone, phoneTimeZone }: WidgetInput,
+  pinExpiresAt: number,
+): number[] {
+  const instants = [
+    ...new Set([
+      pinExpiresAt,
+      ...listWindowChanges(now, endAt, scheduleTimeZone, phoneTimeZone),
+      ...doses.flatMap(({ dose }) => [dose.scheduledAt, dose.deadlineAt, dose.snoozeUntil ?? 0]),
+    ]),
+  ].sort((first, second) => first - second);
+  return [
+    ...instants.filter((instant) => instant <= now).slice(-1),
+    ...instants.filter((instant) => instant > now && instant < endAt),
+  ];
+}
+
+function createMessageEntry(
+  startAt: number,
+  messageName: Exclude<WidgetInput['status'], 'active'> | 'outdated',
+  { translateText }: WidgetInput,
+): WidgetEntry {
+  const message = translateText(`widgets.message.${messageName}`, { returnObjects: true });
+  return { startAt, rowIndexes: [], progress: null, message };
+}
+
+function buildTimeline(input: WidgetInput): Pick<WidgetSnapshot, 'rows' | 'entries'> {
+  if (input.status !== 'active') return { rows: [], entries: [createMessageEntry(0, input.status, input)] };
+
+  const { rows, pinExpiresAt, buildEntry } = createEntryBuilder(input);
+  const entries: WidgetEntry[] = [];
+  let outdatedAt = input.endAt;
+  for (const startAt of listEntryInstants(input, pinExpiresAt)) {
+    const isFull = entries.length >= MAX_ENTRY_COUNT || rows.length >= MAX_ROW_COUNT;
+    if (isFull && startAt - input.now >= MIN_COVERAGE_MS) {
+      outdatedAt = startAt;
+      break;
+    }
+    const entry = buildEntry(startAt);
+    if (!isEqual({ ...entries.at(-1), startAt }, entry)) entries.push(entry);
+  }
+  return { rows, entries: [...entries, createMessageEntry(outdatedAt, 'outdated', input)] };
+}
+
+/** Computes what the widgets display from `input.now` on, so that they advance with no JavaScript running. */
+export function buildWidgetSnapshot(input: WidgetInput): WidgetSnapshot {
+  const { translateText } = input;
+  return {
+    ...buildTimeline(input),
+    timeZone: input.phoneTimeZone,
+    pageDelayMs: PAGE_DELAY_MS,
+    labels: {
+      taken: translateText('doses.state.taken'),
+      skipped: translateText('doses.state.skipped'),
+      missed: translateText('doses.state.missed'),
+      more: translateText('widgets.more', { hiddenCount: COUNT_PLACEHOLDER }),
+    },
+  };
+}

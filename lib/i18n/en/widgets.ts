@@ -1,0 +1,17 @@
+export const widgets = {
+  appName: 'Dosewren',
+  progress: '{{takenCount}} of {{scheduledCount}} taken',
+  more: '+{{hiddenCount}} more',
+  nextDose: 'Next dose',
+  nextDoseAt: 'Next dose {{time}}',
+  noNextDose: 'No doses coming up',
+  unconfirmedAfterRestore: 'May be logged already',
+  medicineCount_one: '{{count}} medicine',
+  medicineCount_other: '{{count}} medicines',
+  message: {
+    empty: { title: 'No medicines yet', detail: 'Tap to add your first medicine.' },
+    paused: { title: 'Medicines paused', detail: 'Open Dosewren to resume one.' },
+    unsubscribed: { title: 'Subscription needed', detail: 'Open Dosewren to subscribe.' },
+    outdated: { title: 'Open Dosewren', detail: 'Tap to bring your doses up to date.' },
+  },
+} as const;

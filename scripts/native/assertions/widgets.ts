@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { COUNT_PLACEHOLDER } from '@/lib/core/domain/widgets/widgetSnapshot';
+import { widgets as widgetText } from '@/lib/i18n/en/widgets';
+import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
+import { FONT_FAMILIES } from '@/lib/theme/typography';
+import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
+import type { NativeProject } from '@/scripts/native/nativeProject';
+
+const MODULE_SOURCE_DIRECTORY = 'modules/dose-alarms/android/src/main';
+const LIBRARY_PACKAGE = 'com.reactnativeandroidwidget';
+
+/** Returns the first capture group of each match in a file of the repository. */
+function listCaptures(path: string, pattern: RegExp): string[] {
+  const captures = [...readFileSync(path, 'utf8').matchAll(pattern)].flatMap((match) => match[1] ?? []);
+  assert.ok(captures.length > 0, `${path} has no match for ${pattern}`);
+  return captures;
+}
+
+function assertPrivateImageProvider(project: NativeProject): void {
+  const removal = findAndroidComponent(project, `${LIBRARY_PACKAGE}.RNWidgetImageProvider`);
+  assert.equal(removal.$['tools:node'], 'remove', 'The app manifest must remove RNWidgetImageProvider');
+  const getAuthority = (name: string): unknown =>
+    findAndroidComponent(project, name).$['android:authorities'];
+  assert.equal(
+    getAuthority('app.dosewren.alarms.widgets.PrivateWidgetImageProvider'),
+    getAuthority('.RNWidgetImageProvider'),
+  );
+  assert.match(
+    project.readText(`${MODULE_SOURCE_DIRECTORY}/AndroidManifest.xml`),
+    /<queries>[^]*android\.intent\.category\.HOME[^]*<\/queries>/,
+  );
+}
+
+export function assertAndroidWidgets(project: NativeProject): void {
+  assertPrivateImageProvider(project);
+  const listService = findAndroidComponent(project, `${LIBRARY_PACKAGE}.RNWidgetCollectionService`);
+  assert.equal(listService.$['android:permission'], 'android.permission.BIND_REMOTEVIEWS');
+
+  const providerPath = `${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/widgets/DoseWidgetProvider.kt`;
+  const widgetNames = listCaptures(providerPath, /class (\w+) : DoseWidgetProvider/g);
+  assert.deepEqual(listCaptures('widgets/renderWidget.tsx', /(?:small|medium): '(\w+)'/g), widgetNames);
+  for (const className of [...widgetNames, 'WidgetRedrawReceiver']) {
+    const receiver = findAndroidComponent(project, `.widgets.${className}`);
+    assert.equal(receiver.$['android:exported'], 'false', `${className} must not be exported`);
+  }
+
+  const clickActionPattern = /TAKE_CLICK_ACTION = ['"](\w+)/g;
+  assert.deepEqual(
+    listCaptures(providerPath, clickActionPattern),
+    listCaptures('widgets/DoseRow.tsx', clickActionPattern),
+  );
+
+  for (const fontFamily of [FONT_FAMILIES.regular, FONT_FAMILIES.semiBold]) {
+    const fontPath = `android/app/src/main/assets/fonts/${fontFamily}.ttf`;
+    assert.ok(existsSync(join(project.directory, fontPath)), `${fontPath} does not exist`);
+  }
+}
+
+/** Swift fails to decode the whole snapshot if TypeScript renames or removes one field. */
+function assertSnapshotFields(): void {
+  assert.deepEqual(
+    new Set(listCaptures('modules/dose-alarms/ios/Core/WidgetSnapshot.swift', /(?:let|var) (\w+): \S+$/gm)),
+    new Set(listCaptures('lib/core/domain/widgets/widgetSnapshot.ts', /^ +(\w+): .+;$/gm)),
+  );
+  assert.deepEqual(
+    listCaptures('modules/dose-alarms/ios/Core/WidgetContent.swift', /countPlaceholder = "(.+)"/g),
+    [COUNT_PLACEHOLDER],
+  );
+}
+
+function assertPalette({ directory, readText }: NativeProject): void {
+  const { colors } = JSON.parse(readText('targets/widget/expo-target.config.json'));
+  const matches = [...readText('targets/widget/WidgetStyle.swift').matchAll(/let (\w+) = Color\("(\w+)"/g)];
+  assert.equal(matches.length, Object.keys(colors).length);
+  for (const [, colorName, assetName = ''] of matches) {
+    const { light, dark } = COLOR_SCHEMES;
+    assert.deepEqual(colors[assetName], {
+      light: light[colorName as ColorName],
+      dark: dark[colorName as ColorName],
+    });
+    const assetPath = `targets/widget/Assets.xcassets/${assetName}.colorset`;
+    assert.ok(existsSync(join(directory, assetPath)), `${assetPath} does not exist`);
+  }
+}
+
+export function assertIosWidgets(project: NativeProject): void {
+  const xcodeProject = project.readText('ios/Dosewren.xcodeproj/project.pbxproj');
+  assert.match(
+    xcodeProject,
+    /IPHONEOS_DEPLOYMENT_TARGET = "?17\.0/,
+    'The widget extension must target iOS 17.0',
+  );
+  assert.match(
+    xcodeProject,
+    /_shared\/TakeDoseIntent\.swift/,
+    'The app target does not compile TakeDoseIntent.swift',
+  );
+  assert.deepEqual(
+    listCaptures('targets/widget/SummaryPanel.swift', /message\?\.\w+ \?\? "(.+?)"/g),
+    Object.values(widgetText.message.outdated),
+  );
+  assertSnapshotFields();
+  assertPalette(project);
+}
