@@ -3,32 +3,16 @@ import { loadFixture } from '@/dev/fixtures/loadFixture';
 import type { AppServices } from '@/lib/core/services/appServices';
 import { startRuntime } from '@/lib/runtime/startRuntime';
 
+import { launchParameters } from './launchParameters';
 import { changeSystemSettings } from './services/alarmSystem';
 import { setPreviewTimeZone, setPreviewWallTime } from './services/clock';
 import { useLocaleStore } from './services/localeProvider';
 import { useSystemUiStore } from './systemUi/systemUiStore';
 import { applyTextScale, useTextScaleStore } from './textScale';
 
-/** Reads a query parameter and removes it from the address, so that a reload does not apply it again. */
-function consumeQueryParameter(name: string): string | null {
-  const url = new URL(location.href);
-  const value = url.searchParams.get(name);
-  url.searchParams.delete(name);
-  history.replaceState(history.state, '', url);
-  return value;
-}
-
 /** Applies the query parameters listed in docs/preview.md. */
 export async function applyLaunchOptions(services: AppServices): Promise<void> {
-  const [timeZone, wallTime, languageTag, textScale, reminderVisibility, fixtureName] = [
-    'zone',
-    'now',
-    'locale',
-    'textScale',
-    'reminders',
-    'fixture',
-    'profile',
-  ].map(consumeQueryParameter);
+  const { timeZone, wallTime, languageTag, textScale, reminderVisibility, fixtureName } = launchParameters;
 
   if (timeZone) setPreviewTimeZone(timeZone);
   if (wallTime) setPreviewWallTime(wallTime);

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './launchParameters';
 
 import { registerApp } from '@/lib/runtime/registerApp';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';

@@ -2,8 +2,9 @@ import { clear, createStore } from 'idb-keyval';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-const requestedProfileName = new URLSearchParams(location.search).get('profile');
-if (requestedProfileName) sessionStorage.setItem('profile', requestedProfileName);
+import { launchParameters } from './launchParameters';
+
+if (launchParameters.profileName) sessionStorage.setItem('profile', launchParameters.profileName);
 
 /** Each profile is a separate simulated phone. A browser tab keeps its profile across reloads. */
 export const profileName = sessionStorage.getItem('profile') ?? 'default';
