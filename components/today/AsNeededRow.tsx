@@ -6,7 +6,6 @@ import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { DisplayContext } from '@/lib/core/usecases/today/displayContext';
 import type { AsNeededMedicine } from '@/lib/core/usecases/today/readToday';
 import { useRuntime } from '@/lib/hooks/useAppContext';
-import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
 
 import { ActionFeedback } from './ActionFeedback';
@@ -14,6 +13,7 @@ import { formatLastTaken } from './doseText';
 import { MedicineLine } from './MedicineLine';
 import { takeAsNeededDose, undoAsNeededDose } from './rowCommands';
 import { RowContainer } from './RowContainer';
+import { useRowCommand } from './useRowCommand';
 
 export const AsNeededRow = memo(function AsNeededRow({
   medicine,
@@ -23,8 +23,8 @@ export const AsNeededRow = memo(function AsNeededRow({
   display,
 }: AsNeededMedicine & { display: DisplayContext }): ReactNode {
   const { context } = useRuntime();
-  const runTake = useCommand(takeAsNeededDose);
-  const runUndo = useCommand(undoAsNeededDose);
+  const runTake = useRowCommand(takeAsNeededDose);
+  const runUndo = useRowCommand(undoAsNeededDose);
   const label = formatMedicineLabel(medicine);
   const lastTakenText =
     lastTakenAt === null

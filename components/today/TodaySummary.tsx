@@ -12,17 +12,22 @@ import { SPACING } from '@/lib/theme/layout';
 import { formatDoseTime } from './doseText';
 import { ProgressRing } from './ProgressRing';
 
+interface TodaySummaryProps {
+  model: TodayModel;
+  /** Changes with the paint of an action, one frame before `model`. */
+  takenCount: number;
+}
+
 export function TodaySummary({
   model: { summary, nextReminderAt, display },
-}: {
-  model: TodayModel;
-}): ReactNode {
+  takenCount,
+}: TodaySummaryProps): ReactNode {
   const { context } = useRuntime();
   const canRemind = useReminderStatus().reminderStatus.notifications === 'allowed';
   const canNotify = useReminderStatus().reminderStatus.notifications === 'allowed';
   return (
     <View style={styles.summary}>
-      <ProgressRing takenCount={summary.takenCount} scheduledCount={summary.scheduledCount} />
+      <ProgressRing takenCount={takenCount} scheduledCount={summary.scheduledCount} />
       <View style={styles.text}>
         <AppText variant="heading">
           {translateText(`today.status.${summary.status}`, { count: summary.statusCount })}

@@ -1,4 +1,4 @@
-/** Each command freezes the layout synchronously after its commit, so that React renders both together. */
+/** Each command commits first, so a row never shows a result that was not saved. */
 import { AccessibilityInfo } from 'react-native';
 
 import type { UseCaseContext } from '@/lib/core/usecases/context';

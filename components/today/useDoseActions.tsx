@@ -5,18 +5,18 @@ import type { TodayDose } from '@/lib/core/domain/today/todayDose';
 import { findEarlyDoses } from '@/lib/core/usecases/today/findEarlyDoses';
 import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useRuntime } from '@/lib/hooks/useAppContext';
-import { useCommand } from '@/lib/hooks/useCommand';
 
 import { isRowLocked, type RowActionType } from './doubleTapGuard';
 import { type EarlyAction, EarlyDoseDialog } from './EarlyDoseDialog';
 import { applyRowAction } from './rowCommands';
+import { useRowCommand } from './useRowCommand';
 
 export type DoseActionHandler = (actionType: RowActionType | 'correct', doses: TodayDose[]) => void;
 
 /** Returns a stable handler for the buttons of every dose row, and the dialog that it opens. */
 export function useDoseActions(): { handleAction: DoseActionHandler; dialog: ReactNode } {
   const { context } = useRuntime();
-  const runRowAction = useCommand(applyRowAction);
+  const runRowAction = useRowCommand(applyRowAction);
   const [earlyAction, setEarlyAction] = useState<EarlyAction>();
   const [correctedDose, setCorrectedDose] = useState<TodayDose>();
 
@@ -40,7 +40,7 @@ export function useDoseActions(): { handleAction: DoseActionHandler; dialog: Rea
           });
         }
       }
-      void runRowAction(actionType, doseIds);
+      runRowAction(actionType, doseIds);
     },
     [context, runRowAction],
   );
@@ -58,7 +58,7 @@ export function useDoseActions(): { handleAction: DoseActionHandler; dialog: Rea
           action={earlyAction}
           onConfirm={() => {
             closeDialog();
-            void runRowAction(earlyAction.actionType, earlyAction.doseIds);
+            runRowAction(earlyAction.actionType, earlyAction.doseIds);
           }}
           onDismiss={closeDialog}
         />

@@ -4,18 +4,31 @@ import { createEventEmitter, type Unsubscribe } from '@/lib/core/domain/eventEmi
 export interface RevisionCounter {
   getRevision: () => number;
   increment: () => void;
+  /** Runs `write` now, and replaces the increments that it causes with one after the next paint. */
+  deferIncrement: (write: () => void) => void;
   subscribe: (onChange: () => void) => Unsubscribe;
 }
 
 export function createRevisionCounter(): RevisionCounter {
   const { subscribe, emit } = createEventEmitter();
   let revision = 0;
-  return {
-    getRevision: () => revision,
-    increment() {
-      revision += 1;
-      emit();
-    },
-    subscribe,
-  };
+  let isDeferring = false;
+
+  function increment(): void {
+    if (isDeferring) return;
+    revision += 1;
+    emit();
+  }
+
+  function deferIncrement(write: () => void): void {
+    isDeferring = true;
+    try {
+      write();
+    } finally {
+      isDeferring = false;
+      requestAnimationFrame(() => setTimeout(increment));
+    }
+  }
+
+  return { getRevision: () => revision, increment, deferIncrement, subscribe };
 }

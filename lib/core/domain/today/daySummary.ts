@@ -4,7 +4,8 @@ import { listOpenDoses } from './doseGroup';
 import type { TodayDose } from './todayDose';
 
 export interface DaySummary {
-  /** Both counts cover only the doses dated today. */
+  localDate: LocalDate;
+  /** Both counts cover only the doses dated `localDate`. */
   takenCount: number;
   scheduledCount: number;
   status: 'due' | 'snoozed' | 'upcoming' | 'unlogged' | 'missed' | 'complete' | 'unscheduled';
@@ -29,6 +30,7 @@ export function summarizeDay(doses: TodayDose[], today: LocalDate, midnightAt: n
   ];
   const [status, statusDoses] = candidates.find(([, matches]) => matches.length > 0) ?? ['unscheduled', []];
   return {
+    localDate: today,
     takenCount: scheduledDoses.filter(({ state }) => state === 'taken').length,
     scheduledCount: scheduledDoses.length,
     status,
