@@ -41,7 +41,5 @@ test('acceptance check 4: a dose taken on the medium widget has the source widge
   await expect(app.getText('1/2')).toBeVisible();
 
   await app.withDevPanel(() => mediumWidget.getByRole('button', { name: 'Take Metformin, 08:00' }).click());
-  await expect(getWidget(app, 'Small')).toHaveText(
-    /All done for todayNext dose tomorrow at 08:002 of 2 taken/,
-  );
+  await expect(getWidget(app, 'Small')).toHaveText(/All done for todayNext: 08:00 tomorrow2 of 2 taken/);
 });

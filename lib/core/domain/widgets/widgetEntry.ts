@@ -83,9 +83,16 @@ export function createEntryBuilder(input: EntryInput): EntryBuilder {
   /** Without names, the doses at one instant cannot be told apart, so they share a row and its button. */
   function getGroupKey(todayDose: TodayDose, now: number): string {
     const { dose, state } = todayDose;
-    return hideMedicineNames
-      ? [dose.scheduledAt, dose.localDate, state, getRowPriority(todayDose, pinnedDoses, now)].join()
-      : dose.id;
+    if (!hideMedicineNames) return dose.id;
+    // Rows taken by separate taps stay separate, because merging them would move the rows below.
+    const tappedAt = dose.source === 'widget' ? dose.actedAt : null;
+    return [
+      dose.scheduledAt,
+      dose.localDate,
+      state,
+      tappedAt,
+      getRowPriority(todayDose, pinnedDoses, now),
+    ].join();
   }
 
   function buildEntry(startAt: number): WidgetEntry {

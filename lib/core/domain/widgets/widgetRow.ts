@@ -1,15 +1,16 @@
 import { describeDoseStatus } from '@/lib/core/domain/doses/describeDoseStatus';
 import { formatDoseDetail, isOpen } from '@/lib/core/domain/doses/dose';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
-import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
-import { type TimeZone, toLocalDate, toWallTime } from '@/lib/core/domain/time/wallTime';
+import { type TimeZone, toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { TodayDose } from '@/lib/core/domain/today/todayDose';
 
 import type { WidgetRow } from './widgetSnapshot';
 
 export interface RowContext extends TextContext {
+  /** The time at which the snapshot is built. */
+  now: number;
   hideMedicineNames: boolean;
   phoneTimeZone: TimeZone;
   /** The date of the entry on the phone, and in the schedule time zone. */
@@ -17,13 +18,22 @@ export interface RowContext extends TextContext {
   scheduleDate: LocalDate;
 }
 
+/** Returns "22:00" or "22:00 yesterday". The time comes first because a narrow widget truncates the end. */
+function formatTimeAndDay(
+  instant: number,
+  { formatter, translateText, phoneTimeZone, phoneDate }: RowContext,
+): string {
+  const { localDate, localTime } = toWallTime(instant, phoneTimeZone);
+  const time = formatter.formatTime(localTime);
+  if (localDate === phoneDate) return time;
+  return translateText('widgets.timeAndDay', {
+    time,
+    day: formatter.formatRelativeDate(localDate, phoneDate, 'inline'),
+  });
+}
+
 export function formatNextDose(instant: number, context: RowContext): string {
-  const { formatter, translateText, phoneTimeZone, phoneDate } = context;
-  const time =
-    toLocalDate(instant, phoneTimeZone) === phoneDate
-      ? formatter.formatInstantTime(instant, phoneTimeZone)
-      : formatRelativeInstant(instant, phoneTimeZone, phoneDate, context, 'inline');
-  return translateText('widgets.nextDoseAt', { time });
+  return context.translateText('widgets.nextDoseAt', { time: formatTimeAndDay(instant, context) });
 }
 
 /** Returns null for a dose that is upcoming or not open. */
@@ -47,13 +57,11 @@ export function createWidgetRow(
   const { localDate, localTime } = toWallTime(dose.scheduledAt, phoneTimeZone);
   const time = formatter.formatTime(localTime);
   const day = localDate === phoneDate ? null : formatter.formatRelativeDate(localDate, phoneDate);
-  const dayAndTime = day ? translateText('today.dayAndTime', { day, time }) : time;
+  const timeAndDay = formatTimeAndDay(dose.scheduledAt, context);
   const status = describeOpenStatus(members[0], context);
   const title = hideMedicineNames
     ? translateText('widgets.medicineCount', { count })
     : formatMedicineLabel({ name: medicine.name, strength: dose.strength });
-  const takeLabel =
-    count > 1 ? translateText('today.group.takeAll', { count }) : translateText('today.action.take');
   const openState = isDue ? 'due' : 'open';
 
   return {
@@ -61,21 +69,25 @@ export function createWidgetRow(
     scheduledAt: dose.scheduledAt,
     sortIndex,
     state: isOpen(state) ? openState : state,
-    actedAt: Math.max(...members.map((member) => member.dose.actedAt ?? 0)),
+    // An instant in the future came from a clock that has since been corrected.
+    actedAt: Math.max(
+      0,
+      ...members.map((member) => member.dose.actedAt ?? 0).filter((actedAt) => actedAt <= context.now),
+    ),
     isDatedToday: dose.localDate === context.scheduleDate,
     title,
     caption: day ?? status ?? translateText('widgets.nextDose'),
     time,
-    openDetail: [dayAndTime, status, !hideMedicineNames && formatDoseDetail(dose)]
+    openDetail: [timeAndDay, status, !hideMedicineNames && formatDoseDetail(dose)]
       .filter(Boolean)
       .join(' · '),
-    closedDetail: dayAndTime,
+    closedDetail: timeAndDay,
     nextDoseText: isUpcoming ? formatNextDose(dose.scheduledAt, context) : null,
-    takeLabel,
+    takeLabel: translateText(count > 1 ? 'widgets.takeAll' : 'today.action.take'),
     takeAccessibilityLabel: translateText('today.actionLabel', {
       action: translateText('today.action.take'),
       medicine: title,
-      time: dayAndTime,
+      time: timeAndDay,
     }),
   };
 }
