@@ -13,7 +13,7 @@ const ROUTES_BY_LEVEL = {
 };
 
 function listAllowedRoutes(accessLevel: AccessLevel, routeNames: string[]): string[] {
-  if (accessLevel !== 'full') return ROUTES_BY_LEVEL[accessLevel].filter((name) => routeNames.includes(name));
+  if (accessLevel !== 'full') return [...ROUTES_BY_LEVEL[accessLevel], 'home'];
   const appRouteNames = routeNames.filter((name) => name !== 'paywall' && !name.startsWith('onboarding/'));
   return [...new Set(['(tabs)', ...appRouteNames])];
 }

@@ -2,7 +2,7 @@ export const legal = {
   terms: {
     title: 'Terms of use',
     summary:
-      'These terms apply when you use Dosewren. "The publisher" is the seller named on the app\'s page in the App Store or Google Play.',
+      'These terms apply when you use Dosewren. “The publisher” is the seller named on the app’s page in the App Store or Google Play.',
     sections: [
       {
         heading: 'No medical advice',
@@ -30,11 +30,11 @@ export const legal = {
       },
       {
         heading: 'Licence and liability',
-        body: "You may use Dosewren for yourself and for people you care for, under the store's standard licence terms. As far as the law allows, it is provided as it is, without a guarantee that it is free of faults. Nothing here limits your rights as a consumer.",
+        body: 'You may use Dosewren for yourself and for people you care for, under the store’s standard licence terms. As far as the law allows, it is provided as it is, without a guarantee that it is free of faults. Nothing here limits your rights as a consumer.',
       },
       {
         heading: 'Changes and contact',
-        body: "These terms change only with an update of the app. To reach the publisher, use the support contact on the app's store page.",
+        body: 'These terms change only with an update of the app. To reach the publisher, use the support contact on the app’s store page.',
       },
     ],
   },
@@ -45,11 +45,11 @@ export const legal = {
     sections: [
       {
         heading: 'What is stored',
-        body: "Your medicines, photos, doses, readings, notes and settings, and updates from people you follow. They are encrypted with a key that stays on this phone, and are left out of your phone's cloud backup.",
+        body: 'Your medicines, photos, doses, readings, notes and settings, and updates from people you follow. They are encrypted with a key that stays on this phone, and are left out of your phone’s cloud backup.',
       },
       {
         heading: 'Your subscription',
-        body: 'Dosewren asks the App Store or Google Play for the plans and whether your subscription is active. No health data is part of that. The store handles payment under its own privacy policy, and Dosewren never sees your payment details.',
+        body: 'Dosewren asks the App Store or Google Play for the plans and whether your subscription is active. No health data is part of that. The store handles payment, and any technical details it records about these requests, under its own privacy policy. Dosewren never sees your payment details.',
       },
       {
         heading: 'Looking up a medicine name',
@@ -61,7 +61,7 @@ export const legal = {
       },
       {
         heading: 'What others can see',
-        body: 'Notifications, alarms and widgets can show medicine names to anyone who sees your phone. Turn on "Hide medicine names" in Settings to prevent this.',
+        body: 'Notifications, alarms and widgets can show medicine names to anyone who sees your phone. Turn on “Hide medicine names” in Settings to prevent this.',
       },
       {
         heading: 'Permissions',
@@ -69,11 +69,11 @@ export const legal = {
       },
       {
         heading: 'Deleting your data',
-        body: '"Delete all data" in Settings, or deleting the app, removes your records from this phone.',
+        body: '“Delete all data” in Settings, or deleting the app, removes your records from this phone.',
       },
       {
         heading: 'Changes and contact',
-        body: "This policy changes only with an update of the app. For questions, use the support contact on the app's store page.",
+        body: 'This policy changes only with an update of the app. For questions, use the support contact on the app’s store page.',
       },
     ],
   },

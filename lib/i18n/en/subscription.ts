@@ -63,7 +63,7 @@ export const subscription = {
     },
     unreachable: {
       title: 'The store could not be reached',
-      message: "Check your internet connection and your phone's date, then try again.",
+      message: 'Check your internet connection and your phone’s date, then try again.',
     },
     inactive: {
       title: 'No subscription found',
