@@ -4,7 +4,7 @@ import type { PreviewApp } from './support/previewApp';
 import { listRoutePaths } from './support/routes';
 import { expect, test } from './support/test';
 
-const LAPSED_TITLE = 'Your subscription has ended';
+const LAPSED_TITLE = 'Subscription ended';
 
 const TITLE_BY_PUBLIC_PATH = {
   '/legal/privacy': 'Privacy policy',
@@ -89,7 +89,7 @@ test('offline, Today warns and then the Paywall shows until the phone connects',
 });
 
 test('a lapse, an export and a renewal lose nothing and add no missed dose', async ({ app }) => {
-  await app.launch({ fixture: 'demo' }, '/settings/export');
+  await app.launch({ fixture: 'demo', now: '2026-06-10T06:00' }, '/settings/export');
   const expectedFiles = await exportCsvFiles(app);
   await app.selectPanelOption('Store state', 'expired');
   await app.pressButton('Back');

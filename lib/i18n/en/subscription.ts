@@ -5,8 +5,8 @@ export const subscription = {
       message: 'Your subscription pays for the app, so it needs no ads and never sells your data.',
     },
     lapsed: {
-      title: 'Your subscription has ended',
-      message: 'Everything you have saved is still on this phone. Renew to carry on where you left off.',
+      title: 'Subscription ended',
+      message: 'Everything you have saved is still on this phone. Renew to carry on.',
     },
     offlineExpired: {
       title: 'Connect to carry on',

@@ -1,5 +1,7 @@
 import { DAY_MS } from '@/lib/core/domain/time/durations';
 
+import type { Lapse } from './lapse';
+
 const OFFLINE_WARNING_DAYS = 5;
 export const OFFLINE_GRACE_DAYS = 7;
 const LAPSE_REMINDER_DAYS = 14;
@@ -36,18 +38,26 @@ export const INITIAL_ENTITLEMENT_STATE: EntitlementState = {
 export type SubscriptionStatus =
   | { kind: 'unknown' | 'active' | 'offlineExpired' }
   | { kind: 'offlineWarning'; accessEndsAt: number }
-  | { kind: 'lapsed'; remindersEndAt: number; areRemindersStopped: boolean };
+  | ({ kind: 'lapsed' } & Lapse);
 
 /**
  * `recordedAt` is in the future when the clock was wrong then or is wrong now. Until it has passed, time counts from
  * the earliest check since; it is never overwritten, because it may be the correct one of the two.
  */
-export function resolveStartTime(
-  { firstFailedCheckAt }: EntitlementState,
-  recordedAt: number,
-  now: number,
-): number {
+function resolveStartTime({ firstFailedCheckAt }: EntitlementState, recordedAt: number, now: number): number {
   return recordedAt <= now ? recordedAt : (firstFailedCheckAt ?? recordedAt);
+}
+
+export function getLatestLapse(state: EntitlementState, now: number): Lapse | null {
+  const { lapsedAt, renewedAt, areRemindersStopped } = state;
+  if (lapsedAt === null) return null;
+  const startedAt = renewedAt === null ? resolveStartTime(state, lapsedAt, now) : lapsedAt;
+  return {
+    startedAt,
+    renewedAt,
+    remindersEndAt: startedAt + LAPSE_REMINDER_DAYS * DAY_MS,
+    areRemindersStopped,
+  };
 }
 
 /**
@@ -55,11 +65,10 @@ export function resolveStartTime(
  * week would show the Paywall until the store had answered.
  */
 export function getSubscriptionStatus(state: EntitlementState, now: number): SubscriptionStatus {
-  const { checkedAt, lastFailedCheckAt, lapsedAt, renewedAt, areRemindersStopped } = state;
-  if (lapsedAt !== null && renewedAt === null) {
-    const remindersEndAt = resolveStartTime(state, lapsedAt, now) + LAPSE_REMINDER_DAYS * DAY_MS;
-    return { kind: 'lapsed', remindersEndAt, areRemindersStopped };
-  }
+  const lapse = getLatestLapse(state, now);
+  if (lapse?.renewedAt === null) return { kind: 'lapsed', ...lapse };
+
+  const { checkedAt, lastFailedCheckAt } = state;
   if (checkedAt === null) return { kind: 'unknown' };
   if (lastFailedCheckAt === null) return { kind: 'active' };
 
@@ -84,7 +93,7 @@ export function applyFailedCheck(state: EntitlementState, now: number): Entitlem
 }
 
 function applyActiveAnswer(state: EntitlementState, now: number): EntitlementState {
-  const activeState = { ...INITIAL_ENTITLEMENT_STATE, checkedAt: now };
+  const activeState = { ...state, checkedAt: now, firstFailedCheckAt: null, lastFailedCheckAt: null };
   if (state.lapsedAt === null) return activeState;
   // A renewal recorded while the clock was ahead must not make later doses count as lapsed.
   return {

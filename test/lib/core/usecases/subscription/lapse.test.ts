@@ -84,6 +84,7 @@ test.each(['in the app', 'in the store'])(
     if (location === 'in the app') await renewSubscription(app);
 
     expect(medicine.describeDay('2026-06-10')).toEqual(['08:00 taken']);
+    expect(medicine.describeDay('2026-06-30')).toEqual([]);
     expect(getNextFireTime(app)).toBe(parseWallTime('2026-07-01 08:00'));
     await relaunchAndCheck(app, '2026-07-01 19:59');
     expect(countMissedDoses(medicine)).toBe(0);
@@ -117,7 +118,7 @@ test('"Stop reminders" withdraws every reminder until a renewal, and does not ap
   expect(getNextFireTime(app)).toBe(parseWallTime('2026-06-10 20:00'));
 });
 
-test.each(['2027-06-10 07:00', '2025-06-10 07:00'])(
+test.each(['2026-09-10 07:00', '2025-06-10 07:00'])(
   'a clock set to %s and corrected during a lapse loses no reminder',
   async (wrongTime) => {
     const { app } = await createLapsedApp();
@@ -128,7 +129,7 @@ test.each(['2027-06-10 07:00', '2025-06-10 07:00'])(
   },
 );
 
-test.each(['2027-06-10 07:00', '2025-06-10 07:00'])(
+test.each(['2026-09-10 07:00', '2025-06-10 07:00'])(
   'a lapse reported while the clock reads %s counts from the correction',
   async (wrongTime) => {
     const app = await createTestApp();
