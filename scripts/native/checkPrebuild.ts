@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { assertAndroidAlarms } from './assertions/androidAlarms';
 import { assertIosAlarms } from './assertions/iosAlarms';
 import { assertAndroidPermissions, assertIosPermissions } from './assertions/permissions';
+import { assertReleaseAssets } from './assertions/releaseAssets';
 import { assertAndroidStorage, assertIosStorage } from './assertions/storage';
 import { assertTones } from './assertions/tones';
 import { assertAndroidWidgets, assertIosWidgets } from './assertions/widgets';
@@ -19,6 +20,7 @@ const ASSERTIONS = [
   assertAndroidStorage,
   assertIosStorage,
   assertTones,
+  assertReleaseAssets,
   assertAndroidWidgets,
   assertIosWidgets,
 ];
