@@ -15,7 +15,10 @@ const manifestSchema = z.object({ createdAt: instant, photoFileNames: z.array(z.
 const pageSchema = z.object({
   tableName: z.string(),
   columnNames: z.array(z.string()).min(1),
-  rows: z.array(z.custom<SqlValue[]>(Array.isArray)).min(1).max(MAX_PAGE_ROW_COUNT),
+  // `parsePage` validates the values by column, which is much faster than a schema per row.
+  rows: z
+    .custom<SqlValue[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray))
+    .refine(({ length }) => length >= 1 && length <= MAX_PAGE_ROW_COUNT),
 });
 
 type BackupManifest = z.infer<typeof manifestSchema>;
@@ -60,7 +63,7 @@ export function parsePage(chunk: Bytes): RowPage {
       const schema = table?.columnSchemas.get(columnName);
       if (!schema) throw new RangeError(`${tableName}.${columnName} is not a backed-up column`);
       // Most columns repeat a few values, so each distinct value is validated once.
-      new Set(rows.map((row) => row[columnIndex])).forEach((columnValue) => schema.parse(columnValue));
+      schema.parse(Array.from(new Set(rows.map((row) => row[columnIndex]))));
     });
     return page;
   });

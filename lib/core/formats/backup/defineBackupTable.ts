@@ -1,10 +1,10 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface BackupTable {
   tableName: string;
-  /** Keyed by SQL column name. */
+  /** Keyed by SQL column name. Each schema validates an array of that column's values. */
   columnSchemas: ReadonlyMap<string, z.ZodType>;
 }
 
@@ -16,7 +16,7 @@ export function defineBackupTable<Table extends SQLiteTable>(
   const columnSchemas = new Map<string, z.ZodType>();
   for (const [key, column] of Object.entries(getTableColumns(table))) {
     const schema = valueSchemas[key];
-    if (schema) columnSchemas.set(column.name, column.notNull ? schema : schema.nullable());
+    if (schema) columnSchemas.set(column.name, z.array(column.notNull ? schema : schema.nullable()));
   }
   return { tableName: getTableName(table), columnSchemas };
 }
