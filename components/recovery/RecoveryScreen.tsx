@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { RestoreSteps } from '@/components/backup/RestoreSteps';
+import { RestoreScreen } from '@/components/backup/RestoreScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,10 +22,9 @@ export function RecoveryScreen({ errorCode }: { errorCode: StorageErrorCode }): 
   return (
     <OverlayHost>
       {isRestoring ? (
-        <ScreenContainer
-          key="restore"
+        <RestoreScreen
+          database={null}
           isRoot
-          title={translateText('restore.title')}
           headerAction={
             <Button
               variant="text"
@@ -33,9 +32,7 @@ export function RecoveryScreen({ errorCode }: { errorCode: StorageErrorCode }): 
               onPress={() => setIsRestoring(false)}
             />
           }
-        >
-          <RestoreSteps database={null} />
-        </ScreenContainer>
+        />
       ) : (
         <ScreenContainer isRoot>
           <EmptyState

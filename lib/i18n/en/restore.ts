@@ -41,7 +41,7 @@ export const restore = {
   done: {
     title: 'Backup restored',
     message:
-      'Doses that came and went since this backup are left out, and don’t count as missed. Before you take a dose that is due now, check that you haven’t already taken it.',
+      'Doses that came and went since this backup are left out, and don’t count as missed. A dose that shows as due now may already have been taken.',
   },
   failed: { title: 'Could not restore this file', message: 'Nothing has changed. Please try again.' },
   errors: {

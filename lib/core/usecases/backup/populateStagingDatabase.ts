@@ -56,8 +56,6 @@ export async function populateStagingDatabase(
   { connection, photoFileNames, onProgress }: StagingOptions,
 ): Promise<void> {
   const reportProgress = createProgressReporter(backup.pages.length, onProgress);
-  // In KiB. With the default 2 MB, index pages would be encrypted and decrypted many times.
-  connection.execute('pragma cache_size = -16000');
   // Nothing else uses this connection, so its transaction can stay open across an await.
   connection.execute('begin');
   for (const page of backup.pages) {

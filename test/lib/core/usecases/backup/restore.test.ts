@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { sql } from 'drizzle-orm';
 
 import { selectPhotoFileNames } from '@/lib/core/db/photos';
@@ -151,4 +153,22 @@ test('the last backup date changes only when the user confirms that the file was
   recordBackup(app.context, createdAt);
   app.clock.setTime('2026-06-11 00:10');
   expect(describeLastBackup(app.context)).toBe('Last backup: yesterday');
+});
+
+test('a backup restores over a database whose damage is detected only after it has opened', async () => {
+  const app = await createFastCryptoApp();
+  await addSampleRecords(app);
+  const fileBytes = await createBackupBytes(app);
+  const [[pageNumber]] = app.context.database.values(
+    sql`select rootpage from sqlite_schema where name = 'vital_readings'`,
+  );
+  await app.runtime.stop();
+  const { databasePath } = app.services.sqlConnectionFactory;
+  writeFileSync(databasePath, readFileSync(databasePath).fill(1, (pageNumber - 1) * 4096, pageNumber * 4096));
+  await app.relaunch();
+
+  const backup = await openBackup(app.services.crypto, fileBytes, PASSCODE);
+  expect((await previewRestore(app.context.database, backup)).lostCounts).toBeNull();
+  await restoreBackup(app, fileBytes);
+  expect((await dumpRecords(app)).vital_readings).toHaveLength(3);
 });

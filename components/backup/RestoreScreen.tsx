@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import type { Database } from '@/lib/core/db/database';
 import type { Bytes } from '@/lib/core/domain/bytes';
 import { pickContainerFile } from '@/lib/core/usecases/storage/pickContainerFile';
@@ -12,8 +14,12 @@ import { ConfirmRestoreStep, type OpenedBackup } from './ConfirmRestoreStep';
 import { showRestoreFailure } from './showRestoreFailure';
 import { UnlockBackupStep } from './UnlockBackupStep';
 
-/** `database` is null on the recovery screen. */
-export function RestoreSteps({ database }: { database: Database | null }): ReactNode {
+interface RestoreScreenProps extends Omit<ScreenHeaderProps, 'title'> {
+  /** Null during recovery. */
+  database: Database | null;
+}
+
+export function RestoreScreen({ database, ...headerProps }: RestoreScreenProps): ReactNode {
   const services = useServices();
   const [selection, setSelection] = useState<{ fileBytes: Bytes } | OpenedBackup | null>(null);
   const clearSelection = (): void => setSelection(null);
@@ -27,20 +33,20 @@ export function RestoreSteps({ database }: { database: Database | null }): React
     }
   }
 
-  if (!selection) {
-    return (
-      <EmptyState
-        icon="folder-open-outline"
-        title={translateText('restore.pick.title')}
-        message={translateText('restore.pick.message')}
-      >
-        <Button label={translateText('restore.pick.action')} showsProgress onPress={pickBackup} />
-      </EmptyState>
-    );
-  }
+  // The key makes each step start scrolled to the top.
+  const stepName = !selection ? 'pick' : 'fileBytes' in selection ? 'unlock' : 'confirm';
+
   return (
-    <>
-      {'fileBytes' in selection ? (
+    <ScreenContainer key={stepName} title={translateText('restore.title')} {...headerProps}>
+      {!selection ? (
+        <EmptyState
+          icon="folder-open-outline"
+          title={translateText('restore.pick.title')}
+          message={translateText('restore.pick.message')}
+        >
+          <Button label={translateText('restore.pick.action')} showsProgress onPress={pickBackup} />
+        </EmptyState>
+      ) : 'fileBytes' in selection ? (
         <UnlockBackupStep
           database={database}
           fileBytes={selection.fileBytes}
@@ -50,7 +56,9 @@ export function RestoreSteps({ database }: { database: Database | null }): React
       ) : (
         <ConfirmRestoreStep database={database} {...selection} />
       )}
-      <Button variant="text" label={translateText('restore.pickAnother')} onPress={clearSelection} />
-    </>
+      {selection && (
+        <Button variant="text" label={translateText('restore.pickAnother')} onPress={clearSelection} />
+      )}
+    </ScreenContainer>
   );
 }
