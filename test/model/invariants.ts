@@ -30,7 +30,8 @@ export function assertDoseCountsPreserved(before, after) {
       const [oldCount, newCount] = [before, after].map(
         (snapshot) => listDayDoses(snapshot, medicine.id, date).length,
       );
-      const isPreserved = newCount <= oldCount && newCount >= Math.min(oldCount, schedule.times.length);
+      const isPreserved =
+        newCount <= oldCount && newCount >= Math.min(oldCount, listExpectedTimes(schedule, date).length);
       assert(isPreserved, `${medicine.name} went from ${oldCount} to ${newCount} doses on ${date}`);
     }
   }

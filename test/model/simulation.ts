@@ -42,7 +42,10 @@ export function takeSnapshot({ app, latestTime }) {
     hasSynchronizationFailed: app.runtime.synchronizer.getState().hasFailed,
     subscriptionStatus: readSubscriptionStatus(app.context),
     medicines: selectMedicines(database),
-    doses: database.select().from(doses).orderBy(asc(doses.localDate), asc(doses.localTime)).all(),
+    // The driver's arrays come from outside Jest's realm, and node:assert compares prototypes.
+    doses: Array.from(
+      database.select().from(doses).orderBy(asc(doses.localDate), asc(doses.localTime)).all(),
+    ),
     exclusions: database.select().from(doseExclusions).all(),
     notifications: app.services.reminders.getState().pendingNotifications,
   };
