@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
+import { navigateBack } from '@/lib/hooks/navigateBack';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -16,6 +18,7 @@ export default function CountingMethodScreen(): ReactNode {
           <AppText>{translateText(`progress.method.${topic}.text`)}</AppText>
         </Section>
       ))}
+      <Button variant="secondary" label={translateText('common.done')} onPress={navigateBack} />
     </ScreenContainer>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/ui/Figure';
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
-import type { AdherenceSummary } from '@/lib/core/usecases/progress/readPeriodAdherence';
+import type { AdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { readStreak } from '@/lib/core/usecases/progress/readStreak';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
@@ -59,6 +59,6 @@ export function AdherenceFigures({ medicineId, adherence }: AdherenceFiguresProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
   adherence: { minWidth: '50%', maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { type DoseCounts, getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
-import type { PeriodAdherence } from '@/lib/core/usecases/progress/readPeriodAdherence';
+import type { PeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 
@@ -25,11 +25,11 @@ function BreakdownRow({
 }
 
 export const BreakdownSections = memo(function BreakdownSections({
-  adherence,
+  details,
 }: {
-  adherence: PeriodAdherence;
+  details: PeriodDetails;
 }): ReactNode {
-  const { counts, periodDays, breakdown } = adherence;
+  const { counts, periodDays, breakdown } = details;
   const formatter = useFormatter();
   if (getCountedDoseCount(counts) === 0) return null;
   // The period selector has scrolled out of view by the time these sections are read.

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
-import { readMedicineAdherence } from '@/lib/core/usecases/progress/readPeriodAdherence';
+import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -12,7 +12,7 @@ import { AdherenceFigures } from './AdherenceFigures';
 const PERIOD_DAYS = 30;
 
 export function MedicineAdherence({ medicineId }: { medicineId: string }): ReactNode {
-  const adherence = useReadModel(readMedicineAdherence, medicineId, PERIOD_DAYS);
+  const adherence = useReadModel(readAdherenceSummary, medicineId, PERIOD_DAYS);
   return (
     <View style={styles.section}>
       <AdherenceFigures medicineId={medicineId} adherence={adherence} />

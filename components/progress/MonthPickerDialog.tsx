@@ -38,7 +38,7 @@ export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPicker
         {listMonths(`${year}-01-01`, MONTHS_PER_YEAR).map((month) => (
           <Button
             key={month}
-            label={formatter.formatDate(month, 'shortMonth')}
+            label={formatter.formatDate(month, 'month')}
             accessibilityLabel={formatter.formatDate(month, 'monthWithYear')}
             variant={month === calendar.month ? 'primary' : 'secondary'}
             isDisabled={month < firstMonth || month > lastMonth}
@@ -53,5 +53,5 @@ export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPicker
 
 const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  month: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 },
+  month: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 0 },
 });

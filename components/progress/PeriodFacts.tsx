@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateAdherencePercentage, calculatePercentage } from '@/lib/core/domain/adherence/adherence';
 import type { MissedDosePattern } from '@/lib/core/domain/adherence/missedDosePattern';
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
-import type { PeriodAdherence } from '@/lib/core/usecases/progress/readPeriodAdherence';
+import type { PeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -24,8 +24,8 @@ function formatPatternName({ kind, group }: MissedDosePattern, formatter: Displa
 }
 
 /** The change from the period before, the pattern in missed doses and the share taken on time. */
-export function PeriodFacts({ adherence }: { adherence: PeriodAdherence }): ReactNode {
-  const { counts, periodDays, previousPercentage, pattern, onTimeCount } = adherence;
+export const PeriodFacts = memo(function PeriodFacts({ details }: { details: PeriodDetails }): ReactNode {
+  const { counts, periodDays, previousPercentage, pattern, onTimeCount } = details;
   const formatter = useFormatter();
   const percentage = calculateAdherencePercentage(counts);
   if (percentage === null) return null;
@@ -61,7 +61,7 @@ export function PeriodFacts({ adherence }: { adherence: PeriodAdherence }): Reac
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: { gap: SPACING.sm },

@@ -1,4 +1,4 @@
-import { and, between, eq, gt, gte, lte, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, lte, min, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { type DoseCounts, ON_TIME_TOLERANCE_MS } from '@/lib/core/domain/adherence/adherence';
 import type { ScheduledTimeCounts } from '@/lib/core/domain/adherence/breakdown';
@@ -7,6 +7,7 @@ import type { DateRange, LocalDate } from '@/lib/core/domain/time/localDate';
 
 import type { Database } from './database';
 import { isUnlogged } from './doses';
+import { definePreparedQuery } from './preparedQuery';
 import { doses } from './schema/doses';
 
 export interface MedicineDoseCounts extends DoseCounts {
@@ -14,19 +15,15 @@ export interface MedicineDoseCounts extends DoseCounts {
 }
 
 /** The SQL counterpart of `isExpired` and `getDoseState`. */
-function isMissed(now: number): SQL | undefined {
+function isMissed(now: number | Placeholder): SQL | undefined {
   return and(isUnlogged, lte(doses.deadlineAt, now), eq(doses.predatesMedicine, false));
-}
-
-function matchesMedicine(medicineId: string | null): SQL | undefined {
-  return medicineId === null ? undefined : eq(doses.medicineId, medicineId);
 }
 
 function countWhere(condition: SQL | undefined): SQL<number> {
   return sql<number>`count(*) filter (where ${condition})`;
 }
 
-function buildCountColumns(now: number): Record<keyof DoseCounts, SQL<number>> {
+function buildCountColumns(now: number | Placeholder): Record<keyof DoseCounts, SQL<number>> {
   return {
     takenCount: countWhere(eq(doses.state, 'taken')),
     skippedCount: countWhere(eq(doses.state, 'skipped')),
@@ -72,6 +69,32 @@ export function selectDoseCountsByScheduledTime(
     .all();
 }
 
+function defineCountsByDateQuery(
+  medicineCondition?: SQL,
+): (database: Database) => { all: (parameters: Record<string, unknown>) => DayCounts[] } {
+  const now = sql.placeholder('now');
+  return definePreparedQuery((database) =>
+    database
+      .select({
+        localDate: doses.localDate,
+        ...buildCountColumns(now),
+        openCount: countWhere(and(isUnlogged, gt(doses.deadlineAt, now))),
+      })
+      .from(doses)
+      .where(
+        and(
+          medicineCondition,
+          between(doses.localDate, sql.placeholder('startDate'), sql.placeholder('endDate')),
+        ),
+      )
+      .groupBy(doses.localDate)
+      .orderBy(doses.localDate),
+  );
+}
+
+const getOverallCountsQuery = defineCountsByDateQuery();
+const getMedicineCountsQuery = defineCountsByDateQuery(eq(doses.medicineId, sql.placeholder('medicineId')));
+
 /**
  * Returns the dates that have doses, in order. A null `medicineId` counts all medicines, and a null `startDate`
  * starts at the first dose.
@@ -82,23 +105,8 @@ export function selectDoseCountsByDate(
   { startDate, endDate }: { startDate: LocalDate | null; endDate: LocalDate },
   now: number,
 ): DayCounts[] {
-  return database
-    .select({
-      localDate: doses.localDate,
-      ...buildCountColumns(now),
-      openCount: countWhere(and(isUnlogged, gt(doses.deadlineAt, now))),
-    })
-    .from(doses)
-    .where(
-      and(
-        matchesMedicine(medicineId),
-        startDate === null ? undefined : gte(doses.localDate, startDate),
-        lte(doses.localDate, endDate),
-      ),
-    )
-    .groupBy(doses.localDate)
-    .orderBy(doses.localDate)
-    .all();
+  const getQuery = medicineId === null ? getOverallCountsQuery : getMedicineCountsQuery;
+  return getQuery(database).all({ medicineId, startDate: startDate ?? '', endDate, now });
 }
 
 export function selectFirstDoseDate(database: Database, medicineId: string | null): LocalDate | null {
@@ -106,7 +114,7 @@ export function selectFirstDoseDate(database: Database, medicineId: string | nul
     database
       .select({ localDate: min(doses.localDate) })
       .from(doses)
-      .where(matchesMedicine(medicineId))
+      .where(medicineId === null ? undefined : eq(doses.medicineId, medicineId))
       .get()?.localDate ?? null
   );
 }

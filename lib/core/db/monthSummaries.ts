@@ -1,12 +1,26 @@
-import { and, desc, eq, getTableColumns, isNull, lt } from 'drizzle-orm';
+import { and, desc, getTableColumns, lt, sql } from 'drizzle-orm';
 
 import type { MonthSummary } from '@/lib/core/domain/adherence/monthSummary';
 import type { Month } from '@/lib/core/domain/time/month';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { monthSummaries } from './schema/monthSummaries';
 
-const { medicineId: medicineIdColumn, ...summaryColumns } = getTableColumns(monthSummaries);
+const getSummariesQuery = definePreparedQuery((database) => {
+  const { medicineId, ...summaryColumns } = getTableColumns(monthSummaries);
+  return database
+    .select(summaryColumns)
+    .from(monthSummaries)
+    .where(
+      and(
+        sql`${medicineId} is ${sql.placeholder('medicineId')}`,
+        lt(monthSummaries.month, sql.placeholder('beforeMonth')),
+      ),
+    )
+    .orderBy(desc(monthSummaries.month))
+    .limit(sql.placeholder('limit'));
+});
 
 /** Returns the latest `limit` summaries before `beforeMonth`, newest first. A null `medicineId` means all medicines. */
 export function selectMonthSummaries(
@@ -15,18 +29,7 @@ export function selectMonthSummaries(
   beforeMonth: Month,
   limit: number,
 ): MonthSummary[] {
-  return database
-    .select(summaryColumns)
-    .from(monthSummaries)
-    .where(
-      and(
-        medicineId === null ? isNull(medicineIdColumn) : eq(medicineIdColumn, medicineId),
-        lt(monthSummaries.month, beforeMonth),
-      ),
-    )
-    .orderBy(desc(monthSummaries.month))
-    .limit(limit)
-    .all();
+  return getSummariesQuery(database).all({ medicineId, beforeMonth, limit });
 }
 
 export function insertMonthSummaries(

@@ -8,8 +8,8 @@ export const progress = {
   dosesTaken_one: '{{takenCount}} of {{count}} dose taken',
   dosesTaken_other: '{{takenCount}} of {{count}} doses taken',
   taken: '{{takenCount}} of {{doseCount}} taken',
-  skipped: '{{skippedCount}} skipped',
-  missed: '{{missedCount}} missed',
+  skipped: '{{skippedCount}}\u00A0skipped',
+  missed: '{{missedCount}}\u00A0missed',
   open: '{{openCount}} not logged yet',
   change: {
     up: 'Up from {{percentage}}% in the {{count}} days before',
@@ -18,9 +18,9 @@ export const progress = {
   },
   onTime: '{{percentage}}% of taken doses were within an hour of their time',
   pattern: {
-    time: 'Most missed doses are at {{name}}: {{missedCount}} of {{totalCount}}',
-    medicine: 'Most missed doses are {{name}}: {{missedCount}} of {{totalCount}}',
-    weekday: 'Most missed doses are on a {{name}}: {{missedCount}} of {{totalCount}}',
+    time: 'Most missed doses are at {{name}}: {{missedCount}}\u00A0of\u00A0{{totalCount}}',
+    medicine: 'Most missed doses are {{name}}: {{missedCount}}\u00A0of\u00A0{{totalCount}}',
+    weekday: 'Most missed doses are on a {{name}}: {{missedCount}}\u00A0of\u00A0{{totalCount}}',
   },
   streak: {
     caption: 'day streak',
@@ -75,6 +75,14 @@ export const progress = {
       message:
         'Progress follows medicines with set times. What you take as needed is listed under each medicine.',
     },
+    noDosesYet: {
+      title: 'Your chart starts with your first dose',
+      message: 'Log it on Today. Each day on which you take every dose adds to your streak.',
+    },
+    noDosesInPeriod: {
+      title: 'Nothing to count in this period',
+      message: 'Days without doses, as when a medicine is paused, leave your streak as it is.',
+    },
     action: 'Add a medicine',
   },
   method: {
@@ -97,7 +105,7 @@ export const progress = {
     },
     excluded: {
       title: 'What is left out',
-      text: 'As-needed doses are never counted, and neither is the time that a medicine was paused. An archived medicine keeps its history. A deleted one leaves every figure.',
+      text: 'As-needed doses are never counted, and neither is the time that a medicine was paused. An archived medicine keeps its history. A deleted one is no longer counted.',
     },
     pattern: {
       title: 'Patterns',

@@ -16,8 +16,6 @@ const DATE_STYLES = {
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** January */
   month: { month: 'long' },
-  /** Jan */
-  shortMonth: { month: 'short' },
   /** January 2027 */
   monthWithYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,8 +1,9 @@
 import { seedDoseHistory } from '@/dev/fixtures/doseHistory';
 import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
+import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { readCalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
 import { readDayDoses } from '@/lib/core/usecases/progress/readDayDoses';
-import { readPeriodAdherence } from '@/lib/core/usecases/progress/readPeriodAdherence';
+import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { readProgressEmptyReason } from '@/lib/core/usecases/progress/readProgressEmptyReason';
 import { readYearTrend } from '@/lib/core/usecases/progress/readYearTrend';
 import { addMedicine } from '@/test/support/medicines';
@@ -17,8 +18,8 @@ async function createHistory(dayCount: number) {
 test('bars are daily up to 30 days, weekly at 90 days and monthly in the trend', async () => {
   const context = await createHistory(400);
   const seriesList = [
-    readPeriodAdherence(context, 30).series,
-    readPeriodAdherence(context, 90).series,
+    readAdherenceSummary(context, null, 30).series,
+    readAdherenceSummary(context, null, 90).series,
     readYearTrend(context),
   ];
   const describeBar = (bar) => `${bar.startDate}/${bar.endDate} ${bar.takenCount}`;
@@ -35,7 +36,7 @@ test.each([
   [43, null],
   [44, 100],
 ])('with %i days of history, the percentage of the previous 30 days is %p', async (dayCount, expected) => {
-  expect(readPeriodAdherence(await createHistory(dayCount), 30).previousPercentage).toBe(expected);
+  expect(readPeriodDetails(await createHistory(dayCount), 30).previousPercentage).toBe(expected);
 });
 
 test('the calendar gives each day its status', async () => {

@@ -2,7 +2,7 @@ import { seedDoseHistory } from '@/dev/fixtures/doseHistory';
 import { calculateAdherencePercentage } from '@/lib/core/domain/adherence/adherence';
 import { correctDose } from '@/lib/core/usecases/doses/correctDose';
 import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
-import { readPeriodAdherence } from '@/lib/core/usecases/progress/readPeriodAdherence';
+import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { readStreak } from '@/lib/core/usecases/progress/readStreak';
 import { parseWallTime } from '@/test/fakes/clock';
 import { addMedicine } from '@/test/support/medicines';
@@ -21,7 +21,7 @@ async function createStreak(dayCount: number, times = ['08:00', '20:00']) {
 
 function readFigures({ context }: TestApp) {
   const { currentStreakDays, bestStreakDays } = readStreak(context, null);
-  const percentage = calculateAdherencePercentage(readPeriodAdherence(context, 30).counts);
+  const percentage = calculateAdherencePercentage(readPeriodDetails(context, 30).counts);
   return { current: currentStreakDays, best: bestStreakDays, percentage };
 }
 
@@ -69,7 +69,7 @@ test('a paused week and as-needed doses change no figure', async () => {
   await app.relaunch('2026-06-20 07:00');
   logAsNeededDose(app.context, addMedicine(app, { name: 'Salbutamol', times: [] }).id);
   expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
-  expect(readPeriodAdherence(app.context, 30).counts.takenCount).toBe(6);
+  expect(readPeriodDetails(app.context, 30).counts.takenCount).toBe(6);
 });
 
 test('unanswered doses that predate their medicine are never counted', async () => {
