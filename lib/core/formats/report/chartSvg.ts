@@ -73,6 +73,6 @@ export function renderChartSvg(
   });
 
   return markup`<svg role="img" aria-label="${summary}" viewBox="0 0 ${CHART_WIDTH} ${CHART_HEIGHT}">
-    ${bands}${valueTicks}${dateTicks}${series.map((oneSeries) => renderSeries(oneSeries, markerScale, scaleX))}
+    ${bands}${valueTicks}${dateTicks}${series.map((valueSeries) => renderSeries(valueSeries, markerScale, scaleX))}
   </svg>`;
 }

@@ -1,5 +1,5 @@
 import { calculateAdherencePercentage, getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
-import { type DosageSummary, isCurrentDosage } from '@/lib/core/domain/medicines/dosage';
+import { type DosagePeriod, hasCurrentDosage, listDosagePeriods } from '@/lib/core/domain/medicines/dosage';
 import { describeFrequency, describeTimes } from '@/lib/core/domain/schedules/describeSchedule';
 import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
@@ -31,7 +31,7 @@ function estimateLinesHeight(lines: string[], width: number): number {
   return lines.reduce((height, line) => height + estimateTextHeight(line, width), 0);
 }
 
-function describeDosage(dosage: DosageSummary, { formatter, translateText }: TextContext): string {
+function describeDosage(dosage: DosagePeriod, { formatter, translateText }: TextContext): string {
   const dates = [...new Set([dosage.startDate, dosage.endDate])];
   return translateText('report.medicines.dosage', {
     dates: dates.map((date) => formatter.formatDate(date, 'short')).join(' – '),
@@ -81,17 +81,19 @@ function renderNumberCells(entry: ReportMedicine, { translateText }: TextContext
 }
 
 function renderRow(entry: ReportMedicine, dateRange: DateRange, width: number, context: TextContext): Row {
-  const { medicine, schedule, asNeededCount, dosages } = entry;
+  const { medicine, schedule, asNeededCount, pastDoses } = entry;
   const { translateText } = context;
-  const hasDosageChanged = dosages.some((dosage) => !isCurrentDosage(dosage, medicine, schedule));
-  const hasStrengthChanged = dosages.some(({ strength }) => strength !== medicine.strength);
+  const hasDosageChanged = pastDoses.some((dose) => !hasCurrentDosage(dose, medicine, schedule));
+  const hasStrengthChanged = pastDoses.some(({ strength }) => strength !== medicine.strength);
 
   const strength =
     medicine.strength && hasStrengthChanged
       ? translateText('report.medicines.currentStrength', { strength: medicine.strength })
       : (medicine.strength ?? NOT_APPLICABLE);
   const scheduleLines = listScheduleLines(entry, dateRange, context);
-  const detailLines = hasDosageChanged ? dosages.map((dosage) => describeDosage(dosage, context)) : [];
+  const detailLines = hasDosageChanged
+    ? listDosagePeriods(pastDoses).map((dosage) => describeDosage(dosage, context))
+    : [];
   if (asNeededCount > 0 && !isOnlyAsNeeded(entry)) {
     detailLines.push(translateText('report.medicines.alsoAsNeeded', { takenCount: asNeededCount }));
   }

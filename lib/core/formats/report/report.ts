@@ -1,5 +1,5 @@
 import type { DoseCounts } from '@/lib/core/domain/adherence/adherence';
-import type { DosageSummary } from '@/lib/core/domain/medicines/dosage';
+import type { PastDose } from '@/lib/core/domain/medicines/dosage';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
 import type { Schedule } from '@/lib/core/domain/schedules/schedule';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
@@ -14,8 +14,8 @@ export interface ReportMedicine {
   /** Scheduled doses only. */
   counts: DoseCounts;
   asNeededCount: number;
-  /** Scheduled and as-needed doses. */
-  dosages: DosageSummary[];
+  /** Scheduled and as-needed doses, ordered by `localDate`. */
+  pastDoses: PastDose[];
 }
 
 export interface ReportVital {
@@ -28,6 +28,7 @@ export interface ReportContent {
   periodDays: PeriodDays;
   /** Ends today. */
   dateRange: DateRange;
+  /** The time zone in which readings are selected and charted. */
   timeZone: TimeZone;
   medicines: ReportMedicine[];
   vitals: ReportVital[];

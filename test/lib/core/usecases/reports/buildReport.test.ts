@@ -32,6 +32,63 @@ test('a medicine row counts past doses and keeps the strength that they had', ()
   );
 });
 
+function takeDoses(medicine, date: string) {
+  for (const time of ['08:00', '20:00']) {
+    app.clock.setTime(`${date} ${time}`);
+    medicine.applyAction('take', time);
+  }
+}
+
+test('a strength that was changed and changed back is listed as three periods', () => {
+  const metformin = addMedicine(app, { strength: '500 mg' });
+  takeDoses(metformin, '2026-06-09');
+  metformin.saveEdit({ strength: '850 mg' });
+  takeDoses(metformin, '2026-06-10');
+  metformin.saveEdit({ strength: '500 mg' });
+  takeDoses(metformin, '2026-06-11');
+  expect(buildReportText([metformin.id])).toContain(
+    '9 Jun: 500 mg (2 taken) 10 Jun: 850 mg (2 taken) 11 Jun: 500 mg (2 taken)',
+  );
+});
+
+test('a changed amount is listed even when another time still has the old amount', () => {
+  const createTimes = (morningAmount: string) => [
+    { time: '08:00', amount: morningAmount, instruction: null },
+    { time: '20:00', amount: '1 tablet', instruction: null },
+  ];
+  const changedMedicine = addMedicine(app, { times: createTimes('1 tablet') });
+  const unchangedMedicine = addMedicine(app, { name: 'Ramipril', times: createTimes('2 tablets') });
+  takeDoses(changedMedicine, '2026-06-09');
+  changedMedicine.saveEdit({ times: createTimes('2 tablets') });
+  takeDoses(changedMedicine, '2026-06-10');
+  expect(buildReportText([changedMedicine.id])).toContain(
+    '9 Jun – 10 Jun: 1 tablet (3 taken) 10 Jun: 2 tablets (1 taken)',
+  );
+  expect(buildReportText([unchangedMedicine.id])).not.toContain(' taken)');
+});
+
+test('a finished course is offered until its last day leaves the period', () => {
+  addMedicine(app, { endDate: '2026-06-10' });
+  app.clock.setTime('2026-06-16 12:00');
+  expect(readReportContent(app.context, 7).medicines).toHaveLength(1);
+  app.clock.setTime('2026-06-17 12:00');
+  expect(readReportContent(app.context, 7).medicines).toEqual([]);
+});
+
+test('readings are selected by the dates printed beside them when the schedule runs in another time zone', () => {
+  addMedicine(app);
+  app.clock.setTime(Date.parse('2026-06-10T18:00Z'));
+  app.clock.setTimeZone('America/Los_Angeles');
+  addReading(app, 'heartRate', { value1: '60', takenAt: '2026-06-03 20:00' });
+  addReading(app, 'heartRate', { value1: '61', takenAt: '2026-06-04 00:00' });
+  addReading(app, 'heartRate', { value1: '62' });
+  expect(buildReportText(['heartRate'])).toMatch(/4 Jun 2026 – 10 Jun 2026 .* 2 readings: 61–62 bpm/);
+
+  app.clock.setTimeZone('Asia/Tokyo');
+  addReading(app, 'heartRate', { value1: '63' });
+  expect(buildReportText(['heartRate'])).toContain('11 Jun 2026 03:00 63 bpm');
+});
+
 test('a medicine without counted doses has no percentage', () => {
   const text = buildReportText([addMedicine(app).id]);
   expect(text).toContain('No doses in this period');
