@@ -14,7 +14,9 @@ export function createDevicePdfPrinter(
   async function printPdf({ html, paper: { width, height, margin } }: PrintableDocument): Promise<Bytes> {
     // iOS reads `margins` and ignores the document's `@page` rule; Android does the opposite.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const file = new File((await print.printToFileAsync({ html, width, height, margins })).uri);
+    // Without `textZoom`, Android's WebView applies the phone's font scale, and every page overflows its sheet.
+    const { uri } = await print.printToFileAsync({ html, width, height, margins, textZoom: 100 });
+    const file = new File(uri);
     try {
       return await file.bytes();
     } finally {

@@ -17,7 +17,13 @@ test("sharePdf shares the printed bytes under the document's file name and delet
   await pdfPrinter.sharePdf({ html: '<p>', paper: getRegionalPaper('GB'), fileName: 'report.pdf' });
 
   const margins = { top: 36, right: 36, bottom: 36, left: 36 };
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', width: 595, height: 842, margins });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>',
+    width: 595,
+    height: 842,
+    margins,
+    textZoom: 100,
+  });
   expect(fileSharing.sharedFiles).toEqual([
     { fileName: 'report.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(1, 2, 3) },
   ]);
