@@ -21,9 +21,15 @@ interface FieldsProps {
 interface ValueFieldsProps extends FieldsProps {
   vital: Vital;
   unitSymbol: string;
+  shouldAutoFocus: boolean;
 }
 
-export function ReadingValueFields({ control, vital, unitSymbol }: ValueFieldsProps): ReactNode {
+export function ReadingValueFields({
+  control,
+  vital,
+  unitSymbol,
+  shouldAutoFocus,
+}: ValueFieldsProps): ReactNode {
   const keyboardType = getNumberKeyboardType(vital.allowedRanges.some(({ min }) => min === null || min < 0));
   const firstLabel = hasTwoValues(vital) ? translateText('vitals.reading.systolic') : vital.name;
   return (
@@ -33,7 +39,7 @@ export function ReadingValueFields({ control, vital, unitSymbol }: ValueFieldsPr
         name="value1"
         label={formatLabelWithUnit(firstLabel, unitSymbol)}
         keyboardType={keyboardType}
-        autoFocus
+        autoFocus={shouldAutoFocus}
         style={styles.valueField}
       />
       {hasTwoValues(vital) && (

@@ -69,6 +69,7 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
         control={form.control}
         vital={vital}
         unitSymbol={unit.symbol}
+        shouldAutoFocus={isNew}
       />
       {vital.units.length > 1 && (
         <SegmentedControl

@@ -92,6 +92,7 @@ test('a reading follows the unit setting, and can be edited and deleted', async 
   await app.openTab('Vitals');
   await app.pressButton(/^Weight 157\.0 lb/);
   await app.pressButton(/^157\.0 lb/);
+  await expect(app.getField('Weight (lb)')).not.toBeFocused();
   const readingUrl = app.page.url();
   await app.getField('Weight (lb)').fill('156');
   await app.pressButton('Back');

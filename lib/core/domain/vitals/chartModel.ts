@@ -38,20 +38,29 @@ function calculateTickStep(minStep: number): number {
   return ([1, 2, 5].find((multiplier) => multiplier * magnitude >= minStep) ?? 10) * magnitude;
 }
 
-/** Returns at least two ticks that enclose `values`. Equal values are centred. */
-function calculateTicks(values: number[], minStep: number): { tickValues: number[]; step: number } {
+/**
+ * Returns at least two ticks that enclose `values`. The padding around them stops at zero and at `allowedMax`,
+ * so an axis shows neither -2000 steps nor 102% oxygen saturation.
+ */
+function calculateTicks(
+  values: number[],
+  minStep: number,
+  allowedMax: number,
+): { tickValues: number[]; step: number } {
   const { min, max } = calculateExtent(values);
-  // The padding keeps the band of a one-sided target visible when every reading is outside it.
+  // The padding centres equal values, and keeps a one-sided band visible when every reading is outside it.
   const padding = min === max ? Math.max(Math.abs(min) / 50 || 1, minStep) : (max - min) / 20;
-  const step = calculateTickStep(Math.max((max - min + 2 * padding) / MAX_TICK_INTERVAL_COUNT, minStep));
-  const firstIndex = Math.floor((min - padding) / step);
-  const tickCount = Math.ceil((max + padding) / step) - firstIndex + 1;
+  const paddedMin = min < 0 ? min - padding : Math.max(0, min - padding);
+  const paddedMax = max > allowedMax ? max + padding : Math.min(allowedMax, max + padding);
+  const step = calculateTickStep(Math.max((paddedMax - paddedMin) / MAX_TICK_INTERVAL_COUNT, minStep));
+  const firstIndex = Math.floor(paddedMin / step);
+  const tickCount = Math.max(2, Math.ceil(paddedMax / step) - firstIndex + 1);
   return { tickValues: Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step), step };
 }
 
 /** `readings` must not be empty and must be ordered oldest first. */
 export function buildChartModel(
-  { unit, targets }: Vital,
+  { unit, targets, allowedRanges }: Vital,
   readings: readonly ChartReading[],
   formatter: DisplayFormatter,
 ): ChartModel {
@@ -59,7 +68,8 @@ export function buildChartModel(
   const displayValues = [...readings.flatMap(listValues), ...bounds].map((value) =>
     toDisplayValue(value, unit),
   );
-  const { tickValues, step } = calculateTicks(displayValues, 10 ** -unit.maxDecimalCount);
+  const allowedMax = toDisplayValue(allowedRanges[0]?.max ?? Infinity, unit);
+  const { tickValues, step } = calculateTicks(displayValues, 10 ** -unit.maxDecimalCount, allowedMax);
   const [lowestTick = 0] = tickValues;
   const intervalCount = tickValues.length - 1;
   const labelDecimalCount = Math.max(0, -Math.floor(Math.log10(step) + 1e-9));

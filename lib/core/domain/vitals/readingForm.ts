@@ -7,6 +7,7 @@ import { resolveEditedInstant } from '@/lib/core/domain/time/resolveEditedInstan
 import { toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
 
 import { hasTwoValues, type Vital } from './resolveVital';
+import { toDisplayValue } from './units';
 import { createValueSchema, formatFieldText } from './valueSchema';
 import { MAX_READING_NOTE_LENGTH, UNBOUNDED_RANGE, type VitalReading } from './vital';
 
@@ -35,6 +36,13 @@ export function createReadingFormValues(
   };
 }
 
+/** Reads text such as "120/80" in `value1` as both values, unless `value2` contradicts it. */
+function splitValuePair(values: ReadingFormValues): ReadingFormValues {
+  const [value1, value2, ...otherParts] = values.value1.split('/').map((part) => part.trim());
+  const isPair = value1 && value2 && otherParts.length === 0 && ['', value2].includes(values.value2.trim());
+  return isPair ? { ...values, value1, value2 } : values;
+}
+
 interface ReadingSchemaOptions extends TextContext {
   draft: ReadingDraft;
   vital: Vital;
@@ -60,24 +68,30 @@ export function createReadingSchema(
     );
   }
 
+  const fieldsSchema = z.object({
+    value1: createRequiredValueSchema(0, draft.value1),
+    value2: hasTwoValues(vital)
+      ? createRequiredValueSchema(1, draft.value2)
+      : z.string().transform(() => null),
+    takenAt: z
+      .object({ localDate: z.string(), localTime: z.string() })
+      .transform((wallTime) => resolveEditedInstant(wallTime, draft.takenAt, draft.timeZone))
+      .refine(
+        (takenAt) => takenAt === draft.takenAt || takenAt <= getTime(),
+        translateText('vitals.errors.futureTime'),
+      ),
+    note: createOptionalTextSchema(MAX_READING_NOTE_LENGTH, translateText, { isMultiline: true }),
+  });
+
   return z
-    .object({
-      value1: createRequiredValueSchema(0, draft.value1),
-      value2: hasTwoValues(vital)
-        ? createRequiredValueSchema(1, draft.value2)
-        : z.string().transform(() => null),
-      takenAt: z
-        .object({ localDate: z.string(), localTime: z.string() })
-        .transform((wallTime) => resolveEditedInstant(wallTime, draft.takenAt, draft.timeZone))
-        .refine(
-          (takenAt) => takenAt === draft.takenAt || takenAt <= getTime(),
-          translateText('vitals.errors.futureTime'),
-        ),
-      note: createOptionalTextSchema(MAX_READING_NOTE_LENGTH, translateText, { isMultiline: true }),
-    })
-    .refine(({ value1, value2 }) => value2 === null || value2 < value1, {
-      path: ['value2'],
-      error: translateText('vitals.errors.diastolicOrder'),
-    })
+    .transform((values: ReadingFormValues) => (hasTwoValues(vital) ? splitValuePair(values) : values))
+    .pipe(fieldsSchema)
+    .refine(
+      ({ value1, value2 }) => value2 === null || toDisplayValue(value2, unit) < toDisplayValue(value1, unit),
+      {
+        path: ['value2'],
+        error: translateText('vitals.errors.diastolicOrder'),
+      },
+    )
     .transform((fields) => ({ ...fields, id: draft.id, typeId: vital.id, timeZone: draft.timeZone }));
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
+import { normalizeText } from '@/lib/core/domain/text/textSchema';
 
 import { appendUnit, formatValue } from './formatVital';
 import { type DecimalError, MAX_INTEGER_DIGIT_COUNT, parseDecimal } from './parseDecimal';
@@ -53,17 +54,15 @@ export function createValueSchema(field: ValueField, context: TextContext): z.Zo
   const { unit, allowedRange, storedValue } = field;
   const convertedRange = mapRange(allowedRange, (bound) => fromCanonicalValue(bound, unit));
 
-  return z
-    .string()
-    .trim()
-    .transform((text, { addIssue }) => {
-      if (text === '') return null;
-      if (text === formatFieldText(storedValue, unit, context.formatter)) return storedValue;
+  return z.string().transform((input, { addIssue }) => {
+    const text = normalizeText(input);
+    if (text === '') return null;
+    if (text === formatFieldText(storedValue, unit, context.formatter)) return storedValue;
 
-      const result = parseDecimal(text, context.formatter.locale);
-      if ('error' in result) addIssue(describeDecimalError(result.error, text, context));
-      else if (!isInRange(result.value, convertedRange)) addIssue(describeAllowedRange(field, context));
-      else return toCanonicalValue(result.value, unit);
-      return z.NEVER;
-    });
+    const result = parseDecimal(text, context.formatter.locale);
+    if ('error' in result) addIssue(describeDecimalError(result.error, text, context));
+    else if (!isInRange(result.value, convertedRange)) addIssue(describeAllowedRange(field, context));
+    else return toCanonicalValue(result.value, unit);
+    return z.NEVER;
+  });
 }

@@ -21,6 +21,7 @@ function listDisplayedValues(typeId: string, earlierReadingCount = 0) {
 test.each([
   ['bloodSugar', 'mmol/L', '12,8', 230.6048],
   ['bloodSugar', 'mmol/L', ' 12.8 ', 230.6048],
+  ['bloodSugar', 'mmol/L', '\u202d12.8\u202c\n', 230.6048],
   ['cholesterol', 'mmol/L', '5', 193.35],
   ['weight', 'lb', '100', 45.359237],
   ['temperature', '°F', '98.6', 37],
@@ -55,6 +56,7 @@ test.each([
 
 test.each([
   ['120', '130', { value2: 'Diastolic must be below systolic.' }],
+  ['120.4', '120', { value2: 'Diastolic must be below systolic.' }],
   ['120', '120', { value2: 'Diastolic must be below systolic.' }],
   [
     '261',
@@ -62,6 +64,9 @@ test.each([
     { value1: 'Enter a value from 50 to 260 mmHg.', value2: 'Enter a value from 30 to 160 mmHg.' },
   ],
   ['12', '80', { value1: 'Enter a value from 50 to 260 mmHg.' }],
+  ['120/80', '70', { value1: 'Use only digits, with one comma or point for decimals.' }],
+  ['120/80/64', '80', { value1: 'Use only digits, with one comma or point for decimals.' }],
+  ['120/130', '', { value2: 'Diastolic must be below systolic.' }],
   ['', '80', { value1: 'Enter a number.' }],
   [
     '1,200',
@@ -71,6 +76,14 @@ test.each([
 ])('blood pressure %j/%j is rejected', (value1, value2, expectedErrors) => {
   expect(addReading(app, 'bloodPressure', { value1, value2 }).errors).toEqual(expectedErrors);
   expect(listDisplayedValues('bloodPressure')).toEqual([]);
+});
+
+test.each([
+  ['120/80', ''],
+  [' 120 / 80 ', '80'],
+])('blood pressure typed as %j and %j stores 120/80', (value1, value2) => {
+  expect(addReading(app, 'bloodPressure', { value1, value2 })).toMatchObject({ value1: 120, value2: 80 });
+  expect(addReading(app, 'bloodSugar', { value1, value2 }).errors.value1).toMatch(/^Use only digits/);
 });
 
 test('switching units and editing only the note leave the value and time unchanged', () => {
