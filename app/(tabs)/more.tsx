@@ -16,6 +16,12 @@ export default function MoreScreen(): ReactNode {
           subtitle={translateText('report.summary')}
         />
         <LinkRow
+          href="/sharing"
+          icon="people-outline"
+          title={translateText('sharing.title')}
+          subtitle={translateText('sharing.summary')}
+        />
+        <LinkRow
           href="/reminder-check"
           icon="alarm-outline"
           title={translateText('reminders.check.title')}

@@ -2,21 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { createPasscodeSchema, type PasscodeKind } from '@/lib/core/crypto/passcodeForm';
 import { useExclusiveHandler } from '@/lib/hooks/useExclusiveHandler';
 import { translateText } from '@/lib/i18n';
 
-interface PasscodeFormProps {
+interface PasscodeFormProps extends Pick<ButtonProps, 'showsProgress'> {
   kind: PasscodeKind;
   submitLabel: string;
   /** Receives the normalized text, and a function that shows a message beside the field. */
   onSubmit: (passcode: string, showError: (message: string) => void) => unknown;
 }
 
-export function PasscodeForm({ kind, submitLabel, onSubmit }: PasscodeFormProps): ReactNode {
+export function PasscodeForm({ kind, submitLabel, showsProgress, onSubmit }: PasscodeFormProps): ReactNode {
   const [isRevealed, setIsRevealed] = useState(false);
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { passcode: '' },
@@ -48,7 +48,7 @@ export function PasscodeForm({ kind, submitLabel, onSubmit }: PasscodeFormProps)
           )
         }
       />
-      <Button label={submitLabel} onPress={submitForm} />
+      <Button label={submitLabel} showsProgress={showsProgress} onPress={submitForm} />
     </>
   );
 }

@@ -12,10 +12,10 @@ import { type ReadingEditor, removeReading, saveReading } from '@/lib/core/useca
 import { requestConfirmation } from '@/lib/hooks/prompts';
 import { useFormatter, useServices } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
+import { useFormExit } from '@/lib/hooks/useFormExit';
 import { translateText } from '@/lib/i18n';
 
 import { ReadingTimeFields, ReadingValueFields } from './ReadingFields';
-import { useFormExit } from './useFormExit';
 import { useRevalidation } from './useRevalidation';
 
 export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {

@@ -15,11 +15,11 @@ import {
 import { requestConfirmation } from '@/lib/hooks/prompts';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
+import { useFormExit } from '@/lib/hooks/useFormExit';
 import { translateText } from '@/lib/i18n';
 
 import { CustomVitalFields } from './CustomVitalFields';
 import { RangeSection } from './RangeSection';
-import { useFormExit } from './useFormExit';
 import { useRevalidation } from './useRevalidation';
 
 export function VitalTypeForm({ editor }: { editor: VitalTypeEditor }): ReactNode {

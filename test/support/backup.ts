@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { sql } from 'drizzle-orm';
 
+import { updateShareProfile } from '@/lib/core/db/shareProfiles';
 import { upsertVitalType } from '@/lib/core/db/vitalTypes';
 import { createBlankVitalType } from '@/lib/core/domain/vitals/vitalTypeForm';
 import { BACKUP_TABLES } from '@/lib/core/formats/backup/backupTables';
@@ -14,11 +15,14 @@ import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
 import { importPhoto } from '@/lib/core/usecases/photos/importPhoto';
 import { loadPhotoUri } from '@/lib/core/usecases/photos/loadPhotoUri';
 import { savePreferences } from '@/lib/core/usecases/settings/settings';
+import { buildSharePackage } from '@/lib/core/usecases/sharing/buildSharePackage';
+import { importPackage } from '@/lib/core/usecases/sharing/importPackage';
 import { saveReading } from '@/lib/core/usecases/vitals/readings';
 import { runWhileStopped } from '@/lib/runtime/startRuntime';
 import { fastCrypto } from '@/test/fakes/fastCrypto';
 
 import { addMedicine } from './medicines';
+import { addShareProfile } from './sharing';
 import { createTestApp, type TestApp } from './testApp';
 
 export const PASSCODE = '048213';
@@ -71,8 +75,26 @@ export async function addSampleRecords(app: TestApp) {
   });
   saveReading(app.context, { ...reading, id: 'reading-2', typeId: 'weight', value1: 157.3 * 0.45359237 });
   saveReading(app.context, { ...reading, id: 'reading-3', typeId: 'custom', value1: 350 });
+
+  const shareProfile = addShareProfile(app, {
+    id: '7b1d3c9e-52a4-4f68-8c07-e3a9d41f6b25',
+    medicineIds: [metformin.id, salbutamol.id],
+    vitalTypeIds: ['bloodPressure', 'weight', 'custom'],
+  });
+  app.context.runTransaction(() =>
+    updateShareProfile(app.context.database, shareProfile.draft.id, {
+      passcode: PASSCODE,
+      isPasscodeConfirmed: true,
+      lastSentAt: app.clock.getTime(),
+    }),
+  );
+  importPackage(app.context, {
+    ...buildSharePackage(app.context, shareProfile.draft),
+    profileId: crypto.randomUUID(),
+    label: 'Grandfather',
+  });
   await app.runtime.synchronizer.synchronize();
-  return { metformin };
+  return { metformin, shareProfile };
 }
 
 /** Returns the raw rows of every backed-up table, with each photo's content in place of its file name. */

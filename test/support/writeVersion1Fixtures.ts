@@ -8,7 +8,8 @@ const OUTPUT_DIRECTORY = 'test/fixtures/version-1';
 
 async function writeFixtures() {
   const app = await createTestApp();
-  await addSampleRecords(app);
+  const { shareProfile } = await addSampleRecords(app);
+  writeFileSync(`${OUTPUT_DIRECTORY}/package.dosewren`, (await shareProfile.sendFile()).bytes);
   const description = {
     databaseKey: await app.services.keyStore.getKey('databaseKey'),
     records: await dumpRecords(app),

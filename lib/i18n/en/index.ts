@@ -15,6 +15,7 @@ export { reminders } from './reminders';
 export { report } from './report';
 export { restore } from './restore';
 export { settings } from './settings';
+export { sharing } from './sharing';
 export { storage } from './storage';
 export { subscription } from './subscription';
 export { today } from './today';

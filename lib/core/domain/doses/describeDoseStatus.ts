@@ -1,11 +1,18 @@
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import { type TimeZone, toLocalDate, toWallTime } from '@/lib/core/domain/time/wallTime';
 
-import { isLogged } from './dose';
+import { type Dose, isLogged } from './dose';
 import type { DoseRecord } from './doseRecord';
 
+interface DoseStatusSource extends Omit<DoseRecord, 'dose'> {
+  dose: Pick<
+    Dose,
+    'timeZone' | 'scheduledAt' | 'takenAt' | 'snoozeUntil' | 'source' | 'predatesMedicine' | 'isLoggedLater'
+  >;
+}
+
 function describeState(
-  { dose, state, isUpcoming }: DoseRecord,
+  { dose, state, isUpcoming }: DoseStatusSource,
   { formatter, translateText }: TextContext,
   timeZone: TimeZone,
 ): string {
@@ -27,7 +34,7 @@ function describeState(
 
 /** Returns text such as "Taken at 08:05 from the widget" or "Skipped · logged later". */
 export function describeDoseStatus(
-  record: DoseRecord,
+  record: DoseStatusSource,
   textContext: TextContext,
   timeZone: TimeZone = record.dose.timeZone,
 ): string {

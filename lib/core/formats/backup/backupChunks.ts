@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { ContainerError } from '@/lib/core/crypto/containerError';
 import { SCHEMA_VERSION } from '@/lib/core/db/migrateDatabase';
 import { MAX_PAGE_ROW_COUNT, type RowPage } from '@/lib/core/db/rawRows';
-import { type Bytes, decodeUtf8, encodeUtf8 } from '@/lib/core/domain/bytes';
+import { type Bytes, encodeUtf8 } from '@/lib/core/domain/bytes';
+import { parseJsonChunk } from '@/lib/core/formats/jsonChunk';
 import type { SqlValue } from '@/lib/core/services/sqlConnection';
 
 import { BACKUP_TABLES } from './backupTables';
@@ -22,14 +23,6 @@ const pageSchema = z.object({
 });
 
 type BackupManifest = z.infer<typeof manifestSchema>;
-
-function parseJsonChunk<Result>(chunk: Bytes, parseValue: (value: unknown) => Result): Result {
-  try {
-    return parseValue(JSON.parse(decodeUtf8(chunk)));
-  } catch (cause) {
-    throw new ContainerError('damaged', 'A chunk failed validation', { cause });
-  }
-}
 
 export function encodeManifest(manifest: BackupManifest): Bytes {
   return encodeUtf8(JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...manifest }));

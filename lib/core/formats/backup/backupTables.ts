@@ -10,15 +10,19 @@ import { medicines } from '@/lib/core/db/schema/medicines';
 import { monthSummaries } from '@/lib/core/db/schema/monthSummaries';
 import { schedules } from '@/lib/core/db/schema/schedules';
 import { settings } from '@/lib/core/db/schema/settings';
+import { followedPeople, shareProfiles } from '@/lib/core/db/schema/sharing';
 import { vitalReadings, vitalTypes } from '@/lib/core/db/schema/vitals';
 
 import { type BackupTable, defineBackupTable } from './defineBackupTable';
 import {
   boolean,
+  idList,
   instant,
   integer,
   localDate,
   localTime,
+  packageJson,
+  passcode,
   real,
   scheduledTimes,
   text,
@@ -129,5 +133,24 @@ export const BACKUP_TABLES: BackupTable[] = [
     takenAt: instant,
     timeZone,
     note: text,
+  }),
+  defineBackupTable(shareProfiles, {
+    id: z.uuid(),
+    followerLabel: text,
+    patientName: text,
+    medicineIds: idList,
+    vitalTypeIds: idList,
+    periodDays: integer,
+    passcode,
+    isPasscodeConfirmed: boolean,
+    lastSentAt: instant,
+  }),
+  defineBackupTable(followedPeople, {
+    id: z.uuid(),
+    label: text,
+    labelNumber: integer,
+    packageCreatedAt: instant,
+    importedAt: instant,
+    packageJson,
   }),
 ];

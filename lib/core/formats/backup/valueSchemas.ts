@@ -1,9 +1,11 @@
 /** Schemas of values as SQLite stores them. Ranges and relations are left to the database's constraints. */
 import { z } from 'zod';
 
+import { isNumericPasscode } from '@/lib/core/crypto/passcode';
 import { MAX_TIMES_PER_DAY } from '@/lib/core/domain/schedules/schedule';
 import { WEEKDAYS } from '@/lib/core/domain/time/localDate';
 import { getUtcOffset } from '@/lib/core/domain/time/wallTime';
+import { sharePackageSchema } from '@/lib/core/formats/sharePackage';
 
 function createParsedTextSchema(parseText: (text: string) => unknown): z.ZodType {
   return z.string().refine((value) => {
@@ -35,3 +37,6 @@ export const scheduledTimes = createJsonTextSchema(
     .array(z.object({ time: localTime, amount: text.nullable(), instruction: text.nullable() }))
     .max(MAX_TIMES_PER_DAY),
 );
+export const idList = createJsonTextSchema(z.array(text));
+export const passcode = text.refine(isNumericPasscode);
+export const packageJson = createJsonTextSchema(sharePackageSchema);

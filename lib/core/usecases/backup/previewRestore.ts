@@ -7,6 +7,7 @@ import { asNeededDoses } from '@/lib/core/db/schema/asNeededDoses';
 import { doses } from '@/lib/core/db/schema/doses';
 import { medicines } from '@/lib/core/db/schema/medicines';
 import { schedules } from '@/lib/core/db/schema/schedules';
+import { followedPeople, shareProfiles } from '@/lib/core/db/schema/sharing';
 import { vitalReadings } from '@/lib/core/db/schema/vitals';
 import { getStorageErrorCode } from '@/lib/core/db/storageError';
 import { type DoseState, isLogged } from '@/lib/core/domain/doses/dose';
@@ -15,10 +16,24 @@ import type { SqlValue } from '@/lib/core/services/sqlConnection';
 import type { Backup } from './openBackup';
 import { yieldToEventLoop } from './progress';
 
-export const RECORD_KINDS = ['medicine', 'schedule', 'dose', 'reading'] as const;
+export const RECORD_KINDS = [
+  'medicine',
+  'schedule',
+  'dose',
+  'reading',
+  'shareProfile',
+  'followedPerson',
+] as const;
 export type RecordCounts = Record<(typeof RECORD_KINDS)[number], number>;
 
-const ZERO_COUNTS: RecordCounts = { medicine: 0, schedule: 0, dose: 0, reading: 0 };
+const ZERO_COUNTS: RecordCounts = {
+  medicine: 0,
+  schedule: 0,
+  dose: 0,
+  reading: 0,
+  shareProfile: 0,
+  followedPerson: 0,
+};
 
 export interface RestorePreview {
   backupCounts: RecordCounts;
@@ -66,6 +81,17 @@ const RECORD_SOURCES: RecordSource[] = [
       vitalReadings.note,
     ],
   },
+  {
+    kind: 'shareProfile',
+    columns: [
+      shareProfiles.id,
+      shareProfiles.medicineIds,
+      shareProfiles.vitalTypeIds,
+      shareProfiles.periodDays,
+      shareProfiles.passcode,
+    ],
+  },
+  { kind: 'followedPerson', columns: [followedPeople.id, followedPeople.packageCreatedAt] },
 ];
 
 function listRecordKeys({ columnNames, rows }: RowPage, { columns, isRecord }: RecordSource): string[] {

@@ -9,6 +9,7 @@ import { createBackup, recordBackup } from '@/lib/core/usecases/backup/createBac
 import { describeLastBackup } from '@/lib/core/usecases/backup/describeLastBackup';
 import { openBackup } from '@/lib/core/usecases/backup/openBackup';
 import { previewRestore } from '@/lib/core/usecases/backup/previewRestore';
+import { saveShareProfile } from '@/lib/core/usecases/sharing/shareProfiles';
 import { saveReading } from '@/lib/core/usecases/vitals/readings';
 import {
   addSampleRecords,
@@ -19,6 +20,7 @@ import {
   restoreBackup,
 } from '@/test/support/backup';
 import { addMedicine } from '@/test/support/medicines';
+import { addShareProfile, followPackage } from '@/test/support/sharing';
 
 test('every field and photo is equal on a device with another key', async () => {
   const sourceApp = await createFastCryptoApp();
@@ -100,11 +102,11 @@ test('a restore drops the queued actions and replaces the reminders', async () =
 test('the preview counts what the backup holds and what would be lost, backdated and edited records included', async () => {
   const app = await createFastCryptoApp();
   const { database } = app.context;
-  const { metformin } = await addSampleRecords(app);
+  const { metformin, shareProfile } = await addSampleRecords(app);
   const backup = await openBackup(app.services.crypto, await createBackupBytes(app), PASSCODE);
   expect(await previewRestore(database, backup)).toEqual({
-    backupCounts: { medicine: 4, schedule: 4, dose: 2, reading: 3 },
-    lostCounts: { medicine: 0, schedule: 0, dose: 0, reading: 0 },
+    backupCounts: { medicine: 4, schedule: 4, dose: 2, reading: 3, shareProfile: 1, followedPerson: 1 },
+    lostCounts: { medicine: 0, schedule: 0, dose: 0, reading: 0, shareProfile: 0, followedPerson: 0 },
   });
 
   addMedicine(app, { name: 'Ramipril' });
@@ -113,11 +115,15 @@ test('the preview counts what the backup holds and what would be lost, backdated
   const reading = selectReading(database, 'reading-3');
   saveReading(app.context, { ...reading, value1: 360 });
   saveReading(app.context, { ...reading, id: 'backdated', takenAt: 0 });
+  saveShareProfile(app.context, { ...shareProfile.draft, medicineIds: [] });
+  followPackage(app, await addShareProfile(app).sendAndOpenPackage());
   expect((await previewRestore(database, backup)).lostCounts).toEqual({
     medicine: 1,
     schedule: 2,
     dose: 1,
     reading: 2,
+    shareProfile: 2,
+    followedPerson: 1,
   });
   expect((await previewRestore(null, backup)).lostCounts).toBeNull();
 });

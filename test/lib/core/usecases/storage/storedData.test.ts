@@ -39,6 +39,8 @@ test('no stored file contains a name, a note, the SQLite header or an image head
     'später',
     'Peak flow',
     'After a walk',
+    'My daughter',
+    'Grandfather',
     'SQLite format',
     '\x10JFIF\0',
     'pixels',
@@ -90,6 +92,8 @@ test('deleteAllData removes the database, photos, key, cache, reminders and queu
   expect(await dumpRecords(app)).toMatchObject({
     medicines: [],
     vital_readings: [],
+    share_profiles: [],
+    followed_people: [],
     settings: [{ disclaimer_accepted_at: null }],
   });
 });

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 
-import { navigateBack } from '@/lib/hooks/navigateBack';
-import type { CommandResult } from '@/lib/hooks/useCommand';
-import { useDiscardConfirmation } from '@/lib/hooks/useDiscardConfirmation';
+import { navigateBack } from './navigateBack';
+import type { CommandResult } from './useCommand';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Guards unsaved input, and returns a function that closes the form after a successful command. */
 export function useFormExit(
