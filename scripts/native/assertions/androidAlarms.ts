@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+import { AndroidConfig } from 'expo/config-plugins';
+
 import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
 import type { NativeProject } from '@/scripts/native/nativeProject';
@@ -53,6 +55,17 @@ function assertDeferredStartup({ readText }: NativeProject): void {
   );
 }
 
+/** Every alarm registration builds this intent, and MainActivity cannot be queried before the first unlock. */
+function assertTodayIntent(project: NativeProject): void {
+  const source = project.readText(`${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/Intents.kt`);
+  assert.doesNotMatch(source, /packageManager/, 'Intents.kt must not query packageManager');
+  const scheme = /Uri\.parse\("(\w+):/.exec(source)?.[1] ?? '';
+  assert.ok(
+    AndroidConfig.Scheme.hasScheme(scheme, project.appManifest),
+    `No activity handles the scheme ${scheme}`,
+  );
+}
+
 function assertHeadlessTaskName({ readText }: NativeProject): void {
   const readTaskName = (path: string): string | undefined =>
     /HEADLESS_TASK_NAME = ['"](\w+)/.exec(readText(path))?.[1];
@@ -77,6 +90,7 @@ function assertScreenColors({ readText }: NativeProject): void {
 export function assertAndroidAlarms(project: NativeProject): void {
   assertComponents(project);
   assertDeferredStartup(project);
+  assertTodayIntent(project);
   assertHeadlessTaskName(project);
   assertScreenColors(project);
 }
