@@ -21,7 +21,7 @@ export function ReminderCheckSummary(): ReactNode {
     return (
       <Banner
         title={translateText('reminders.cannotRing.title')}
-        message={translateText('reminders.check.unsupportedMessage')}
+        message={translateText('reminders.cannotRing.message')}
       />
     );
   }

@@ -6,15 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/lib/hooks/useAppContext';
+import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
 import { reportSettingsFailure } from './reportSettingsFailure';
-
-const PERMISSIONS = [
-  { name: 'notifications', icon: 'notifications-outline' },
-  { name: 'alarms', icon: 'alarm-outline' },
-] as const;
 
 /**
  * Explains the permissions and requests them. It fills the rest of a screen, with its buttons at the bottom.
@@ -22,6 +18,7 @@ const PERMISSIONS = [
  */
 export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): ReactNode {
   const { appLifecycle, reminders } = useServices();
+  const supportsAlarms = useReminderStatus().reminderStatus.systemAlarms !== 'unsupported';
   // Android has no prompt for exact alarms, so they are a second step that leads to the system settings.
   const [needsExactAlarms, setNeedsExactAlarms] = useState(false);
 
@@ -44,14 +41,20 @@ export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): R
   return (
     <View style={styles.container}>
       <View>
-        {PERMISSIONS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            leading={<Icon name={icon} color="action" />}
-            title={translateText(`reminders.permission.${name}.title`)}
-            subtitle={translateText(`reminders.permission.${name}.explanation`)}
-          />
-        ))}
+        <ListRow
+          leading={<Icon name="notifications-outline" color="action" />}
+          title={translateText('reminders.permission.notifications.title')}
+          subtitle={translateText('reminders.permission.notifications.explanation')}
+        />
+        <ListRow
+          leading={<Icon name="alarm-outline" color="action" />}
+          title={translateText(
+            supportsAlarms ? 'reminders.permission.alarms.title' : 'reminders.cannotRing.title',
+          )}
+          subtitle={translateText(
+            supportsAlarms ? 'reminders.permission.alarms.explanation' : 'reminders.cannotRing.message',
+          )}
+        />
       </View>
       <View style={styles.actions}>
         {needsExactAlarms && (

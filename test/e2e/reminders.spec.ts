@@ -26,6 +26,19 @@ async function expectToneToPlay(app: PreviewApp, fileName: string) {
     .toBeGreaterThan(0);
 }
 
+/** Each notification sound starts one oscillator. Returns a function that reads their count. */
+async function recordNotificationSounds({ page }: PreviewApp) {
+  await page.addInitScript(() => {
+    window.OscillatorNode = class extends OscillatorNode {
+      override start() {
+        performance.mark('notificationSound');
+        super.start();
+      }
+    };
+  });
+  return () => page.evaluate(() => performance.getEntriesByName('notificationSound').length);
+}
+
 test('a new user adds a medicine, is reminded, and logs the dose with one tap', async ({ app }) => {
   await launchAndAddMetformin(app);
   await expect(app.getButton(/^Take Metformin/)).toHaveCount(2);
@@ -69,12 +82,17 @@ test('acceptance check 5: a silenced phone rings with the chosen tone, and again
   await expect(app.systemUi).toHaveText('');
 });
 
-test('acceptance check 6: with the alarm off, only a standard notification appears', async ({ app }) => {
+test('acceptance check 6: with the alarm off, only a standard notification appears, which the silent switch mutes', async ({
+  app,
+}) => {
+  const getSoundCount = await recordNotificationSounds(app);
   await launchAndAddMetformin(app, () => app.screen.getByRole('switch', { name: 'Ring an alarm' }).click());
   await app.pressPanelButton('Jump to next reminder');
   await expect(getNotification(app)).toContainText('Metformin');
   await expect(getAlarm(app)).toHaveCount(0);
+  expect(await getSoundCount()).toBe(1);
 
+  await app.withDevPanel((panel) => panel.getByLabel('Silent switch').check());
   await pressSystemButton(app, 'Snooze');
   await expect(app.getText('1 dose snoozed')).toBeVisible();
   await app.pressPanelButton('Jump to next reminder');
@@ -83,6 +101,7 @@ test('acceptance check 6: with the alarm off, only a standard notification appea
   await pressSystemButton(app, 'Skip');
   await expect(app.getButton(/^Take Metformin/)).toHaveCount(0);
   await expect(app.getText('1/2')).toBeVisible();
+  expect(await getSoundCount()).toBe(1);
 });
 
 test('Today and Reminder check lead to each missing permission, and the test alarm rings', async ({
@@ -115,12 +134,19 @@ test('Today and Reminder check lead to each missing permission, and the test ala
   await expect(app.getButton('Open Reminder check')).toHaveCount(0);
 });
 
-test('onboarding on Android leads to the alarm setting and continues once it is allowed', async ({ app }) => {
+test('onboarding promises no alarm on an older iOS, and leads to the alarm setting on Android', async ({
+  app,
+}) => {
   await app.launch();
+  await app.selectPanelOption('System', 'iOS 18');
+  await app.pressButton('Get started');
+  await app.pressButton('I understand and accept');
+  await expect(app.getText("Won't ring when your phone is silenced")).toBeVisible();
+
+  await app.selectPanelOption('System', 'Android');
   await app.selectPanelOption('exactAlarms', 'blocked');
-  for (const buttonName of ['Get started', 'I understand and accept', 'Allow reminders', 'Allow alarms']) {
-    await app.pressButton(buttonName);
-  }
+  await app.pressButton('Allow reminders');
+  await app.pressButton('Allow alarms');
   await pressSystemButton(app, 'Back to Dosewren');
   await app.pressButton('Allow alarms');
   await pressSystemButton(app, 'Allow');

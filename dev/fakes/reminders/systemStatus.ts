@@ -5,6 +5,7 @@ const IOS_STATUS = {
   systemAlarms: 'allowed',
   lockScreen: 'allowed',
   timeSensitive: 'allowed',
+  immediateDelivery: 'allowed',
   notificationSound: 'allowed',
 } as const;
 

@@ -24,6 +24,7 @@ export const reminders = {
   },
   cannotRing: {
     title: "Won't ring when your phone is silenced",
+    message: 'On this version of iOS, reminders arrive as notifications. Leave your ringer on to hear them.',
   },
   permission: {
     notifications: {
@@ -53,8 +54,6 @@ export const reminders = {
     noProblems: 'Nothing needs your attention',
     requestable: 'Not allowed yet',
     unsupported: 'Needs iOS 26.1 or later',
-    unsupportedMessage:
-      'On this version of iOS, reminders arrive as notifications. Leave your ringer on to hear them.',
     coverage: {
       set: 'Reminders are set',
       until: 'Until {{date}}',
@@ -135,6 +134,14 @@ export const reminders = {
       allowed: 'Allowed',
       blocked: 'Not allowed',
       problem: 'Time Sensitive notifications are off, so a Focus can hide your reminders.',
+      action: 'Open notification settings',
+    },
+    immediateDelivery: {
+      title: 'Notification delivery',
+      allowed: 'Immediate',
+      blocked: 'Held for your Scheduled Summary',
+      problem:
+        'Reminders may wait for your Scheduled Summary. In notification settings, choose Immediate Delivery.',
       action: 'Open notification settings',
     },
     hibernation: {

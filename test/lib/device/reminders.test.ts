@@ -1,7 +1,6 @@
 import { ALLOWED_STATUS_BY_SYSTEM } from '@/dev/fakes/reminders/systemStatus';
-import { selectOpenDoses } from '@/lib/core/db/doses';
 import { findUrgentProblem, type ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus';
-import { publishReminders, readReminderOptions } from '@/lib/core/usecases/reminders/publishReminders';
+import { publishReminders, readReminderInput } from '@/lib/core/usecases/reminders/publishReminders';
 import { createDeviceDoseActionQueue } from '@/lib/device/doseActionQueue';
 import type { DoseAlarmsModule } from '@/modules/dose-alarms';
 import { addMedicine } from '@/test/support/medicines';
@@ -14,10 +13,8 @@ test('schedule returns denied without permission, and the stored plan rings once
   const { reminders } = app.services;
   addMedicine(app);
   reminders.setStatus({ ...IOS, notifications: 'requestable', systemAlarms: 'requestable' });
-  const options = readReminderOptions(app.context);
-  expect(await reminders.schedule(selectOpenDoses(app.context.database, options.now), options)).toBe(
-    'denied',
-  );
+  const { doses, options } = readReminderInput(app.context);
+  expect(await reminders.schedule(doses, options)).toBe('denied');
   expect((await reminders.getStatus()).notifications).toBe('requestable');
 
   await reminders.requestPermissions();
@@ -53,6 +50,10 @@ test('findUrgentProblem ignores what cannot be changed or affects no current rem
   expect(findUrgentProblem(status, false)).toBeUndefined();
   expect(findUrgentProblem({ ...status, notifications: 'requestable' }, false)).toBe('notifications');
   expect(findUrgentProblem(OLD_IOS, true)).toBeUndefined();
+
+  const iosStatus: ReminderStatus = { ...IOS, timeSensitive: 'blocked', immediateDelivery: 'blocked' };
+  expect(findUrgentProblem(iosStatus, true)).toBe('timeSensitive');
+  expect(findUrgentProblem(iosStatus, false)).toBe('immediateDelivery');
 });
 
 test('cancel withdraws a delivered reminder, and clearAll also deletes the plan and the queue', async () => {

@@ -11,6 +11,7 @@
  * | `alarmVolume`        | the alarm stream's volume is above 0       |                               |
  * | `doNotDisturb`       | the interruption filter lets alarms pass   |                               |
  * | `timeSensitive`      |                                            | `timeSensitiveSetting`        |
+ * | `immediateDelivery`  |                                            | not in the Scheduled Summary  |
  * | `notificationSound`  | the reminder channel is not set to silent  | `soundSetting`                |
  * | `hibernation`        | "Pause app activity if unused" is off      |                               |
  */
@@ -23,6 +24,7 @@ export const REMINDER_REQUIREMENTS = [
   'alarmVolume',
   'doNotDisturb',
   'timeSensitive',
+  'immediateDelivery',
   'notificationSound',
   'hibernation',
 ] as const;
@@ -46,6 +48,7 @@ const ALARM_ONLY_REQUIREMENTS: ReminderRequirement[] = [
   'lockScreen',
   'alarmVolume',
   'doNotDisturb',
+  'timeSensitive',
 ];
 
 export function canRingAlarms(status: ReminderStatus): boolean {

@@ -31,7 +31,7 @@ function listGenerationCutoffs(
     : [createRenewalCutoff(Math.min(...ungeneratedInstants), translateText)];
 }
 
-export function readReminderOptions(context: UseCaseContext): ReminderOptions {
+function readReminderOptions(context: UseCaseContext): ReminderOptions {
   const { repeatsEnabled, hideMedicineNames, scheduleTimeZone } = selectSettings(context.database);
   return {
     now: context.services.clock.getTime(),
@@ -42,11 +42,12 @@ export function readReminderOptions(context: UseCaseContext): ReminderOptions {
   };
 }
 
-export async function publishReminders(context: UseCaseContext): Promise<void> {
+export function readReminderInput(context: UseCaseContext): ReturnType<typeof applyLapseToReminders> {
   const options = readReminderOptions(context);
-  const input = applyLapseToReminders(context, {
-    doses: selectOpenDoses(context.database, options.now),
-    options,
-  });
-  await context.services.reminders.schedule(input.doses, input.options);
+  return applyLapseToReminders(context, { doses: selectOpenDoses(context.database, options.now), options });
+}
+
+export async function publishReminders(context: UseCaseContext): Promise<void> {
+  const { doses, options } = readReminderInput(context);
+  await context.services.reminders.schedule(doses, options);
 }

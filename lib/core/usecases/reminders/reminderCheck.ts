@@ -1,4 +1,3 @@
-import { selectOpenDoses } from '@/lib/core/db/doses';
 import { selectActiveMedicines } from '@/lib/core/db/medicines';
 import { ALARM_TONES, type AlarmTone } from '@/lib/core/domain/medicines/medicine';
 import { buildReminderPlan } from '@/lib/core/domain/reminders/buildReminderPlan';
@@ -9,7 +8,7 @@ import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
-import { readReminderOptions } from './publishReminders';
+import { readReminderInput } from './publishReminders';
 
 export const TEST_ALARM_DELAY_SECONDS = 10;
 
@@ -20,9 +19,9 @@ interface ReminderCoverage {
 }
 
 export function readReminderCoverage(context: UseCaseContext): ReminderCoverage {
-  const options = readReminderOptions(context);
+  const { doses: openDoses, options } = readReminderInput(context);
   const timeZone = context.services.clock.getTimeZone();
-  const { doses } = buildReminderPlan(selectOpenDoses(context.database, options.now), options).schedule;
+  const { doses } = buildReminderPlan(openDoses, options).schedule;
   const lastInstant = doses.reduce((latest, dose) => Math.max(latest, dose.remindAt), options.now);
   return {
     today: toLocalDate(options.now, timeZone),

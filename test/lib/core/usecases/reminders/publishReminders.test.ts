@@ -3,11 +3,12 @@ import { selectOpenDoses } from '@/lib/core/db/doses';
 import { DAY_MS, MINUTE_MS } from '@/lib/core/domain/time/durations';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import { deleteMedicine } from '@/lib/core/usecases/medicines/deleteMedicine';
-import { readReminderOptions } from '@/lib/core/usecases/reminders/publishReminders';
+import { readReminderInput } from '@/lib/core/usecases/reminders/publishReminders';
 import { readReminderCoverage, scheduleTestAlarm } from '@/lib/core/usecases/reminders/reminderCheck';
 import { savePreferences } from '@/lib/core/usecases/settings/settings';
 import { DEFAULT_TIME_ZONE, parseWallTime } from '@/test/fakes/clock';
 import { addMedicine } from '@/test/support/medicines';
+import { setStoreStatus } from '@/test/support/subscription';
 import { createTestApp } from '@/test/support/testApp';
 
 /** Returns `MM-DD HH:mm`. */
@@ -150,11 +151,17 @@ test('a course that ends has no last notice, and Reminder check gives its last d
   expect(readReminderCoverage(app.context).lastDate).toBeNull();
 });
 
+test('during a lapse, Reminder check gives the last date before the reminders end', async () => {
+  const { app } = await createAppWithMetformin();
+  await setStoreStatus(app, 'expired');
+  expect(readReminderCoverage(app.context).lastDate).toBe('2026-06-23');
+});
+
 test('a cutoff before the limit ends the plan with its own notice', async () => {
   const { app, reminders } = await createAppWithMetformin();
-  const options = readReminderOptions(app.context);
+  const { doses, options } = readReminderInput(app.context);
   const cutoff = { fireAt: parseWallTime('2026-06-12 20:00'), title: 'Reminders have ended', body: '' };
-  await reminders.schedule(selectOpenDoses(app.context.database, options.now), {
+  await reminders.schedule(doses, {
     ...options,
     cutoffs: [...options.cutoffs, cutoff],
   });
