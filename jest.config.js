@@ -5,5 +5,7 @@ module.exports = {
   // Mirrors `paths` in tsconfig.json. Tests receive their fakes as arguments.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // Global lookups are slow in Jest's sandbox, and Drizzle makes many.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
   testTimeout: 60_000,
 };
