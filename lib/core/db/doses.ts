@@ -86,6 +86,13 @@ export function selectUnloggedDosesByDeadline(
   );
 }
 
+export function selectExpiredDoses(database: Database, now: number): Dose[] {
+  return selectDosesWhere(
+    database,
+    and(sql`${doses.predatesMedicine}`, lte(doses.deadlineAt, now), isUnlogged),
+  );
+}
+
 export function selectLastTakenAt(
   database: Database,
   medicineId: string,
@@ -129,11 +136,4 @@ export function deleteDoses(database: Database, deletedDoses: Dose[]): void {
       .delete(doses)
       .where(hasIdIn(deletedDoses.map(({ id }) => id)))
       .run();
-}
-
-export function deleteExpiredDoses(database: Database, now: number): void {
-  database
-    .delete(doses)
-    .where(and(sql`${doses.predatesMedicine}`, lte(doses.deadlineAt, now), isUnlogged))
-    .run();
 }

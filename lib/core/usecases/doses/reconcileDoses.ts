@@ -1,4 +1,4 @@
-import { deleteExpiredDoses } from '@/lib/core/db/doses';
+import { selectExpiredDoses } from '@/lib/core/db/doses';
 import type { QueuedDoseAction } from '@/lib/core/domain/doses/doseAction';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
@@ -6,6 +6,7 @@ import { removeLapsedDoses } from '@/lib/core/usecases/subscription/removeLapsed
 import { reconcileTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 
 import { applyDoseAction } from './applyDoseAction';
+import { excludeDoses } from './excludeDoses';
 import { generateDoses } from './generateDoses';
 import { replanAfterClockCorrection } from './replanAfterClockCorrection';
 
@@ -17,7 +18,7 @@ export function reconcileDoses(context: UseCaseContext, queuedActions: readonly 
     for (const action of orderedActions) applyDoseAction(context, action);
 
     const time = readScheduleTime(context);
-    deleteExpiredDoses(database, time.now);
+    excludeDoses(database, selectExpiredDoses(database, time.now), time.today);
     replanAfterClockCorrection(database, time);
     generateDoses(database, time);
     removeLapsedDoses(database, time.now);

@@ -98,3 +98,13 @@ test('without a running schedule the time zone follows the phone', async () => {
   changePhoneTimeZone(app, 'Asia/Tokyo');
   expect(readTravelStatus(app.context)).toBeNull();
 });
+
+test('a first-day dose that expires early after a westward switch still covers its moved time', async () => {
+  const app = await createTestApp({ now: '2026-06-10 12:00', timeZone: 'Asia/Tokyo' });
+  const medicine = addMedicine(app, { times: ['08:00'] });
+  changePhoneTimeZone(app, 'Europe/Berlin');
+  switchToPhoneTimeZone(app.context);
+  app.clock.setTime('2026-06-10 18:00');
+  medicine.saveEdit({ times: ['19:00'] });
+  expect(medicine.describeDay()).toEqual([]);
+});
