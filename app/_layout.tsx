@@ -7,6 +7,7 @@ import { RootStack } from '@/components/shell/RootStack';
 import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { PromptHost } from '@/components/ui/PromptHost';
+import { TapGuardView } from '@/components/ui/TapGuardView';
 import { useColors } from '@/lib/theme/useColors';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/shell/RenderErrorScreen';
@@ -21,7 +22,9 @@ export default function RootLayout(): ReactNode {
       <RuntimeProvider>
         <AppLockGate>
           <OverlayHost>
-            <RootStack />
+            <TapGuardView scope="screen" style={{ flex: 1 }}>
+              <RootStack />
+            </TapGuardView>
             <PromptHost />
           </OverlayHost>
         </AppLockGate>

@@ -29,12 +29,12 @@ export function ShareProfileForm({ editor, isNew }: ShareProfileFormProps): Reac
     defaultValues: editor.draft,
     resolver: zodResolver(createShareProfileSchema(translateText)),
   });
-  const exitOnSuccess = useFormExit(formState.isDirty);
+  const { exitForm } = useFormExit(formState.isDirty);
   const runSaveShareProfile = useCommand(saveShareProfile);
   const openProfile = (): void => router.replace(`/sharing/profiles/${editor.draft.id}`);
-  const submitForm = handleSubmit(async (draft) =>
-    exitOnSuccess(await runSaveShareProfile(draft), isNew ? openProfile : undefined),
-  );
+  const submitForm = handleSubmit(async (draft) => {
+    if ((await runSaveShareProfile(draft)).isSuccess) exitForm(isNew ? openProfile : undefined);
+  });
 
   return (
     <ScreenContainer

@@ -36,10 +36,12 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
     resolver: zodResolver(createReadingSchema({ draft, vital, unit, getTime, formatter, translateText })),
   });
   useRevalidation(form, vital.id + unit.symbol);
-  const exitOnSuccess = useFormExit(form.formState.isDirty || (!isNew && unit.symbol !== vital.unit.symbol));
+  const { exitForm } = useFormExit(form.formState.isDirty || (!isNew && unit.symbol !== vital.unit.symbol));
   const runSaveReading = useCommand(saveReading);
   const runRemoveReading = useCommand(removeReading);
-  const submitForm = form.handleSubmit(async (reading) => exitOnSuccess(await runSaveReading(reading)));
+  const submitForm = form.handleSubmit(async (reading) => {
+    if ((await runSaveReading(reading)).isSuccess) exitForm();
+  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -48,7 +50,7 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
       confirmLabel: translateText('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) exitOnSuccess(await runRemoveReading(draft.id));
+    if (isConfirmed && (await runRemoveReading(draft.id)).isSuccess) exitForm();
   }
 
   return (

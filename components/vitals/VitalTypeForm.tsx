@@ -33,12 +33,12 @@ export function VitalTypeForm({ editor }: { editor: VitalTypeEditor }): ReactNod
   const { control } = form;
   useRevalidation(form);
   const typedUnit = useWatch({ control, name: 'unit' }).trim();
-  const exitOnSuccess = useFormExit(form.formState.isDirty);
+  const { exitForm } = useFormExit(form.formState.isDirty);
   const runSaveVitalType = useCommand(saveVitalType);
   const runRemoveCustomVital = useCommand(removeCustomVital);
-  const submitForm = form.handleSubmit(async (editedType) =>
-    exitOnSuccess(await runSaveVitalType(editedType)),
-  );
+  const submitForm = form.handleSubmit(async (editedType) => {
+    if ((await runSaveVitalType(editedType)).isSuccess) exitForm();
+  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -48,7 +48,8 @@ export function VitalTypeForm({ editor }: { editor: VitalTypeEditor }): ReactNod
       isDestructive: true,
     });
     // The screen below can be the deleted vital's chart.
-    if (isConfirmed) exitOnSuccess(await runRemoveCustomVital(type.id), () => router.dismissTo('/vitals'));
+    if (isConfirmed && (await runRemoveCustomVital(type.id)).isSuccess)
+      exitForm(() => router.dismissTo('/vitals'));
   }
 
   const rangeProps = {

@@ -63,6 +63,16 @@ export async function requestConfirmation({
   );
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: translateText('common.discard.title'),
+    message: translateText('common.discard.message'),
+    confirmLabel: translateText('common.discard.confirm'),
+    cancelLabel: translateText('common.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
 export async function showMessage(text: PromptText): Promise<void> {
   await requestChoice({ ...text, choices: [], cancelLabel: translateText('common.ok') });
 }

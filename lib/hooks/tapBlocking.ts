@@ -2,21 +2,32 @@ import { create } from 'zustand';
 
 export const DOUBLE_TAP_WINDOW_MS = 500;
 
-/** Counts the `blockTaps` calls within the double-tap window. */
-const useBlockStore = create(() => ({ blockCount: 0 }));
+export type BlockScope = 'guardedViews' | 'screen';
 
-/** Blocks every `TapGuardView` for the double-tap window. For a tap that puts other controls under the finger. */
-export function blockTaps(): void {
+/** Counts the blocks of each scope that began within the double-tap window. */
+const useBlockStore = create<Record<BlockScope, number>>(() => ({ guardedViews: 0, screen: 0 }));
+
+function blockScope(scope: BlockScope): void {
   const addBlocks = (count: number): void =>
-    useBlockStore.setState(({ blockCount }) => ({ blockCount: blockCount + count }));
+    useBlockStore.setState((blockCounts) => ({ [scope]: blockCounts[scope] + count }));
   addBlocks(1);
   setTimeout(() => addBlocks(-1), DOUBLE_TAP_WINDOW_MS);
 }
 
-export function areTapsBlocked(): boolean {
-  return useBlockStore.getState().blockCount > 0;
+/** Blocks every `TapGuardView` for the double-tap window. For a tap that puts other controls under the finger. */
+export function blockTaps(): void {
+  blockScope('guardedViews');
 }
 
-export function useAreTapsBlocked(): boolean {
-  return useBlockStore(({ blockCount }) => blockCount > 0);
+/** Blocks the whole screen for the double-tap window. For a tap that replaces the screen. */
+export function blockScreenTaps(): void {
+  blockScope('screen');
+}
+
+export function areTapsBlocked(): boolean {
+  return useBlockStore.getState().guardedViews > 0;
+}
+
+export function useAreTapsBlocked(scope: BlockScope = 'guardedViews'): boolean {
+  return useBlockStore((blockCounts) => blockCounts[scope] > 0);
 }

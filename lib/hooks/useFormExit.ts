@@ -1,21 +1,34 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
 import { navigateBack } from './navigateBack';
-import type { CommandResult } from './useCommand';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { confirmDiscard } from './prompts';
+import { blockScreenTaps } from './tapBlocking';
 
-/** Guards unsaved input, and returns a function that closes the form after a successful command. */
-export function useFormExit(
-  isDirty: boolean,
-): (result: CommandResult<unknown>, navigate?: () => void) => void {
-  const { allowExit } = useDiscardConfirmation(isDirty);
-  // The form still receives taps during its exit transition, and a second Back would close the screen below.
-  const hasExited = useRef(false);
+interface FormExit {
+  /** Closes the form without confirmation, at most once. `navigate` defaults to `navigateBack`. */
+  exitForm: (navigate?: () => void) => void;
+  /** The form stays mounted during its exit transition, and a keyboard or screen reader can still submit it. */
+  hasExited: () => boolean;
+}
 
-  return ({ isSuccess }, navigate = navigateBack) => {
-    if (!isSuccess || hasExited.current) return;
-    hasExited.current = true;
-    allowExit();
-    navigate();
+/** While `isDirty`, asks for confirmation before anything but `exitForm` closes the screen. */
+export function useFormExit(isDirty: boolean): FormExit {
+  const navigation = useNavigation();
+  const hasExitedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (hasExitedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return {
+    exitForm(navigate = navigateBack) {
+      if (hasExitedRef.current) return;
+      hasExitedRef.current = true;
+      blockScreenTaps();
+      navigate();
+    },
+    hasExited: () => hasExitedRef.current,
   };
 }

@@ -40,11 +40,12 @@ test('acceptance check 10: a 30-day PDF holds adherence, charts and readings, wi
 
   const requestUrls: string[] = [];
   context.on('request', (request) => requestUrls.push(request.url()));
-  await app.pressButton('Create PDF');
+  await app.getButton('Create PDF').dblclick({ delay: 30 });
   const preview = app.screen.getByTitle('Report preview').contentFrame();
   await expect(
     preview.getByRole('img', { name: 'Target: 110–135 over 65–85 mmHg' }).locator('rect'),
   ).toHaveCount(2);
+  await expect(app.page.locator('#print-frame')).toHaveCount(0);
 
   const sheets = await printReport(app);
   expect(sheets[0]).toContain('Zoë <Patient> 12 May 2026 – 10 Jun 2026 (30 days)');

@@ -34,7 +34,7 @@ test('acceptance check 7: blood pressure 120/130 is rejected', async ({ app }) =
   await app.getField('Time').fill('09:00');
   await expect(app.getText(/^This time is in the future/)).toBeVisible();
   await app.getField('Time').fill('06:30');
-  await app.pressButton('Save');
+  await app.getButton('Save').dblclick({ delay: 30 });
   await expect(app.getButton('Blood pressure 190/130 mmHg Today, 06:30')).toBeVisible();
 });
 
@@ -46,7 +46,7 @@ test('acceptance check 8: a custom reading is charted outside its target band', 
   await app.getField('Unit (optional)').fill('L/min');
   await app.getField('Target: From (L/min)').fill('400');
   await app.getField('Target: To (L/min)').fill('600');
-  await app.pressButton('Save');
+  await app.getButton('Save').dblclick({ delay: 30 });
   await expect(app.getText('Target: 400–600 L/min')).toBeVisible();
   await app.pressButton('Back');
   await app.pressButton(/^Peak flow/);

@@ -12,7 +12,7 @@ import { TapGuardView } from '@/components/ui/TapGuardView';
 import type { MedicineDraft } from '@/lib/core/domain/medicines/medicineDraft';
 import { createMedicineFormValues, createMedicineSchema } from '@/lib/core/domain/medicines/medicineForm';
 import type { MedicineEditor } from '@/lib/core/usecases/medicines/readMedicineEditor';
-import { useDiscardConfirmation } from '@/lib/hooks/useDiscardConfirmation';
+import { useFormExit } from '@/lib/hooks/useFormExit';
 import { translateText } from '@/lib/i18n';
 import { MIN_ROW_HEIGHT, SPACING } from '@/lib/theme/layout';
 
@@ -32,20 +32,16 @@ export function MedicineForm({ editor }: { editor: MedicineEditor }): ReactNode 
     defaultValues: createMedicineFormValues(draft),
     resolver: zodResolver(createMedicineSchema(status === 'active' ? timesInUse : [], translateText)),
   });
-  const { allowExit } = useDiscardConfirmation(formState.isDirty);
+  const { exitForm, hasExited } = useFormExit(formState.isDirty);
   const { saveDraft } = useMedicineChange();
-  // The form still receives taps during its exit transition.
-  const hasSaved = useRef(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
   async function saveAndExit(editedDraft: MedicineDraft): Promise<void> {
-    const savedMedicineId = hasSaved.current ? null : await saveDraft(editor, editedDraft);
+    const savedMedicineId = hasExited() ? null : await saveDraft(editor, editedDraft);
     if (savedMedicineId === null) return;
-    hasSaved.current = true;
-    allowExit();
-    if (isNew) router.replace(`/medicine/${savedMedicineId}`);
-    else router.dismissTo(`/medicine/${savedMedicineId}`);
+    const href = `/medicine/${savedMedicineId}` as const;
+    exitForm(() => (isNew ? router.replace(href) : router.dismissTo(href)));
   }
 
   function scrollToView(view: View): void {

@@ -10,8 +10,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ScheduledTime } from '@/lib/core/domain/schedules/schedule';
 import { createScheduledTimeSchema } from '@/lib/core/domain/schedules/scheduleForm';
 import type { LocalTime } from '@/lib/core/domain/time/localTime';
+import { confirmDiscard } from '@/lib/hooks/prompts';
 import { useFormatter } from '@/lib/hooks/useAppContext';
-import { confirmDiscard } from '@/lib/hooks/useDiscardConfirmation';
 import { translateText } from '@/lib/i18n';
 
 import { DoneButton } from './DoneButton';
