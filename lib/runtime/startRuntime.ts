@@ -1,14 +1,10 @@
-import { createDatabase } from '@/lib/core/db/database';
-import { createTransactionRunner } from '@/lib/core/db/transaction';
 import { createEventEmitter } from '@/lib/core/domain/eventEmitter';
-import { createDisplayFormatter, type DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { AppServices } from '@/lib/core/services/appServices';
 import type { SqlConnection } from '@/lib/core/services/sqlConnection';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
 import { deleteResidualFiles } from '@/lib/core/usecases/storage/deleteResidualFiles';
 import { openDatabase } from '@/lib/core/usecases/storage/openDatabase';
-import { translateText } from '@/lib/i18n';
 
 import { subscribeToClockTicks } from './clockTicks';
 import { createRevisionCounter, type RevisionCounter } from './revisionCounter';
@@ -16,6 +12,7 @@ import { startSubscriptionChecks } from './subscriptionChecks';
 import { subscribeToSynchronizationTriggers } from './synchronizationTriggers';
 import { createSynchronizer, type Synchronizer } from './synchronizer';
 import { tryRefreshMonthSummaries } from './tryRefreshMonthSummaries';
+import { createFormatter, createUseCaseContext } from './useCaseContext';
 
 export interface Runtime {
   context: UseCaseContext;
@@ -31,16 +28,7 @@ const stoppedTaskByServices = new WeakMap<AppServices, Promise<void>>();
 async function createRuntime(services: AppServices, connection: SqlConnection): Promise<Runtime> {
   const commitEvents = createEventEmitter();
   const revisionCounter = createRevisionCounter();
-  const createFormatter = (): DisplayFormatter =>
-    createDisplayFormatter(services.localeProvider.getLocaleSettings(), translateText);
-
-  const context: UseCaseContext = {
-    database: createDatabase(connection),
-    runTransaction: createTransactionRunner(connection, commitEvents.emit),
-    services,
-    translateText,
-    formatter: createFormatter(),
-  };
+  const context = createUseCaseContext(services, connection, commitEvents.emit);
   insertDefaultRecords(context);
   void deleteResidualFiles(context);
   const synchronizer = createSynchronizer(context);
@@ -52,7 +40,7 @@ async function createRuntime(services: AppServices, connection: SqlConnection): 
     commitEvents.subscribe(revisionCounter.increment),
     // The locale can change only while the user is in the system settings.
     services.appLifecycle.subscribe((state) => {
-      if (state === 'active') context.formatter = createFormatter();
+      if (state === 'active') context.formatter = createFormatter(services);
     }),
     subscribeToClockTicks(services, revisionCounter.increment),
     startSubscriptionChecks(context),

@@ -35,16 +35,14 @@ const startOptionsArbitrary = fc.record({
 async function runStep(simulation, step) {
   simulation.app.clock.advanceTime(SECOND_MS);
   const correctedDoseId = await STEPS[step.name].run(simulation, step);
-  await openApp(simulation);
+  await openApp(simulation, { publishesReminders: !simulation.isOpenedOften });
   return correctedDoseId;
 }
 
-async function runSequence(startOptions, firstSchedule, steps) {
-  const simulation = await createSimulation(startOptions, false);
-  const oftenOpenedSimulation = await createSimulation(startOptions, true);
+async function verifySteps(steps, simulation, oftenOpenedSimulation) {
   let before = takeSnapshot(simulation);
 
-  for (const step of [{ name: 'addMedicine', schedule: firstSchedule }, ...steps]) {
+  for (const step of steps) {
     const correctedDoseId = await runStep(simulation, step);
     await runStep(oftenOpenedSimulation, step);
 
@@ -57,6 +55,18 @@ async function runSequence(startOptions, firstSchedule, steps) {
     before = after;
   }
   assertSameHistory(before, takeSnapshot(oftenOpenedSimulation));
+}
+
+async function runSequence(startOptions, firstSchedule, steps) {
+  const simulations = [
+    await createSimulation(startOptions, false),
+    await createSimulation(startOptions, true),
+  ];
+  try {
+    await verifySteps([{ name: 'addMedicine', schedule: firstSchedule }, ...steps], ...simulations);
+  } finally {
+    for (const { app } of simulations) app.connection.close();
+  }
 }
 
 /** Drives the real use cases, database and reminder plan through a random sequence of steps. */

@@ -1,18 +1,35 @@
 import { asc } from 'drizzle-orm';
 
+import { seedSubscribedUser } from '@/dev/fixtures/subscribedUser';
 import { selectMedicines } from '@/lib/core/db/medicines';
 import { doseExclusions } from '@/lib/core/db/schema/doseExclusions';
 import { doses } from '@/lib/core/db/schema/doses';
+import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
+import { publishReminders } from '@/lib/core/usecases/reminders/publishReminders';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
+import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
+import { openDatabase } from '@/lib/core/usecases/storage/openDatabase';
 import { checkSubscription } from '@/lib/core/usecases/subscription/checkSubscription';
 import { readSubscriptionStatus } from '@/lib/core/usecases/subscription/entitlementState';
-import { createTestApp } from '@/test/support/testApp';
+import { createUseCaseContext } from '@/lib/runtime/useCaseContext';
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { createTemporaryDirectory } from '@/test/support/testApp';
 
 import { createSubscriptionModel, recordStoreCheck } from './subscriptionModel';
 
+/** The use cases without the runtime's timers and listeners, so that only the steps decide when the app runs. */
+async function createBareApp(startOptions) {
+  const services = createTestServices(createTemporaryDirectory(), startOptions);
+  const connection = await openDatabase(services);
+  const context = createUseCaseContext(services, connection);
+  insertDefaultRecords(context);
+  await seedSubscribedUser(context);
+  return { services, clock: services.clock, context, connection };
+}
+
 /** One phone. With `isOpenedOften`, the app also runs after each reminder action and midway through each wait. */
 export async function createSimulation(startOptions, isOpenedOften) {
-  const app = await createTestApp(startOptions);
+  const app = await createBareApp(startOptions);
   return {
     app,
     isOpenedOften,
@@ -23,14 +40,17 @@ export async function createSimulation(startOptions, isOpenedOften) {
   };
 }
 
-export async function openApp(simulation) {
-  const { app } = simulation;
-  app.services.reminders.deliverDueReminders();
-  simulation.processedActions.push(...app.services.reminders.getState().queuedActions);
-  simulation.latestTime = Math.max(simulation.latestTime, app.clock.getTime());
-  recordStoreCheck(simulation.subscriptionModel, app.clock.getTime());
-  await checkSubscription(app.context);
-  await app.runtime.synchronizer.synchronize();
+export async function openApp(simulation, { publishesReminders = true } = {}) {
+  const { context, clock, services } = simulation.app;
+  const actions = await services.doseActionQueue.listActions();
+  simulation.processedActions.push(...actions);
+  simulation.latestTime = Math.max(simulation.latestTime, clock.getTime());
+  recordStoreCheck(simulation.subscriptionModel, clock.getTime());
+
+  reconcileDoses(context, actions);
+  await checkSubscription(context);
+  if (publishesReminders) await publishReminders(context);
+  if (actions.length > 0) await services.doseActionQueue.acknowledgeActions(actions.map(({ id }) => id));
 }
 
 export function takeSnapshot({ app, latestTime }) {
@@ -39,7 +59,6 @@ export function takeSnapshot({ app, latestTime }) {
   return {
     ...time,
     isClockSetBack: time.now < latestTime,
-    hasSynchronizationFailed: app.runtime.synchronizer.getState().hasFailed,
     subscriptionStatus: readSubscriptionStatus(app.context),
     medicines: selectMedicines(database),
     // The driver's arrays come from outside Jest's realm, and node:assert compares prototypes.

@@ -192,7 +192,7 @@ export const STEPS = {
     async run(simulation, { actionTypes, duration }) {
       const { clock, reminders } = simulation.app.services;
       const endTime = clock.getTime() + duration;
-      if (!simulation.isOpenedOften) await simulation.app.runtime.stop();
+      if (simulation.isOpenedOften && actionTypes.length > 0) await openApp(simulation);
       for (const actionType of actionTypes) {
         const [nextNotification] = reminders.getState().pendingNotifications;
         if (!nextNotification?.doseIds.length || nextNotification.fireAt > endTime) break;
@@ -200,9 +200,8 @@ export const STEPS = {
         if (simulation.isOpenedOften) await openApp(simulation);
       }
       clock.setTime(Math.round((clock.getTime() + endTime) / 2));
-      if (simulation.isOpenedOften) await openApp(simulation);
+      if (simulation.isOpenedOften) await openApp(simulation, { publishesReminders: false });
       clock.setTime(endTime);
-      if (!simulation.isOpenedOften) await simulation.app.relaunch();
     },
   },
   changeTimeZone: {
@@ -210,7 +209,7 @@ export const STEPS = {
     parameters: { timeZone: timeZoneArbitrary, answer: fc.constantFrom('switch', 'switch', 'keep', 'none') },
     async run(simulation, { timeZone, answer }) {
       simulation.app.clock.setTimeZone(timeZone);
-      await openApp(simulation);
+      await openApp(simulation, { publishesReminders: false });
       if (answer === 'switch') switchToPhoneTimeZone(simulation.app.context);
       if (answer === 'keep') keepScheduleTimeZone(simulation.app.context);
     },
