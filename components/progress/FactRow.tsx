@@ -18,5 +18,5 @@ export function FactRow({ icon, text }: { icon: IconName; text: string }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginRight: -SPACING.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -62,7 +62,7 @@ export const sharing = {
     pickTitle: 'Choose the file they sent',
     pickMessage: 'Save it from their message to this phone first. Its name starts with “Dosewren-update”.',
     unlockTitle: 'Enter their passcode',
-    unlockMessage: 'The person who sent this file has the 6 digits.',
+    unlockMessage: 'It has 6 digits. Ask the person who sent you this file.',
     open: 'Open update',
     failed: 'Could not open package',
     failedMessage: 'Nothing has changed. Please try again.',

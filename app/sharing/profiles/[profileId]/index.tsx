@@ -7,6 +7,7 @@ import { ShareProfileActions } from '@/components/sharing/ShareProfileActions';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
@@ -36,7 +37,7 @@ export default function ShareProfileScreen(): ReactNode {
             {translateText('sharing.profile.summary', { count: draft.periodDays, name: draft.patientName })}
           </AppText>
           {sharedItems.map(({ id, ...text }) => (
-            <ListRow key={id} {...text} />
+            <ListRow key={id} {...text} leading={<Icon name="eye-outline" color="textSecondary" />} />
           ))}
         </Section>
       ) : (
