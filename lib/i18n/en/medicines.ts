@@ -112,6 +112,7 @@ export const medicines = {
     removed: 'Today’s {{oldTime}} dose will be removed.',
     added: 'A dose will be added today at {{newTime}}.',
     kept: 'Today’s {{oldTime}} dose stays.',
+    keptDue: 'Today’s {{oldTime}} dose is already due, so it stays on Today.',
     keptLogged: 'Today’s {{oldTime}} dose is already logged.',
     keptUpcoming: '{{oldTime}} still rings today.',
     deferred: '{{newTime}} starts {{date}}.',

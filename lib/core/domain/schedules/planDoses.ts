@@ -12,7 +12,8 @@ import {
   type DoseChangeSet,
   type DoseExclusion,
 } from './doseChangeSet';
-import { pairTimes } from './pairTimes';
+import { pairDoses, type StoredDay } from './pairDoses';
+import { listTimesOn } from './recurrence';
 import type { Schedule } from './schedule';
 
 /** What happens to one dose or time of one day. */
@@ -23,6 +24,8 @@ export type TimeOutcome = { localDate: LocalDate } &
     /** `dose` stays, and `newTime` starts on the next scheduled day. */
     | { kind: 'kept'; dose: Dose; newTime: LocalTime }
     | { kind: 'removed'; dose: Dose }
+    /** The time of `dose` is no longer scheduled, but `dose` is already due and stays open. */
+    | { kind: 'keptDue'; dose: Dose }
     | { kind: 'added'; newTime: LocalTime }
     /** `newTime` gets no dose on this day. */
     | { kind: 'deferred'; newTime: LocalTime }
@@ -39,17 +42,19 @@ interface PlanInput {
   reason: PlanReason;
   medicine: Medicine;
   schedule: Schedule;
+  previousSchedule: Schedule;
   timeZone: TimeZone;
   now: number;
 }
 
-/** The user has neither logged it nor been reminded of it, so an edit may change or remove it. */
-function isEditable(dose: Dose, now: number): boolean {
-  return isUpcoming(dose, now) || (dose.predatesMedicine && isOpenAt(dose, now));
-}
-
-function refreshDose(plan: DosePlan, dose: Dose, { strength, amount, instruction }: Dose, now: number): void {
-  if (!isEditable(dose, now)) return;
+/** An open dose tells the user what to take, so it follows the prescription even when it is already due. */
+function refreshDose(
+  plan: DosePlan,
+  dose: Dose,
+  { strength, amount, instruction }: Pick<Dose, 'strength' | 'amount' | 'instruction'>,
+  now: number,
+): void {
+  if (!isOpenAt(dose, now)) return;
   // After a clock correction, a time that preceded the medicine can be ahead again.
   const timing = isUpcoming(dose, now) && {
     predatesMedicine: false,
@@ -92,28 +97,20 @@ function planMovedTime(plan: DosePlan, dose: Dose, candidate: Dose, now: number)
   });
 }
 
-function planDay(
-  plan: DosePlan,
-  localDate: LocalDate,
-  doses: Dose[],
-  excludedTimes: LocalTime[],
-  input: PlanInput,
-): void {
-  const { medicine, schedule, timeZone, now } = input;
-  const candidates = createDosesOn(medicine, schedule, localDate, timeZone);
-  const toTime = ({ localTime }: Dose): LocalTime => localTime;
-  const findDose = (time: LocalTime): Dose | undefined => doses.find(({ localTime }) => localTime === time);
+function planUnpairedDose(plan: DosePlan, dose: Dose, now: number): void {
+  if (!isOpenAt(dose, now)) return;
+  const isRemoved = isUpcoming(dose, now) || dose.predatesMedicine;
+  if (isRemoved) plan.deletedDoses.push(dose);
+  plan.outcomes.push({ kind: isRemoved ? 'removed' : 'keptDue', localDate: dose.localDate, dose });
+}
 
-  const scheduledTimes = candidates.map(toTime);
-  const unscheduledDoses = doses.filter(({ localTime }) => !scheduledTimes.includes(localTime));
-  const oldTimeByNewTime = pairTimes(
-    [
-      unscheduledDoses.filter((dose) => !isUpcoming(dose, now)).map(toTime),
-      unscheduledDoses.filter((dose) => isUpcoming(dose, now)).map(toTime),
-      excludedTimes.filter((time) => !scheduledTimes.includes(time)),
-    ],
-    scheduledTimes.filter((time) => !findDose(time) && !excludedTimes.includes(time)),
-  );
+function planDay(plan: DosePlan, localDate: LocalDate, day: StoredDay, input: PlanInput): void {
+  const { doses, excludedTimes } = day;
+  const { medicine, schedule, previousSchedule, timeZone, now } = input;
+  const candidates = createDosesOn(medicine, schedule, localDate, timeZone);
+  const findDose = (time: LocalTime): Dose | undefined => doses.find(({ localTime }) => localTime === time);
+  const listTimes = (source: Schedule): LocalTime[] => listTimesOn(source, localDate).map(({ time }) => time);
+  const oldTimeByNewTime = pairDoses(day, listTimes(previousSchedule), listTimes(schedule), now);
 
   for (const candidate of candidates) {
     const oldTime = oldTimeByNewTime.get(candidate.localTime);
@@ -125,10 +122,9 @@ function planDay(
   }
 
   const pairedTimes = new Set(oldTimeByNewTime.values());
-  for (const dose of unscheduledDoses) {
-    if (pairedTimes.has(dose.localTime) || !isEditable(dose, now)) continue;
-    plan.deletedDoses.push(dose);
-    plan.outcomes.push({ kind: 'removed', localDate, dose });
+  for (const dose of doses) {
+    const isScheduled = candidates.some(({ id }) => id === dose.id);
+    if (!isScheduled && !pairedTimes.has(dose.localTime)) planUnpairedDose(plan, dose, now);
   }
 }
 
@@ -144,7 +140,13 @@ export function planDoses(
   const exclusionsByDate = groupBy(exclusions, ({ localDate }) => localDate);
   for (const date of listDates(range)) {
     const excludedTimes = exclusionsByDate.get(date)?.map(({ localTime }) => localTime) ?? [];
-    planDay(plan, date, dosesByDate.get(date) ?? [], excludedTimes, input);
+    planDay(plan, date, { doses: dosesByDate.get(date) ?? [], excludedTimes }, input);
+  }
+  // A dose of an earlier date can still be open after midnight.
+  for (const dose of doses.filter(({ localDate }) => localDate < range.startDate)) {
+    const scheduledTime = input.schedule.times.find(({ time }) => time === dose.localTime);
+    if (scheduledTime)
+      refreshDose(plan, dose, { ...scheduledTime, strength: input.medicine.strength }, input.now);
   }
   return plan;
 }

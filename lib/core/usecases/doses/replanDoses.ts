@@ -2,7 +2,7 @@ import { applyDoseChangeSet } from '@/lib/core/db/applyDoseChangeSet';
 import type { Database } from '@/lib/core/db/database';
 import { selectExclusionsFrom } from '@/lib/core/db/doseExclusions';
 import { selectMedicineDosesFrom } from '@/lib/core/db/doses';
-import { updateGenerationState } from '@/lib/core/db/medicines';
+import { selectMedicine, updateGenerationState } from '@/lib/core/db/medicines';
 import { type Dose, isOpenAt, isUpcoming, MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
 import { createEmptyChangeSet } from '@/lib/core/domain/schedules/doseChangeSet';
 import { type DosePlan, planDoses, type PlanReason } from '@/lib/core/domain/schedules/planDoses';
@@ -47,8 +47,9 @@ export function computeReplan(
     addDays(effectiveDate, getMinimumIntervalDays(schedule)),
   );
   const exclusions = selectExclusionsFrom(database, medicine.id, startDate);
+  const previousSchedule = selectMedicine(database, medicine.id)?.schedule ?? schedule;
   const plan = planDoses(
-    { reason, medicine, schedule, timeZone, now },
+    { reason, medicine, schedule, previousSchedule, timeZone, now },
     { startDate, endDate },
     doses,
     exclusions,

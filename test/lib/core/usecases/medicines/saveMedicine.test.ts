@@ -31,6 +31,7 @@ describe('moving a time', () => {
     ['19:00', ['08:00', '18:00'], ['08:00', '20:00'], { kind: 'kept', newTime: '18:00' }],
     ['08:30', ['09:00', '20:00'], ['09:00', '20:00'], { kind: 'moved', newTime: '09:00' }],
     ['12:00', ['08:00'], ['08:00'], { kind: 'removed' }],
+    ['12:00', ['20:00'], ['08:00', '20:00'], { kind: 'keptDue' }],
     ['12:00', ['08:00', '14:00', '20:00'], ['08:00', '14:00', '20:00'], { kind: 'added', newTime: '14:00' }],
     ['15:00', ['08:00', '14:00', '20:00'], ['08:00', '20:00'], { kind: 'deferred', newTime: '14:00' }],
   ])('at %s, the times %j leave doses at %j', (time, times, expectedTimes, expectedOutcome) => {
@@ -52,6 +53,26 @@ describe('moving a time', () => {
   test('a logged dose pairs before a nearer open one', () => {
     const medicine = addMedicine(app);
     takeOnTime(medicine, '08:00');
+    medicine.saveEdit({ times: ['21:00'] });
+    expect(medicine.describeDay()).toEqual(['08:00 taken']);
+  });
+
+  test.each([
+    [['08:00', '21:00'], '21:00 pending'],
+    [['08:00', '15:00', '20:00'], '20:00 pending'],
+    [['08:00', '15:00', '19:00'], '19:00 pending'],
+  ])('after a taken time is removed, the times %j leave one evening dose', (times, expectedDose) => {
+    const medicine = addMedicine(app, { times: ['08:00', '14:00', '20:00'] });
+    for (const time of ['08:00', '14:00']) takeOnTime(medicine, time);
+    medicine.saveEdit({ times: ['08:00', '20:00'] });
+    medicine.saveEdit({ times });
+    expect(medicine.describeDay()).toEqual(['08:00 taken', '14:00 taken', expectedDose]);
+  });
+
+  test('a taken dose that covers a moved time still pairs first in the next edit', () => {
+    const medicine = addMedicine(app);
+    takeOnTime(medicine, '08:00');
+    medicine.saveEdit({ times: ['09:00', '20:00'] });
     medicine.saveEdit({ times: ['21:00'] });
     expect(medicine.describeDay()).toEqual(['08:00 taken']);
   });
@@ -132,18 +153,25 @@ describe('dates', () => {
   });
 });
 
-test('past and logged doses keep their strength and amount', () => {
-  const medicine = addMedicine(app, { strength: '500 mg', amount: '2 tablets' });
-  takeOnTime(medicine, '08:00');
-  app.clock.setTime('2026-06-11 09:00');
-  medicine.saveEdit({ strength: '850 mg', amount: '1 tablet' });
-  expect(
-    medicine
-      .listDoses()
-      .slice(0, 4)
-      .map(({ strength, amount }) => `${amount} ${strength}`),
-  ).toEqual([...Array(3).fill('2 tablets 500 mg'), '1 tablet 850 mg']);
-});
+test.each([
+  ['2026-06-10 20:05', 1],
+  ['2026-06-11 00:10', 1],
+  ['2026-06-11 09:00', 2],
+])(
+  'a prescription changed at %s applies to every open dose, and to no logged or missed one',
+  (now, unchangedCount) => {
+    const medicine = addMedicine(app, { strength: '500 mg', amount: '2 tablets' });
+    takeOnTime(medicine, '08:00');
+    app.clock.setTime(now);
+    medicine.saveEdit({ strength: '850 mg', amount: '1 tablet' });
+    expect(
+      medicine
+        .listDoses()
+        .slice(0, unchangedCount + 2)
+        .map(({ strength, amount }) => `${amount} ${strength}`),
+    ).toEqual([...Array(unchangedCount).fill('2 tablets 500 mg'), '1 tablet 850 mg', '1 tablet 850 mg']);
+  },
+);
 
 describe('limits', () => {
   const saveNewMedicine = (options) =>
