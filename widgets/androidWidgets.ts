@@ -1,56 +1,46 @@
-/** On iOS the library reports no widgets and starts no task, so nothing here reaches the native module. */
+/** On iOS the library reports no widgets and starts no task, so nothing is drawn. */
 import { PixelRatio } from 'react-native';
 import {
+  getWidgetInfo,
   registerWidgetTaskHandler,
-  requestWidgetUpdate,
-  type WidgetInfo,
-  type WidgetRepresentation,
+  requestWidgetUpdateById,
 } from 'react-native-android-widget';
 
-import { listRedrawInstants } from '@/lib/core/domain/widgets/resolveWidgetContent';
 import type { AppServices } from '@/lib/core/services/appServices';
 import { synchronizeInBackground } from '@/lib/runtime/synchronizeInBackground';
 import { loadDoseAlarmsModule } from '@/modules/dose-alarms';
 
 import { renderWidget, WIDGET_NAMES } from './renderWidget';
+import { createWidgetDrawer, type WidgetDrawer, type WidgetServices } from './widgetDrawer';
 
-type WidgetServices = Pick<AppServices, 'clock' | 'doseActionQueue'>;
+/** The publisher and the library's task share it, so that their draws stay in order. */
+let drawer: WidgetDrawer | undefined;
 
-/** Renders the stored snapshot, without the database, and schedules the next redraw. */
-async function renderStoredWidget(
+export function redrawAndroidWidgets(
   { clock, doseActionQueue }: WidgetServices,
-  widgetInfo: WidgetInfo,
-): Promise<WidgetRepresentation> {
-  const doseAlarms = loadDoseAlarmsModule();
-  // The queue is read first: an action leaves it only after a snapshot that includes it has been stored.
-  const actions = await doseActionQueue.listActions();
-  const snapshotJson = await doseAlarms.getWidgetSnapshot();
-  const source = snapshotJson ? { snapshot: JSON.parse(snapshotJson), actions } : null;
-  const now = clock.getTime();
-  const [redrawAt] = source ? listRedrawInstants(source, now) : [];
-  if (redrawAt !== undefined) doseAlarms.scheduleWidgetRedraw(redrawAt);
-  return renderWidget(widgetInfo, {
-    source,
-    now,
-    timeZone: clock.getTimeZone(),
-    textScale: PixelRatio.getFontScale(),
+  requestedWidgetId?: number,
+): Promise<void> {
+  drawer ??= createWidgetDrawer({
+    clock,
+    doseActionQueue,
+    doseAlarms: loadDoseAlarmsModule(),
+    listWidgets: async () => (await Promise.all(Object.values(WIDGET_NAMES).map(getWidgetInfo))).flat(),
+    renderWidget: (widgetInfo, source, now) =>
+      renderWidget(widgetInfo, {
+        source,
+        now,
+        timeZone: clock.getTimeZone(),
+        textScale: PixelRatio.getFontScale(),
+      }),
+    requestWidgetUpdateById,
   });
-}
-
-export async function redrawAndroidWidgets(services: WidgetServices): Promise<void> {
-  for (const widgetName of Object.values(WIDGET_NAMES)) {
-    await requestWidgetUpdate({
-      widgetName,
-      renderWidget: (widgetInfo) => renderStoredWidget(services, widgetInfo),
-    });
-  }
+  return drawer.redrawWidgets(requestedWidgetId);
 }
 
 export function registerAndroidWidgets(services: AppServices): void {
   services.doseActionQueue.subscribe(() => void redrawAndroidWidgets(services));
-  registerWidgetTaskHandler(async (task) => {
-    if (task.widgetAction === 'WIDGET_DELETED') return;
-    task.renderWidget(await renderStoredWidget(services, task.widgetInfo));
+  registerWidgetTaskHandler(async ({ widgetInfo }) => {
+    await redrawAndroidWidgets(services, widgetInfo.widgetId);
     await synchronizeInBackground(services);
   });
 }

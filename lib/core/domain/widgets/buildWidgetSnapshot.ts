@@ -1,15 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
-import { DAY_MS, SECOND_MS } from '@/lib/core/domain/time/durations';
+import type { TranslateText } from '@/lib/core/domain/text/translateText';
+import { SECOND_MS } from '@/lib/core/domain/time/durations';
 import { listWindowChanges } from '@/lib/core/domain/today/todayWindow';
 
 import { createEntryBuilder, type EntryInput } from './widgetEntry';
 import { COUNT_PLACEHOLDER, type WidgetEntry, type WidgetSnapshot } from './widgetSnapshot';
 
-const MIN_COVERAGE_MS = 2 * DAY_MS;
-/** Applies beyond `MIN_COVERAGE_MS`. iOS renders every entry in advance. */
-const MAX_ENTRY_COUNT = 48;
-const MAX_ROW_COUNT = 150;
 const PAGE_DELAY_MS = 5 * SECOND_MS;
 
 export interface WidgetInput extends EntryInput {
@@ -50,24 +47,28 @@ function buildTimeline(input: WidgetInput): Pick<WidgetSnapshot, 'rows' | 'entri
 
   const { rows, pinExpiresAt, buildEntry } = createEntryBuilder(input);
   const entries: WidgetEntry[] = [];
-  let outdatedAt = input.endAt;
   for (const startAt of listEntryInstants(input, pinExpiresAt)) {
-    const isFull = entries.length >= MAX_ENTRY_COUNT || rows.length >= MAX_ROW_COUNT;
-    if (isFull && startAt - input.now >= MIN_COVERAGE_MS) {
-      outdatedAt = startAt;
-      break;
-    }
     const entry = buildEntry(startAt);
     if (!isEqual({ ...entries.at(-1), startAt }, entry)) entries.push(entry);
   }
-  return { rows, entries: [...entries, createMessageEntry(outdatedAt, 'outdated', input)] };
+  return { rows, entries: [...entries, createMessageEntry(input.endAt, 'outdated', input)] };
+}
+
+/** The rows repeat a few phrases hundreds of times, and translating them would be most of the cost. */
+function memoizeTranslations(translateText: TranslateText): TranslateText {
+  const textByArguments = new Map<string, unknown>();
+  return ((...translationArguments: Parameters<TranslateText>) => {
+    const cacheKey = JSON.stringify(translationArguments);
+    if (!textByArguments.has(cacheKey)) textByArguments.set(cacheKey, translateText(...translationArguments));
+    return textByArguments.get(cacheKey);
+  }) as TranslateText;
 }
 
 /** Computes what the widgets display from `input.now` on, so that they advance with no JavaScript running. */
 export function buildWidgetSnapshot(input: WidgetInput): WidgetSnapshot {
   const { translateText } = input;
   return {
-    ...buildTimeline(input),
+    ...buildTimeline({ ...input, translateText: memoizeTranslations(translateText) }),
     timeZone: input.phoneTimeZone,
     pageDelayMs: PAGE_DELAY_MS,
     labels: {

@@ -4,6 +4,7 @@ import { selectSettings } from '@/lib/core/db/settings';
 import { selectNextPendingInstant } from '@/lib/core/db/todayDoses';
 import { MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
 import { groupBy } from '@/lib/core/domain/groupBy';
+import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import { getStartOfDay } from '@/lib/core/domain/time/wallTime';
 import { buildWidgetSnapshot } from '@/lib/core/domain/widgets/buildWidgetSnapshot';
@@ -15,13 +16,25 @@ import { getRegimenStatus } from '@/lib/core/usecases/today/readToday';
 
 /** Ends before the generated doses do, because an evening lists doses of the next date. */
 const MAX_COVERED_DAY_COUNT = 13;
+const MIN_COVERED_DAY_COUNT = 3;
+/** Bounds the cost of a snapshot, which is built after every commit. */
+const TARGET_DOSE_COUNT = 60;
+
+/** The count includes today. */
+function countCoveredDays(medicines: ScheduledMedicine[]): number {
+  const maxDailyDoseCount = medicines.flatMap(({ medicine, schedule }) =>
+    medicine.status === 'active' ? schedule.times : [],
+  ).length;
+  const dayCount = Math.floor(TARGET_DOSE_COUNT / maxDailyDoseCount);
+  return Math.max(MIN_COVERED_DAY_COUNT, Math.min(dayCount, MAX_COVERED_DAY_COUNT));
+}
 
 export function readWidgetSnapshot(context: UseCaseContext): WidgetSnapshot {
   const { database, formatter, translateText, services } = context;
   const { now, timeZone, today } = readScheduleTime(context);
   const { kind } = readSubscriptionStatus(context);
   const medicines = selectMedicines(database);
-  const endDate = addDays(today, MAX_COVERED_DAY_COUNT);
+  const endDate = addDays(today, countCoveredDays(medicines));
   const dosesByMedicineId = groupBy(
     selectDosesBetween(database, addDays(today, -MAX_OPEN_DOSE_AGE_DAYS), endDate),
     ({ medicine }) => medicine.id,

@@ -157,11 +157,11 @@ test('with names hidden, the snapshot has no medicine text and each dose time ha
   expect(describeWidgetPage(app)).toEqual(['2 medicines 08:00 taken', '1 medicine 20:00 open']);
 });
 
-test('30 doses a day are covered for two days in under 150 kB, and an unchanged snapshot is identical', async () => {
+test('30 doses a day are covered for three days in under 150 kB, and an unchanged snapshot is identical', async () => {
   const app = await createTestApp();
   for (const options of LARGE_REGIMEN) addMedicine(app, options);
   const snapshot = readWidgetSnapshot(app.context);
-  expect(snapshot.entries.at(-1).startAt).toBeGreaterThanOrEqual(parseWallTime('2026-06-12 07:00'));
+  expect(snapshot.entries.at(-1).startAt).toBe(parseWallTime('2026-06-13 00:00'));
   expect(JSON.stringify(snapshot).length).toBeLessThan(150_000);
   app.clock.advanceTime(30 * MINUTE_MS);
   expect(readWidgetSnapshot(app.context)).toEqual(snapshot);
