@@ -14,7 +14,7 @@ export interface Entitlement {
 
 /** What the app remembers of the store's answers. */
 export interface EntitlementState {
-  /** The time of the latest "active" answer. */
+  /** The maximum time of any "active" answer. Setting the clock back does not decrease it. */
   checkedAt: number | null;
   /** The earliest and the most recent check that confirmed no subscription, since that answer or the lapse. */
   firstFailedCheckAt: number | null;
@@ -48,8 +48,22 @@ function resolveStartTime({ firstFailedCheckAt }: EntitlementState, recordedAt: 
   return recordedAt <= now ? recordedAt : (firstFailedCheckAt ?? recordedAt);
 }
 
+/** True when `now` precedes a recorded answer, so the clock either is behind or was ahead. */
+export function isClockUncertain({ checkedAt, lapsedAt }: EntitlementState, now: number): boolean {
+  return now < Math.max(checkedAt ?? now, lapsedAt ?? now);
+}
+
+/** A lapse dated before `checkedAt` may have arrived with the clock behind. It restarts once `checkedAt` has passed. */
+function restartBackdatedLapse(state: EntitlementState, now: number): EntitlementState {
+  const { checkedAt, lapsedAt, renewedAt } = state;
+  if (checkedAt === null || lapsedAt === null || renewedAt !== null) return state;
+  return lapsedAt < checkedAt && checkedAt <= now
+    ? { ...state, lapsedAt: now, firstFailedCheckAt: null }
+    : state;
+}
+
 export function getLatestLapse(state: EntitlementState, now: number): Lapse | null {
-  const { lapsedAt, renewedAt, areRemindersStopped } = state;
+  const { lapsedAt, renewedAt, areRemindersStopped } = restartBackdatedLapse(state, now);
   if (lapsedAt === null) return null;
   const startedAt = renewedAt === null ? resolveStartTime(state, lapsedAt, now) : lapsedAt;
   return {
@@ -84,7 +98,8 @@ export function hasAccess({ kind }: SubscriptionStatus): boolean {
   return kind === 'active' || kind === 'offlineWarning';
 }
 
-export function applyFailedCheck(state: EntitlementState, now: number): EntitlementState {
+export function applyFailedCheck(storedState: EntitlementState, now: number): EntitlementState {
+  const state = restartBackdatedLapse(storedState, now);
   return {
     ...state,
     firstFailedCheckAt: Math.min(state.firstFailedCheckAt ?? now, now),
@@ -93,21 +108,20 @@ export function applyFailedCheck(state: EntitlementState, now: number): Entitlem
 }
 
 function applyActiveAnswer(state: EntitlementState, now: number): EntitlementState {
-  const activeState = { ...state, checkedAt: now, firstFailedCheckAt: null, lastFailedCheckAt: null };
-  if (state.lapsedAt === null) return activeState;
-  // A renewal recorded while the clock was ahead must not make later doses count as lapsed.
+  const lapse = getLatestLapse(state, now);
   return {
-    ...activeState,
-    lapsedAt: resolveStartTime(state, state.lapsedAt, now),
-    renewedAt: Math.min(state.renewedAt ?? now, now),
+    ...state,
+    checkedAt: Math.max(state.checkedAt ?? now, now),
+    firstFailedCheckAt: null,
+    lastFailedCheckAt: null,
+    lapsedAt: lapse && lapse.startedAt,
+    // A renewal recorded while the clock was ahead must not make later doses count as lapsed.
+    renewedAt: lapse && Math.min(lapse.renewedAt ?? now, now),
   };
 }
 
 function applyInactiveAnswer(state: EntitlementState, now: number): EntitlementState {
-  // A lapse dated before the last "active" answer would end reminders early and remove real history.
-  const isClockBehind = state.checkedAt !== null && now < state.checkedAt;
-  if (isClockBehind || getSubscriptionStatus(state, now).kind === 'lapsed')
-    return applyFailedCheck(state, now);
+  if (getSubscriptionStatus(state, now).kind === 'lapsed') return applyFailedCheck(state, now);
   return { ...INITIAL_ENTITLEMENT_STATE, checkedAt: state.checkedAt, lapsedAt: now };
 }
 

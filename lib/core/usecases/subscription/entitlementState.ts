@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { hasLoggedDatesAfter } from '@/lib/core/db/doses';
 import { selectEntitlementState, upsertEntitlementState } from '@/lib/core/db/entitlement';
 import { selectActiveMedicines } from '@/lib/core/db/medicines';
 import {
@@ -8,9 +9,11 @@ import {
   type EntitlementState,
   getSubscriptionStatus,
   INITIAL_ENTITLEMENT_STATE,
+  isClockUncertain,
   type SubscriptionStatus,
 } from '@/lib/core/domain/subscription/entitlement';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 export function readSubscriptionStatus({ database, services }: UseCaseContext): SubscriptionStatus {
   return getSubscriptionStatus(selectEntitlementState(database), services.clock.getTime());
@@ -26,12 +29,22 @@ export function updateEntitlementState(
   if (!isEqual(state, nextState)) runTransaction(() => upsertEntitlementState(database, nextState));
 }
 
+/** True when the dates of the stored lapse could cover doses that were really missed. */
+function shouldDiscardLapse(context: UseCaseContext, state: EntitlementState): boolean {
+  const { database } = context;
+  // Without medicines, any dose on those dates will come from a backup.
+  if (selectActiveMedicines(database).length === 0) return true;
+  const { now, today } = readScheduleTime(context);
+  return isClockUncertain(state, now) && hasLoggedDatesAfter(database, today, 1);
+}
+
 export function recordEntitlement(context: UseCaseContext, entitlement: Entitlement): void {
-  // A lapse without medicines is forgotten, or it would remove missed doses from a backup restored after it.
-  const shouldReset = entitlement.active && selectActiveMedicines(context.database).length === 0;
-  updateEntitlementState(context, (state) =>
-    applyEntitlement(shouldReset ? INITIAL_ENTITLEMENT_STATE : state, entitlement),
-  );
+  updateEntitlementState(context, (state) => {
+    const nextState = applyEntitlement(state, entitlement);
+    return entitlement.active && nextState.lapsedAt !== null && shouldDiscardLapse(context, state)
+      ? { ...INITIAL_ENTITLEMENT_STATE, checkedAt: nextState.checkedAt }
+      : nextState;
+  });
 }
 
 export function stopReminders(context: UseCaseContext): void {

@@ -3,13 +3,15 @@ import { deleteDoses, selectUnloggedDosesByDeadline } from '@/lib/core/db/doses'
 import { selectEntitlementState } from '@/lib/core/db/entitlement';
 import { updateGenerationState } from '@/lib/core/db/medicines';
 import { MISSED_AFTER_MS } from '@/lib/core/domain/doses/dose';
-import { getLatestLapse } from '@/lib/core/domain/subscription/entitlement';
+import { getLatestLapse, isClockUncertain } from '@/lib/core/domain/subscription/entitlement';
 import { getRemovalTime } from '@/lib/core/domain/subscription/lapse';
 
 /** Needs a transaction in which the queued actions have been applied. */
 export function removeLapsedDoses(database: Database, now: number): void {
-  const lapse = getLatestLapse(selectEntitlementState(database), now);
-  if (!lapse) return;
+  const state = selectEntitlementState(database);
+  const lapse = getLatestLapse(state, now);
+  // A clock that is behind runs through real history, so removal waits for its correction or for a renewal.
+  if (!lapse || (lapse.renewedAt === null && isClockUncertain(state, now))) return;
 
   const lastDeadlineAt = (lapse.renewedAt ?? now) + MISSED_AFTER_MS;
   const lapsedDoses = selectUnloggedDosesByDeadline(database, lapse.startedAt, lastDeadlineAt).filter(

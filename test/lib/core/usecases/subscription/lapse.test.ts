@@ -145,3 +145,67 @@ test.each(['2026-09-10 07:00', '2025-06-10 07:00'])(
     expect(countMissedDoses(medicine)).toBe(0);
   },
 );
+
+describe('with the clock set back from 10 July to 15 June', () => {
+  async function createAppWithHistory() {
+    const app = await createTestApp();
+    const medicine = addMedicine(app);
+    await relaunchAndCheck(app, '2026-07-10 12:00');
+    return { app, medicine };
+  }
+
+  test.each(['active', 'expired'] as const)(
+    'a subscription that was %s then and has lapsed since keeps every missed dose and 14 days of reminders',
+    async (initialStatus) => {
+      const { app, medicine } = await createAppWithHistory();
+      await setStoreStatus(app, initialStatus);
+      await relaunchAndCheck(app, '2026-06-15 12:00');
+      await setStoreStatus(app, 'expired');
+      await relaunchAndCheck(app, '2026-06-18 12:00');
+
+      await relaunchAndCheck(app, '2026-07-10 12:00');
+      await relaunchAndCheck(app, '2026-07-13 12:00');
+      expect(readPaywall(app.context).reminderNotice).toEqual({
+        kind: 'continuing',
+        endTime: 'Friday 24 July at 12:00',
+      });
+      expect(getNextFireTime(app)).toBe(parseWallTime('2026-07-13 20:00'));
+      expect(countMissedDoses(medicine)).toBe(60);
+    },
+  );
+
+  test('a lapse and its renewal keep every missed dose', async () => {
+    const { app, medicine } = await createAppWithHistory();
+    medicine.applyAction('take', '08:00');
+    await relaunchAndCheck(app, '2026-06-15 12:00');
+    await setStoreStatus(app, 'expired');
+    await relaunchAndCheck(app, '2026-06-18 12:00');
+    await renewSubscription(app);
+    await relaunchAndCheck(app, '2026-07-10 12:00');
+    expect(countMissedDoses(medicine)).toBe(60);
+  });
+
+  test('offline days do not move a lapse that has ended', async () => {
+    const { app, medicine } = await createAppWithHistory();
+    await setStoreStatus(app, 'expired');
+    await renewSubscription(app);
+    await setStoreStatus(app, 'offline');
+    await relaunchAndCheck(app, '2026-06-15 12:00');
+    await relaunchAndCheck(app, '2026-06-18 12:00');
+    await setStoreStatus(app, 'active');
+    await relaunchAndCheck(app, '2026-07-10 12:00');
+    expect(countMissedDoses(medicine)).toBe(60);
+  });
+});
+
+test('after a check made with the clock a year ahead, a lapse still has 14 days of reminders and no missed dose', async () => {
+  const app = await createTestApp();
+  await relaunchAndCheck(app, '2027-06-10 07:00');
+  await relaunchAndCheck(app, '2026-06-10 07:00');
+  const medicine = addMedicine(app);
+  await setStoreStatus(app, 'expired');
+  await relaunchAndCheck(app, '2026-07-01 07:00');
+  expect(readPaywall(app.context).reminderNotice).toEqual({ kind: 'ended', endTime: END_TIME_TEXT });
+  await renewSubscription(app);
+  expect(countMissedDoses(medicine)).toBe(0);
+});
