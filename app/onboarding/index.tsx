@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { PillBoxIllustration } from '@/components/onboarding/PillBoxIllustration';
-import { AppText } from '@/components/ui/AppText';
+import { WelcomeHeading } from '@/components/onboarding/WelcomeHeading';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,13 +15,9 @@ export default function WelcomeScreen(): ReactNode {
   return (
     <ScreenContainer
       isRoot
-      title={text.appName}
       footer={<Button label={text.action} onPress={() => router.navigate('/onboarding/disclaimer')} />}
     >
-      <PillBoxIllustration />
-      <AppText role="heading" variant="title">
-        {text.title}
-      </AppText>
+      <WelcomeHeading />
       <View>
         <ListRow leading={<Icon name="notifications-outline" color="action" />} {...text.reminders} />
         <ListRow leading={<Icon name="pulse-outline" color="action" />} {...text.vitals} />

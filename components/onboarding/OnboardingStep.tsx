@@ -7,6 +7,8 @@ import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { translateText } from '@/lib/i18n';
 import { useColors } from '@/lib/theme/useColors';
 
+import { InitialTapGuard } from './InitialTapGuard';
+
 const STEP_COUNT = 3;
 
 interface OnboardingStepProps {
@@ -36,16 +38,18 @@ export function OnboardingStep({
     </AppText>
   );
   return (
-    <ScreenContainer isRoot={isRoot} headerAction={progress} footer={footer}>
-      <View style={[styles.iconCircle, { backgroundColor: colors.actionContainer }]}>
-        <Icon name={icon} color="action" size={36} />
-      </View>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      <AppText>{message}</AppText>
-      {children}
-    </ScreenContainer>
+    <InitialTapGuard>
+      <ScreenContainer isRoot={isRoot} headerAction={progress} footer={footer}>
+        <View style={[styles.iconCircle, { backgroundColor: colors.actionContainer }]}>
+          <Icon name={icon} color="action" size={36} />
+        </View>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText>{message}</AppText>
+        {children}
+      </ScreenContainer>
+    </InitialTapGuard>
   );
 }
 

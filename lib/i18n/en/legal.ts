@@ -2,7 +2,7 @@ export const legal = {
   terms: {
     title: 'Terms of use',
     summary:
-      'These terms apply when you use Dosewren. “The publisher” is the seller named on the app’s page in the App Store or Google Play.',
+      'These terms apply when you use Dosewren. “The publisher” is the seller named on the app’s store page.',
     sections: [
       {
         heading: 'No medical advice',
@@ -49,7 +49,7 @@ export const legal = {
       },
       {
         heading: 'Your subscription',
-        body: 'Dosewren asks the App Store or Google Play for the plans and whether your subscription is active. No health data is part of that. The store handles payment, and any technical details it records about these requests, under its own privacy policy. Dosewren never sees your payment details.',
+        body: 'Dosewren asks your phone’s app store for the plans and whether your subscription is active. No health data is part of that. The store handles payment, and any technical details it records about these requests, under its own privacy policy. Dosewren never sees your payment details.',
       },
       {
         heading: 'Looking up a medicine name',

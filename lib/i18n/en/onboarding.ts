@@ -2,7 +2,7 @@ export const onboarding = {
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   welcome: {
     appName: 'Dosewren',
-    title: 'Your medicines, on time and private',
+    tagline: 'Your medicines, on time and private',
     action: 'Get started',
     reminders: { title: 'Gentle reminders', subtitle: 'Log each dose with one tap.' },
     vitals: { title: 'Vitals and reports', subtitle: 'See your trends and show your doctor.' },

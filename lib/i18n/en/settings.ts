@@ -24,7 +24,7 @@ export const settings = {
     manageHint: 'Change or cancel it in your store account',
     openFailed: {
       title: 'The store could not be opened',
-      message: 'Open the App Store or Google Play, tap your account, then Subscriptions.',
+      message: 'Open your phone’s app store, tap your account, then Subscriptions.',
     },
   },
   about: {

@@ -23,6 +23,7 @@ export const subscription = {
   subscribe: 'Subscribe',
   startTrial: 'Start free trial',
   restore: 'Restore purchases',
+  updatePayment: 'Update payment in the store',
   exportData: 'Export your data',
   recurringPrice: {
     day_one: '{{price}} a day',
