@@ -1,6 +1,9 @@
+import { gt, max } from 'drizzle-orm';
+
 import { type EntitlementState, INITIAL_ENTITLEMENT_STATE } from '@/lib/core/domain/subscription/entitlement';
 
 import type { Database } from './database';
+import { doses } from './schema/doses';
 import { entitlement } from './schema/entitlement';
 
 export function selectEntitlementState(database: Database): EntitlementState {
@@ -16,4 +19,14 @@ export function upsertEntitlementState(database: Database, state: EntitlementSta
     .values({ id: 1, ...state })
     .onConflictDoUpdate({ target: entitlement.id, set: state })
     .run();
+}
+
+/** Returns `now`, or the time of a dose action recorded after it. Only doses whose deadline has not passed are read. */
+export function selectMaxActionTime(database: Database, now: number): number {
+  const row = database
+    .select({ actedAt: max(doses.actedAt) })
+    .from(doses)
+    .where(gt(doses.deadlineAt, now))
+    .get();
+  return Math.max(row?.actedAt ?? now, now);
 }

@@ -7,6 +7,7 @@ export const entitlement = sqliteTable(
   {
     id: integer('id').primaryKey(),
     checkedAt: integer('checked_at'),
+    maxObservedTime: integer('max_observed_time').notNull().default(0),
     firstFailedCheckAt: integer('first_failed_check_at'),
     lastFailedCheckAt: integer('last_failed_check_at'),
     lapsedAt: integer('lapsed_at'),

@@ -14,8 +14,10 @@ export interface Entitlement {
 
 /** What the app remembers of the store's answers. */
 export interface EntitlementState {
-  /** The maximum time of any "active" answer. Setting the clock back does not decrease it. */
+  /** The time of the latest "active" answer. */
   checkedAt: number | null;
+  /** The maximum time of any check or dose action. It does not change while a lapse is in progress. */
+  maxObservedTime: number;
   /** The earliest and the most recent check that confirmed no subscription, since that answer or the lapse. */
   firstFailedCheckAt: number | null;
   lastFailedCheckAt: number | null;
@@ -28,6 +30,7 @@ export interface EntitlementState {
 
 export const INITIAL_ENTITLEMENT_STATE: EntitlementState = {
   checkedAt: null,
+  maxObservedTime: 0,
   firstFailedCheckAt: null,
   lastFailedCheckAt: null,
   lapsedAt: null,
@@ -48,16 +51,21 @@ function resolveStartTime({ firstFailedCheckAt }: EntitlementState, recordedAt: 
   return recordedAt <= now ? recordedAt : (firstFailedCheckAt ?? recordedAt);
 }
 
-/** True when `now` precedes a recorded answer, so the clock either is behind or was ahead. */
-export function isClockUncertain({ checkedAt, lapsedAt }: EntitlementState, now: number): boolean {
-  return now < Math.max(checkedAt ?? now, lapsedAt ?? now);
+export function applyObservedTime(state: EntitlementState, time: number): EntitlementState {
+  if (state.lapsedAt !== null && state.renewedAt === null) return state;
+  return { ...state, maxObservedTime: Math.max(state.maxObservedTime, time) };
 }
 
-/** A lapse dated before `checkedAt` may have arrived with the clock behind. It restarts once `checkedAt` has passed. */
+/** True when `now` precedes a stored time, so the clock either is behind or was ahead. */
+export function isClockUncertain({ maxObservedTime, lapsedAt }: EntitlementState, now: number): boolean {
+  return now < Math.max(maxObservedTime, lapsedAt ?? 0);
+}
+
+/** A lapse dated before `maxObservedTime` may have arrived with the clock behind, so it restarts after that time. */
 function restartBackdatedLapse(state: EntitlementState, now: number): EntitlementState {
-  const { checkedAt, lapsedAt, renewedAt } = state;
-  if (checkedAt === null || lapsedAt === null || renewedAt !== null) return state;
-  return lapsedAt < checkedAt && checkedAt <= now
+  const { maxObservedTime, lapsedAt, renewedAt } = state;
+  const isBackdated = lapsedAt !== null && renewedAt === null && lapsedAt < maxObservedTime;
+  return isBackdated && now >= maxObservedTime
     ? { ...state, lapsedAt: now, firstFailedCheckAt: null }
     : state;
 }
@@ -101,7 +109,7 @@ export function hasAccess({ kind }: SubscriptionStatus): boolean {
 export function applyFailedCheck(storedState: EntitlementState, now: number): EntitlementState {
   const state = restartBackdatedLapse(storedState, now);
   return {
-    ...state,
+    ...applyObservedTime(state, now),
     firstFailedCheckAt: Math.min(state.firstFailedCheckAt ?? now, now),
     lastFailedCheckAt: now,
   };
@@ -111,7 +119,8 @@ function applyActiveAnswer(state: EntitlementState, now: number): EntitlementSta
   const lapse = getLatestLapse(state, now);
   return {
     ...state,
-    checkedAt: Math.max(state.checkedAt ?? now, now),
+    checkedAt: now,
+    maxObservedTime: Math.max(state.maxObservedTime, now),
     firstFailedCheckAt: null,
     lastFailedCheckAt: null,
     lapsedAt: lapse && lapse.startedAt,
@@ -122,7 +131,8 @@ function applyActiveAnswer(state: EntitlementState, now: number): EntitlementSta
 
 function applyInactiveAnswer(state: EntitlementState, now: number): EntitlementState {
   if (getSubscriptionStatus(state, now).kind === 'lapsed') return applyFailedCheck(state, now);
-  return { ...INITIAL_ENTITLEMENT_STATE, checkedAt: state.checkedAt, lapsedAt: now };
+  const { checkedAt, maxObservedTime } = applyObservedTime(state, now);
+  return { ...INITIAL_ENTITLEMENT_STATE, checkedAt, maxObservedTime, lapsedAt: now };
 }
 
 export function applyEntitlement(

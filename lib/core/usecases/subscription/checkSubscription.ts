@@ -5,8 +5,6 @@ import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 import { recordEntitlement, updateEntitlementState } from './entitlementState';
 
-const ANSWER_TIME_KEYS = ['checkedAt', 'lapsedAt', 'renewedAt'] as const;
-
 /** Returns null when the store gave no answer, or could only have answered from its cache. */
 async function requestEntitlement({ entitlements, networkStatus }: AppServices): Promise<Entitlement | null> {
   try {
@@ -20,13 +18,12 @@ async function requestEntitlement({ entitlements, networkStatus }: AppServices):
 
 export async function checkSubscription(context: UseCaseContext): Promise<void> {
   const { database, services } = context;
-  const initialState = selectEntitlementState(database);
+  const initialCheckedAt = selectEntitlementState(database).checkedAt;
   const entitlement = await requestEntitlement(services);
   if (entitlement?.active) return recordEntitlement(context, entitlement);
 
   // A purchase that completed during this request is newer than its result.
-  const currentState = selectEntitlementState(database);
-  if (ANSWER_TIME_KEYS.some((key) => currentState[key] !== initialState[key])) return;
+  if (selectEntitlementState(database).checkedAt !== initialCheckedAt) return;
   // In the background nobody would see a lapse begin, and the system can block the network.
   if (services.appLifecycle.getState() === 'background') return;
 

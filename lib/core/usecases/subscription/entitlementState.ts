@@ -1,19 +1,20 @@
 import isEqual from 'fast-deep-equal';
 
-import { hasLoggedDatesAfter } from '@/lib/core/db/doses';
-import { selectEntitlementState, upsertEntitlementState } from '@/lib/core/db/entitlement';
+import {
+  selectEntitlementState,
+  selectMaxActionTime,
+  upsertEntitlementState,
+} from '@/lib/core/db/entitlement';
 import { selectActiveMedicines } from '@/lib/core/db/medicines';
 import {
   applyEntitlement,
+  applyObservedTime,
   type Entitlement,
   type EntitlementState,
   getSubscriptionStatus,
-  INITIAL_ENTITLEMENT_STATE,
-  isClockUncertain,
   type SubscriptionStatus,
 } from '@/lib/core/domain/subscription/entitlement';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
-import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 export function readSubscriptionStatus({ database, services }: UseCaseContext): SubscriptionStatus {
   return getSubscriptionStatus(selectEntitlementState(database), services.clock.getTime());
@@ -29,21 +30,16 @@ export function updateEntitlementState(
   if (!isEqual(state, nextState)) runTransaction(() => upsertEntitlementState(database, nextState));
 }
 
-/** True when the dates of the stored lapse could cover doses that were really missed. */
-function shouldDiscardLapse(context: UseCaseContext, state: EntitlementState): boolean {
-  const { database } = context;
-  // Without medicines, any dose on those dates will come from a backup.
-  if (selectActiveMedicines(database).length === 0) return true;
-  const { now, today } = readScheduleTime(context);
-  return isClockUncertain(state, now) && hasLoggedDatesAfter(database, today, 1);
-}
-
 export function recordEntitlement(context: UseCaseContext, entitlement: Entitlement): void {
+  const { active, checkedAt } = entitlement;
+  const maxActionTime = selectMaxActionTime(context.database, checkedAt);
+  // Otherwise the lapse would remove missed doses from the real past of a clock that is behind, or from a backup
+  // restored into an empty app.
+  const shouldDiscardLapse =
+    active && (maxActionTime > checkedAt || selectActiveMedicines(context.database).length === 0);
   updateEntitlementState(context, (state) => {
-    const nextState = applyEntitlement(state, entitlement);
-    return entitlement.active && nextState.lapsedAt !== null && shouldDiscardLapse(context, state)
-      ? { ...INITIAL_ENTITLEMENT_STATE, checkedAt: nextState.checkedAt }
-      : nextState;
+    const nextState = applyEntitlement(applyObservedTime(state, maxActionTime), entitlement);
+    return shouldDiscardLapse ? { ...nextState, lapsedAt: null, renewedAt: null } : nextState;
   });
 }
 

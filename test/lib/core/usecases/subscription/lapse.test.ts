@@ -174,6 +174,25 @@ describe('with the clock set back from 10 July to 15 June', () => {
     },
   );
 
+  test.each(['a failed check', 'a logged dose'])(
+    '%s on 10 July is enough to date the lapse from the correction',
+    async (evidence) => {
+      const app = await createTestApp();
+      const medicine = addMedicine(app);
+      app.clock.setTime('2026-07-10 12:00');
+      await app.runtime.synchronizer.synchronize();
+      if (evidence === 'a failed check') await setStoreStatus(app, 'offline');
+      else medicine.applyAction('take', '08:00');
+      app.clock.setTime('2026-06-15 12:00');
+      await setStoreStatus(app, 'active');
+      await setStoreStatus(app, 'expired');
+
+      await relaunchAndCheck(app, '2026-07-10 12:00');
+      expect(getNextFireTime(app)).toBe(parseWallTime('2026-07-10 20:00'));
+      expect(countMissedDoses(medicine)).toBe(60);
+    },
+  );
+
   test('a lapse and its renewal keep every missed dose', async () => {
     const { app, medicine } = await createAppWithHistory();
     medicine.applyAction('take', '08:00');

@@ -1,0 +1,1 @@
+ALTER TABLE `entitlement` ADD `max_observed_time` integer DEFAULT 0 NOT NULL;
