@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { InitialTapGuard } from '@/components/onboarding/InitialTapGuard';
 import { OfferForm } from '@/components/subscription/OfferForm';
 import { PaywallIntroduction } from '@/components/subscription/PaywallIntroduction';
 import { ReminderNoticeBanner } from '@/components/subscription/ReminderNoticeBanner';
@@ -13,37 +12,38 @@ import { Button } from '@/components/ui/Button';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { readPaywall } from '@/lib/core/usecases/subscription/readSubscriptionNotices';
+import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
 export default function PaywallScreen(): ReactNode {
   const { reason, reminderNotice } = useReadModel(readPaywall);
   const openStoreSettings = useOpenStoreSettings();
+  // A tap meant for the previous screen must not start a purchase.
+  useLayoutEffect(() => blockScreenTaps(), []);
   return (
-    <InitialTapGuard>
-      <ScreenContainer isRoot title={translateText(`subscription.heading.${reason}.title`)}>
-        <PaywallIntroduction reason={reason} />
-        {reminderNotice && <ReminderNoticeBanner notice={reminderNotice} />}
-        <OfferForm />
-        <View>
-          {reason === 'lapsed' && (
-            <Button
-              variant="text"
-              label={translateText('subscription.updatePayment')}
-              onPress={openStoreSettings}
-            />
-          )}
-          <WrappingRow>
-            <RestorePurchasesButton />
-            <Button
-              variant="text"
-              label={translateText('subscription.exportData')}
-              onPress={() => router.navigate('/settings/export')}
-            />
-          </WrappingRow>
-          <LegalLinks />
-        </View>
-      </ScreenContainer>
-    </InitialTapGuard>
+    <ScreenContainer isRoot title={translateText(`subscription.heading.${reason}.title`)}>
+      <PaywallIntroduction reason={reason} />
+      {reminderNotice && <ReminderNoticeBanner notice={reminderNotice} />}
+      <OfferForm />
+      <View>
+        {reason === 'lapsed' && (
+          <Button
+            variant="text"
+            label={translateText('subscription.updatePayment')}
+            onPress={openStoreSettings}
+          />
+        )}
+        <WrappingRow>
+          <RestorePurchasesButton />
+          <Button
+            variant="text"
+            label={translateText('subscription.exportData')}
+            onPress={() => router.navigate('/settings/export')}
+          />
+        </WrappingRow>
+        <LegalLinks />
+      </View>
+    </ScreenContainer>
   );
 }

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { useColors } from '@/lib/theme/useColors';
-
-import { InitialTapGuard } from './InitialTapGuard';
 
 const STEP_COUNT = 3;
 
@@ -37,19 +36,19 @@ export function OnboardingStep({
       {translateText('onboarding.progress', { stepNumber, stepCount: STEP_COUNT })}
     </AppText>
   );
+  // A double tap on the previous step must not answer this one.
+  useLayoutEffect(() => blockScreenTaps(), []);
   return (
-    <InitialTapGuard>
-      <ScreenContainer isRoot={isRoot} headerAction={progress} footer={footer}>
-        <View style={[styles.iconCircle, { backgroundColor: colors.actionContainer }]}>
-          <Icon name={icon} color="action" size={36} />
-        </View>
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-        <AppText>{message}</AppText>
-        {children}
-      </ScreenContainer>
-    </InitialTapGuard>
+    <ScreenContainer isRoot={isRoot} headerAction={progress} footer={footer}>
+      <View style={[styles.iconCircle, { backgroundColor: colors.actionContainer }]}>
+        <Icon name={icon} color="action" size={36} />
+      </View>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText>{message}</AppText>
+      {children}
+    </ScreenContainer>
   );
 }
 
