@@ -21,18 +21,20 @@ export function selectPastScheduledDoses(
     inArray(state, ['taken', 'skipped']),
     and(lte(doses.scheduledAt, now), eq(doses.predatesMedicine, false)),
   );
-  return database
-    .select({
-      strength,
-      amount,
-      localDate,
-      scheduledTime: localTime,
-      isTaken: eq(state, 'taken').mapWith(Boolean),
-    })
+  // Rows are read as arrays: Drizzle's mapping to objects dominates the cost of a 90-day report.
+  const rows = database
+    .select({ strength, amount, localDate, localTime, state })
     .from(doses)
     .where(and(eq(doses.medicineId, medicineId), between(localDate, startDate, endDate), isPast))
     .orderBy(localDate, localTime)
-    .all();
+    .values();
+  return rows.map(([strength, amount, localDate, scheduledTime, state]) => ({
+    strength,
+    amount,
+    localDate,
+    scheduledTime,
+    isTaken: state === 'taken',
+  }));
 }
 
 /** Returns the as-needed doses in the range, earliest first. */
