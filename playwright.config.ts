@@ -27,5 +27,5 @@ export default defineConfig({
   },
   webServer: runningPreviewUrl
     ? undefined
-    : { command: `sirv dev/web/dist --single --etag --quiet --port ${port}`, url: baseURL },
+    : { command: `sirv dev/web/dist --single --etag --quiet --port ${port}`, cwd: __dirname, url: baseURL },
 });
