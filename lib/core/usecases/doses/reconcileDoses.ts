@@ -21,7 +21,7 @@ export function reconcileDoses(context: UseCaseContext, queuedActions: readonly 
     excludeDoses(database, selectExpiredDoses(database, time.now), time.today);
     replanAfterClockCorrection(database, time);
     generateDoses(database, time);
-    removeLapsedDoses(database, time.now);
+    removeLapsedDoses(database, time);
     reconcileTimeZone(context);
   });
 }

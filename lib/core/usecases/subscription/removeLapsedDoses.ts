@@ -1,13 +1,15 @@
 import type { Database } from '@/lib/core/db/database';
-import { deleteDoses, selectUnloggedDosesByDeadline } from '@/lib/core/db/doses';
+import { selectUnloggedDosesByDeadline } from '@/lib/core/db/doses';
 import { selectEntitlementState } from '@/lib/core/db/entitlement';
 import { updateGenerationState } from '@/lib/core/db/medicines';
 import { MISSED_AFTER_MS } from '@/lib/core/domain/doses/dose';
 import { getLatestLapse, isClockUncertain } from '@/lib/core/domain/subscription/entitlement';
 import { getRemovalTime } from '@/lib/core/domain/subscription/lapse';
+import { excludeDoses } from '@/lib/core/usecases/doses/excludeDoses';
+import type { ScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 /** Needs a transaction in which the queued actions have been applied. */
-export function removeLapsedDoses(database: Database, now: number): void {
+export function removeLapsedDoses(database: Database, { now, today }: ScheduleTime): void {
   const state = selectEntitlementState(database);
   const lapse = getLatestLapse(state, now);
   // A clock that is behind runs through real history, so removal waits for its correction or for a renewal.
@@ -17,7 +19,7 @@ export function removeLapsedDoses(database: Database, now: number): void {
   const lapsedDoses = selectUnloggedDosesByDeadline(database, lapse.startedAt, lastDeadlineAt).filter(
     (dose) => getRemovalTime(dose, lapse) <= now,
   );
-  deleteDoses(database, lapsedDoses);
+  excludeDoses(database, lapsedDoses, today);
   // If the clock turns out to be ahead, `replannedAt` makes `reconcileDoses` generate these doses again.
   const lastDoseByMedicineId = new Map(lapsedDoses.map((dose) => [dose.medicineId, dose]));
   for (const [medicineId, dose] of lastDoseByMedicineId) {

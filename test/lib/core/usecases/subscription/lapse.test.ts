@@ -228,3 +228,11 @@ test('after a check made with the clock a year ahead, a lapse still has 14 days 
   await renewSubscription(app);
   expect(countMissedDoses(medicine)).toBe(0);
 });
+
+test('moving the time of a dose that the lapse removed does not bring it back that day', async () => {
+  const { app, medicine } = await createLapsedApp();
+  await relaunchAndCheck(app, '2026-07-01 09:00');
+  await renewSubscription(app);
+  medicine.saveEdit({ times: ['10:00', '20:00'] });
+  expect(medicine.describeDay()).toEqual(['20:00 pending']);
+});
