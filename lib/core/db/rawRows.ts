@@ -1,11 +1,10 @@
-/** Whole-table access for backup, restore and export. Values are as SQLite stores them, without Drizzle's mapping. */
+/** Bulk reads and writes. Values are as SQLite stores them, without Drizzle's mapping. */
 import { sql } from 'drizzle-orm';
 
-import type { SqlConnection, SqlValue } from '@/lib/core/services/sqlConnection';
+import type { SqlValue } from '@/lib/core/services/sqlConnection';
 
 import type { Database } from './database';
 
-/** With SQLite's limit of 32,766 parameters, one INSERT holds a page of up to 65 columns. */
 export const MAX_PAGE_ROW_COUNT = 500;
 
 export interface RowPage {
@@ -41,14 +40,11 @@ export function* iterateRowPages(
   }
 }
 
-/**
- * `tableName` and `columnNames` must be names from the schema. Drizzle is bypassed because its query builder
- * takes longer per value than SQLite takes to insert it.
- */
-export function insertRowPage(connection: SqlConnection, { tableName, columnNames, rows }: RowPage): void {
-  const rowPlaceholders = `(${columnNames.map(() => '?').join()})`;
-  connection.execute(
-    `insert into "${tableName}" ("${columnNames.join('", "')}") values ${rows.map(() => rowPlaceholders).join()}`,
-    ([] as SqlValue[]).concat(...rows),
-  );
+/** Binds `rows` as one JSON parameter, because expo-sqlite converts each parameter separately. */
+export function insertRowPage(database: Database, { tableName, columnNames, rows }: RowPage): void {
+  const selectList = sql.raw(columnNames.map((_, columnIndex) => `value ->> ${columnIndex}`).join(', '));
+  // Without `materialized`, SQLite serializes `value` again for each column.
+  database.run(sql`insert into ${sql.identifier(tableName)} ${columnNames.map(sql.identifier)}
+    with page as materialized (select value from json_each(${JSON.stringify(rows)}))
+    select ${selectList} from page`);
 }

@@ -29,20 +29,20 @@ interface StagingOptions {
   onProgress?: ProgressListener;
 }
 
-function insertBackupPage(connection: SqlConnection, page: RowPage): void {
+function insertBackupPage(database: Database, page: RowPage): void {
   try {
-    insertRowPage(connection, page);
+    insertRowPage(database, page);
   } catch (cause) {
     if (!isConstraintViolation(cause)) throw cause;
     throw new ContainerError('damaged', `A row of ${page.tableName} violates a constraint`, { cause });
   }
 }
 
-function copyDeviceLocalRecords(source: Database, staging: Database, stagingConnection: SqlConnection): void {
+function copyDeviceLocalRecords(source: Database, staging: Database): void {
   for (const table of DEVICE_LOCAL_TABLES) {
     const columnNames = Object.values(getTableColumns(table)).map(({ name }) => name);
     for (const page of iterateRowPages(source, getTableName(table), columnNames))
-      insertRowPage(stagingConnection, page);
+      insertRowPage(staging, page);
   }
   const settings = selectSettings(source);
   for (const key of DEVICE_LOCAL_SETTINGS) updateSettings(staging, { [key]: settings[key] });
@@ -55,16 +55,16 @@ export async function populateStagingDatabase(
   backup: Backup,
   { connection, photoFileNames, onProgress }: StagingOptions,
 ): Promise<void> {
+  const database = createDatabase(connection);
   const reportProgress = createProgressReporter(backup.pages.length, onProgress);
   // Nothing else uses this connection, so its transaction can stay open across an await.
   connection.execute('begin');
   for (const page of backup.pages) {
-    insertBackupPage(connection, page);
+    insertBackupPage(database, page);
     await reportProgress();
   }
   connection.execute('commit');
 
-  const database = createDatabase(connection);
   // No constraint requires a medicine to have a schedule, and one without would be invisible and silent.
   if (countRows(database, 'medicines') !== countRows(database, 'schedules')) {
     throw new ContainerError('damaged', 'Each medicine must have a schedule');
@@ -78,7 +78,7 @@ export async function populateStagingDatabase(
   };
   stagingContext.runTransaction(() => {
     insertDefaultRecords(stagingContext);
-    if (currentDatabase) copyDeviceLocalRecords(currentDatabase, database, connection);
+    if (currentDatabase) copyDeviceLocalRecords(currentDatabase, database);
     updateSettings(database, { lastBackupAt: backup.createdAt });
     replacePhotoFileNames(database, photoFileNames);
     adjustRestoredDoses(stagingContext, backup.createdAt);
