@@ -1,12 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { InputButton } from '@/components/ui/InputButton';
 import { toInstant, toWallTime } from '@/lib/core/domain/time/wallTime';
-import { useFormatter } from '@/lib/hooks/useAppContext';
+import { useFormatter, useServices } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import type { DateTimeInputProps } from '@/lib/runtime/platformViews';
 
@@ -21,6 +21,7 @@ export function DeviceDateTimeInput({
   onChange,
 }: DateTimeInputProps): ReactNode {
   const { formatDate, formatTime, locale } = useFormatter();
+  const { appLifecycle } = useServices();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const fieldName = mode === 'date' ? 'localDate' : 'localTime';
   const pickerProps = {
@@ -30,6 +31,14 @@ export function DeviceDateTimeInput({
     onValueChange: (_event: unknown, date: Date): void =>
       onChange(toWallTime(date.getTime(), PICKER_TIME_ZONE)[fieldName]),
   };
+
+  // Android's picker is a separate window above the app lock, and can be dismissed only while the app is active.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    return appLifecycle.subscribe((state) => {
+      if (state === 'active') DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+    });
+  }, [appLifecycle, mode]);
 
   function openPicker(): void {
     if (Platform.OS === 'android')
