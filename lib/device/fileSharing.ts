@@ -35,10 +35,12 @@ export function createDeviceFileSharing({
         const file = new File(directory, fileName);
         file.write(bytes);
         await sharing.shareAsync(file.uri, { mimeType });
-      } finally {
-        if (platform.OS === 'android') setTimeout(() => deleteIfExists(directory), ANDROID_DELETION_DELAY_MS);
-        else deleteIfExists(directory);
+      } catch (error) {
+        deleteIfExists(directory);
+        throw error;
       }
+      if (platform.OS === 'android') setTimeout(() => deleteIfExists(directory), ANDROID_DELETION_DELAY_MS);
+      else deleteIfExists(directory);
     },
     async pickFile(maxByteCount) {
       const asset = (await documentPicker.getDocumentAsync()).assets?.[0];

@@ -17,16 +17,18 @@ export function createDevicePhotoPicker({
   imagePicker,
 }: PhotoPickerModules): PhotoPicker {
   /** Resolves with the URI of a new file in the cache. */
-  async function saveScaledJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<string> {
+  async function saveScaledJpeg(uri: string): Promise<string> {
     const context = imageManipulator.ImageManipulator.manipulate(uri);
+    // The picker reports a width and height of 0 when the system does not provide them.
+    const originalImage = await context.renderAsync();
+    const { width, height } = originalImage;
     if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
       context.resize(width > height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
     }
     const image = await context.renderAsync();
     const format = imageManipulator.SaveFormat.JPEG;
     const savedImage = await image.saveAsync({ format, compress: PHOTO_JPEG_QUALITY });
-    context.release();
-    image.release();
+    for (const sharedObject of [context, originalImage, image]) sharedObject.release();
     return savedImage.uri;
   }
 
@@ -43,7 +45,7 @@ export function createDevicePhotoPicker({
 
       const plaintextFiles = [new File(asset.uri)];
       try {
-        const scaledFile = new File(await saveScaledJpeg(asset));
+        const scaledFile = new File(await saveScaledJpeg(asset.uri));
         plaintextFiles.push(scaledFile);
         return { status: 'picked', jpegBytes: await scaledFile.bytes() };
       } finally {

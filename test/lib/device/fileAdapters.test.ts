@@ -61,6 +61,20 @@ test.each([
   },
 );
 
+test('on Android, a failed shareFile deletes its partial file at once', async () => {
+  const { shareFile } = createDeviceFileSharing({ fileSystem, platform: { OS: 'android' } });
+  const { write } = fileSystem.File.prototype;
+  fileSystem.File.prototype.write = function writePartially(bytes) {
+    write.call(this, bytes.subarray(0, 1));
+    throw new Error('ENOSPC');
+  };
+
+  await expect(shareFile({ fileName: 'doses.csv', mimeType: 'text/csv', bytes: BYTES })).rejects.toThrow(
+    'ENOSPC',
+  );
+  expect(readCache()).toEqual({});
+});
+
 test('pickFile checks the size before reading, and deletes the cached copy', async () => {
   const getDocumentAsync = jest.fn(async () => ({ assets: [writeCachedFile('DocumentPicker')] }));
   const { pickFile } = createDeviceFileSharing({ fileSystem, documentPicker: { getDocumentAsync } });
@@ -76,14 +90,18 @@ test('pickFile checks the size before reading, and deletes the cached copy', asy
 
 function createPhotoPicker(imageSize, saveAsync = async () => writeCachedFile('ImageManipulator')) {
   const resize = jest.fn();
-  const context = { resize, release() {}, renderAsync: async () => ({ saveAsync, release() {} }) };
+  const context = {
+    resize,
+    release() {},
+    renderAsync: async () => ({ ...imageSize, saveAsync, release() {} }),
+  };
   const { pickPhoto } = createDevicePhotoPicker({
     fileSystem,
     imageManipulator: { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } },
     imagePicker: {
       requestCameraPermissionsAsync: async () => ({ granted: false }),
       launchImageLibraryAsync: async () => ({
-        assets: [{ ...writeCachedFile('ImagePicker'), ...imageSize }],
+        assets: [{ ...writeCachedFile('ImagePicker'), width: 0, height: 0 }],
       }),
     },
   });

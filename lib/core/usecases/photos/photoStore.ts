@@ -19,7 +19,13 @@ export async function createPhotoStore(
   return {
     async writePhoto(jpegBytes) {
       const fileName = crypto.randomUUID();
-      await fileStore.writeFile(fileName, await encryptFile(fileName, jpegBytes));
+      try {
+        await fileStore.writeFile(fileName, await encryptFile(fileName, jpegBytes));
+      } catch (error) {
+        // On a full disk, the partial file would prevent the next Take from being saved.
+        await fileStore.deleteFile(fileName);
+        throw error;
+      }
       return fileName;
     },
     async readPhoto(fileName) {

@@ -68,6 +68,19 @@ test('a launch deletes unreferenced photos and the cache, and keeps referenced p
   ]);
 });
 
+test('a photo that fills the disk leaves no partial file', async () => {
+  const app = await createFastCryptoApp();
+  const { fileStore } = app.services;
+  const { writeFile } = fileStore;
+  fileStore.writeFile = async (fileName, bytes) => {
+    await writeFile(fileName, bytes.subarray(0, 1));
+    throw new Error('ENOSPC');
+  };
+
+  await expect(importPhoto(app.context, 'camera')).rejects.toThrow('ENOSPC');
+  expect(await fileStore.listFileNames()).toEqual([]);
+});
+
 test('deleteAllData removes the database, photos, key, cache, reminders and queued actions', async () => {
   const app = await createFastCryptoApp();
   const { keyStore, reminders } = app.services;
