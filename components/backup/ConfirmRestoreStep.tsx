@@ -64,7 +64,8 @@ export function ConfirmRestoreStep({
       await runWithProgress(async (onProgress) => {
         await restartRuntime(await stageRestore({ database, services, translateText }, backup, onProgress));
       });
-      await showMessage(translateText('restore.done', { returnObjects: true }));
+      const { title, message, lockOff } = translateText('restore.done', { returnObjects: true });
+      await showMessage({ title, message: preview.lockEnabled ? message : `${message}\n\n${lockOff}` });
     } catch (error) {
       await showRestoreFailure(error);
     }

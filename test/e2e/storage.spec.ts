@@ -92,6 +92,7 @@ test('a lost key leads to the recovery screen, a backup recovers, and Delete all
   await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
   await submitPasscode(app, '048 213');
   await app.pressButton('Replace and restore');
+  await expect(app.getText(/app lock .* is off on this phone/)).toBeVisible();
   await app.pressButton('OK');
   await expect(app.getButton('Undo Metformin 500 mg, 08:00')).toBeVisible();
 

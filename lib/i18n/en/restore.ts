@@ -46,6 +46,7 @@ export const restore = {
     title: 'Backup restored',
     message:
       'Doses that came and went since this backup are left out, and don’t count as missed. A dose that shows as due now may already have been taken.',
+    lockOff: 'The app lock isn’t part of a backup, and is off on this phone. You can turn it on in Settings.',
   },
   failed: { title: 'Could not restore this file', message: 'Nothing has changed. Please try again.' },
   errors: {

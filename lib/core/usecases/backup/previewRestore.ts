@@ -9,6 +9,7 @@ import { medicines } from '@/lib/core/db/schema/medicines';
 import { schedules } from '@/lib/core/db/schema/schedules';
 import { followedPeople, shareProfiles } from '@/lib/core/db/schema/sharing';
 import { vitalReadings } from '@/lib/core/db/schema/vitals';
+import { selectSettings } from '@/lib/core/db/settings';
 import { getStorageErrorCode } from '@/lib/core/db/storageError';
 import { type DoseState, isLogged } from '@/lib/core/domain/doses/dose';
 import type { SqlValue } from '@/lib/core/services/sqlConnection';
@@ -39,13 +40,16 @@ export interface RestorePreview {
   backupCounts: RecordCounts;
   /** The records on this phone that the backup lacks or has with other values. Null when they are unreadable. */
   lostCounts: RecordCounts | null;
+  /** Whether the app lock will be on after the restore. */
+  lockEnabled: boolean;
 }
 
 interface RecordSource {
   kind: keyof RecordCounts;
-  /** Two rows are the same record when they agree in these columns. */
+  /** The primary key, then the columns in which two versions of a record must agree. */
   columns: [SQLiteColumn, ...SQLiteColumn[]];
-  isRecord?: (values: SqlValue[]) => boolean;
+  /** Excludes the rows that the user has not logged. */
+  stateColumn?: SQLiteColumn;
 }
 
 // Rows are compared, not timestamps: a reading can be backdated, and the backup can be another person's.
@@ -65,11 +69,7 @@ const RECORD_SOURCES: RecordSource[] = [
       schedules.endDate,
     ],
   },
-  {
-    kind: 'dose',
-    columns: [doses.state, doses.id, doses.takenAt],
-    isRecord: ([state]) => isLogged(state as DoseState),
-  },
+  { kind: 'dose', columns: [doses.id, doses.state, doses.takenAt], stateColumn: doses.state },
   { kind: 'dose', columns: [asNeededDoses.id, asNeededDoses.takenAt] },
   {
     kind: 'reading',
@@ -94,24 +94,45 @@ const RECORD_SOURCES: RecordSource[] = [
   { kind: 'followedPerson', columns: [followedPeople.id, followedPeople.packageCreatedAt] },
 ];
 
-function listRecordKeys({ columnNames, rows }: RowPage, { columns, isRecord }: RecordSource): string[] {
-  const columnIndexes = columns.map(({ name }) => columnNames.indexOf(name));
-  return rows
-    .map((row) => columnIndexes.map((columnIndex) => row[columnIndex] ?? null))
-    .filter((values) => isRecord?.(values) ?? true)
-    .map((values) => values.join());
+/** Keyed by primary key. Each row holds the values of `RecordSource.columns`. */
+type RecordIndex = Map<SqlValue | undefined, SqlValue[]>;
+
+function filterRecordRows({ columnNames, rows }: RowPage, { stateColumn }: RecordSource): SqlValue[][] {
+  if (!stateColumn) return rows;
+  const stateIndex = columnNames.indexOf(stateColumn.name);
+  return rows.filter((row) => isLogged(row[stateIndex] as DoseState));
+}
+
+async function indexBackupRecords({ pages }: Backup, source: RecordSource): Promise<RecordIndex> {
+  const records: RecordIndex = new Map();
+  for (const page of pages) {
+    if (page.tableName !== getTableName(source.columns[0].table)) continue;
+    const columnIndexes = source.columns.map(({ name }) => page.columnNames.indexOf(name));
+    for (const row of filterRecordRows(page, source)) {
+      const values = columnIndexes.map((columnIndex) => row[columnIndex] ?? null);
+      records.set(values[0], values);
+    }
+    await yieldToEventLoop();
+  }
+  return records;
+}
+
+function hasRecord(records: RecordIndex, row: SqlValue[]): boolean {
+  return records.get(row[0])?.every((value, columnIndex) => value === row[columnIndex]) ?? false;
 }
 
 async function countLostRecords(
   database: Database,
-  backupKeys: Map<RecordSource, Set<string>>,
+  backupRecords: Map<RecordSource, RecordIndex>,
 ): Promise<RecordCounts | null> {
   const lostCounts = { ...ZERO_COUNTS };
   try {
-    for (const [source, keys] of backupKeys) {
+    for (const [source, records] of backupRecords) {
       const columnNames = source.columns.map(({ name }) => name);
       for (const page of iterateRowPages(database, getTableName(source.columns[0].table), columnNames)) {
-        lostCounts[source.kind] += listRecordKeys(page, source).filter((key) => !keys.has(key)).length;
+        lostCounts[source.kind] += filterRecordRows(page, source).filter(
+          (row) => !hasRecord(records, row),
+        ).length;
         await yieldToEventLoop();
       }
     }
@@ -126,16 +147,15 @@ async function countLostRecords(
 /** `database` is null when this phone's database cannot be opened. */
 export async function previewRestore(database: Database | null, backup: Backup): Promise<RestorePreview> {
   const backupCounts = { ...ZERO_COUNTS };
-  const backupKeys = new Map<RecordSource, Set<string>>();
+  const backupRecords = new Map<RecordSource, RecordIndex>();
   for (const source of RECORD_SOURCES) {
-    const keys = new Set<string>();
-    for (const page of backup.pages) {
-      if (page.tableName !== getTableName(source.columns[0].table)) continue;
-      for (const key of listRecordKeys(page, source)) keys.add(key);
-      await yieldToEventLoop();
-    }
-    backupCounts[source.kind] += keys.size;
-    backupKeys.set(source, keys);
+    const records = await indexBackupRecords(backup, source);
+    backupCounts[source.kind] += records.size;
+    backupRecords.set(source, records);
   }
-  return { backupCounts, lostCounts: database && (await countLostRecords(database, backupKeys)) };
+  return {
+    backupCounts,
+    lostCounts: database && (await countLostRecords(database, backupRecords)),
+    lockEnabled: database !== null && selectSettings(database).lockEnabled,
+  };
 }

@@ -20,7 +20,11 @@ export async function stageRestore(
 ): Promise<CommitRestore> {
   const { services } = context;
   const { crypto, fileStore, keyStore, reminders, sqlConnectionFactory } = services;
-  const storedKey = await keyStore.getKey('databaseKey');
+  const storedKey = await keyStore.getKey('databaseKey').catch((error: unknown) => {
+    // A damaged Keystore entry throws at every read, and a restore is the way to recover from it.
+    if (context.database === null) return null;
+    throw error;
+  });
   const hexKey = storedKey ?? generateHexKey(crypto);
   const photoFileNames = new Map<string, string>();
 

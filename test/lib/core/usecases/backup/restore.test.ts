@@ -107,6 +107,7 @@ test('the preview counts what the backup holds and what would be lost, backdated
   expect(await previewRestore(database, backup)).toEqual({
     backupCounts: { medicine: 4, schedule: 4, dose: 2, reading: 3, shareProfile: 1, followedPerson: 1 },
     lostCounts: { medicine: 0, schedule: 0, dose: 0, reading: 0, shareProfile: 0, followedPerson: 0 },
+    lockEnabled: false,
   });
 
   addMedicine(app, { name: 'Ramipril' });
@@ -177,4 +178,21 @@ test('a backup restores over a database whose damage is detected only after it h
   expect((await previewRestore(app.context.database, backup)).lostCounts).toBeNull();
   await restoreBackup(app, fileBytes);
   expect((await dumpRecords(app)).vital_readings).toHaveLength(3);
+});
+
+test('a key that cannot be read is replaced by a restore from the recovery screen, and by no other', async () => {
+  const app = await createFastCryptoApp();
+  await addSampleRecords(app);
+  const { medicines } = await dumpRecords(app);
+  const fileBytes = await createBackupBytes(app);
+  const { keyStore } = app.services;
+  const damagedKey = await keyStore.getKey('databaseKey');
+  keyStore.getKey = async (keyName) => {
+    if (keyStore.keys.get(keyName) === damagedKey) throw new Error('DecryptException');
+    return keyStore.keys.get(keyName);
+  };
+
+  await expect(restoreBackup(app, fileBytes)).rejects.toThrow('DecryptException');
+  await restoreBackup(app, fileBytes, { database: null });
+  expect(await dumpRecords(app)).toMatchObject({ medicines });
 });
