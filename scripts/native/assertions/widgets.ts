@@ -7,14 +7,14 @@ import { widgets as widgetText } from '@/lib/i18n/en/widgets';
 import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
+import { listCaptures } from '@/scripts/native/listCaptures';
 import type { NativeProject } from '@/scripts/native/nativeProject';
 
 const MODULE_SOURCE_DIRECTORY = 'modules/dose-alarms/android/src/main';
 const LIBRARY_PACKAGE = 'com.reactnativeandroidwidget';
 
-/** Returns the first capture group of each match in a file of the repository. */
-function listCaptures(path: string, pattern: RegExp): string[] {
-  const captures = [...readFileSync(path, 'utf8').matchAll(pattern)].flatMap((match) => match[1] ?? []);
+function readCaptures(path: string, pattern: RegExp): string[] {
+  const captures = listCaptures(readFileSync(path, 'utf8'), pattern);
   assert.ok(captures.length > 0, `${path} has no match for ${pattern}`);
   return captures;
 }
@@ -40,8 +40,8 @@ export function assertAndroidWidgets(project: NativeProject): void {
   assert.equal(listService.$['android:permission'], 'android.permission.BIND_REMOTEVIEWS');
 
   const providerPath = `${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/widgets/DoseWidgetProvider.kt`;
-  const widgetNames = listCaptures(providerPath, /class (\w+) : DoseWidgetProvider/g);
-  assert.deepEqual(listCaptures('widgets/renderWidget.tsx', /(?:small|medium): '(\w+)'/g), widgetNames);
+  const widgetNames = readCaptures(providerPath, /class (\w+) : DoseWidgetProvider/g);
+  assert.deepEqual(readCaptures('widgets/renderWidget.tsx', /(?:small|medium): '(\w+)'/g), widgetNames);
   for (const className of [...widgetNames, 'WidgetRedrawReceiver']) {
     const receiver = findAndroidComponent(project, `.widgets.${className}`);
     assert.equal(receiver.$['android:exported'], 'false', `${className} must not be exported`);
@@ -49,8 +49,8 @@ export function assertAndroidWidgets(project: NativeProject): void {
 
   const clickActionPattern = /TAKE_CLICK_ACTION = ['"](\w+)/g;
   assert.deepEqual(
-    listCaptures(providerPath, clickActionPattern),
-    listCaptures('widgets/DoseRow.tsx', clickActionPattern),
+    readCaptures(providerPath, clickActionPattern),
+    readCaptures('widgets/DoseRow.tsx', clickActionPattern),
   );
 
   for (const fontFamily of [FONT_FAMILIES.regular, FONT_FAMILIES.semiBold]) {
@@ -62,11 +62,11 @@ export function assertAndroidWidgets(project: NativeProject): void {
 /** Swift fails to decode the whole snapshot if TypeScript renames or removes one field. */
 function assertSnapshotFields(): void {
   assert.deepEqual(
-    new Set(listCaptures('modules/dose-alarms/ios/Core/WidgetSnapshot.swift', /(?:let|var) (\w+): \S+$/gm)),
-    new Set(listCaptures('lib/core/domain/widgets/widgetSnapshot.ts', /^ +(\w+): .+;$/gm)),
+    new Set(readCaptures('modules/dose-alarms/ios/Core/WidgetSnapshot.swift', /(?:let|var) (\w+): \S+$/gm)),
+    new Set(readCaptures('lib/core/domain/widgets/widgetSnapshot.ts', /^ +(\w+): .+;$/gm)),
   );
   assert.deepEqual(
-    listCaptures('modules/dose-alarms/ios/Core/WidgetContent.swift', /countPlaceholder = "(.+)"/g),
+    readCaptures('modules/dose-alarms/ios/Core/WidgetContent.swift', /countPlaceholder = "(.+)"/g),
     [COUNT_PLACEHOLDER],
   );
 }
@@ -99,7 +99,7 @@ export function assertIosWidgets(project: NativeProject): void {
     'The app target does not compile TakeDoseIntent.swift',
   );
   assert.deepEqual(
-    listCaptures('targets/widget/SummaryPanel.swift', /message\?\.\w+ \?\? "(.+?)"/g),
+    readCaptures('targets/widget/SummaryPanel.swift', /message\?\.\w+ \?\? "(.+?)"/g),
     Object.values(widgetText.message.outdated),
   );
   assertSnapshotFields();
