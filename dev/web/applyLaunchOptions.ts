@@ -10,7 +10,7 @@ import { useLocaleStore } from './services/localeProvider';
 import { useSystemUiStore } from './systemUi/systemUiStore';
 import { applyTextScale, useTextScaleStore } from './textScale';
 
-/** Applies the query parameters listed in docs/preview.md. */
+/** Applies the query parameters listed in docs/development.md. */
 export async function applyLaunchOptions(services: AppServices): Promise<void> {
   const { timeZone, wallTime, languageTag, textScale, reminderVisibility, fixtureName } = launchParameters;
 
