@@ -11,8 +11,8 @@ import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
-import { formatAxisDate, formatBarDates, formatSeriesSummary } from './chartText';
-import { formatAdherence, formatCounts } from './countsText';
+import { formatAxisDate, formatBarTitle, formatSeriesSummary } from './chartText';
+import { formatCounts } from './countsText';
 import { StepperRow } from './StepperRow';
 
 const AdherencePlot = lazy(() => import('./AdherencePlot'));
@@ -78,12 +78,9 @@ export function AdherenceChart({ series }: { series: AdherenceSeries }): ReactNo
           hasNext={!isLastBarSelected}
           onStep={(offset) => setSelectedRange(bars[selectedIndex + offset])}
         >
-          <AppText weight="medium">
-            {formatBarDates(selectedBar, unit, formatter)}
-            {getCountedDoseCount(selectedBar) > 0 && ` · ${formatAdherence(selectedBar)}`}
-          </AppText>
+          <AppText weight="medium">{formatBarTitle(selectedBar, unit, formatter)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {isLastBarSelected && getCountedDoseCount(selectedBar) === 0
+            {isLastBarSelected && unit !== 'day' && getCountedDoseCount(selectedBar) === 0
               ? translateText('progress.noDosesYet')
               : formatCounts(selectedBar)}
           </AppText>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
@@ -34,8 +35,8 @@ export const BreakdownSections = memo(function BreakdownSections({
   if (getCountedDoseCount(counts) === 0) return null;
   // The period selector has scrolled out of view by the time these sections are read.
   const periodLabel = (
-    <AppText variant="caption" color="textSecondary">
-      {translateText('common.dayCount', { count: periodDays })}
+    <AppText variant="caption" color="textSecondary" align="right" style={styles.periodLabel}>
+      {translateText('progress.lastDays', { count: periodDays })}
     </AppText>
   );
 
@@ -63,4 +64,8 @@ export const BreakdownSections = memo(function BreakdownSections({
       </Section>
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  periodLabel: { maxWidth: '40%' },
 });

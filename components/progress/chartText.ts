@@ -1,4 +1,4 @@
-import { getCountedDoseCount, sumDoseCounts } from '@/lib/core/domain/adherence/adherence';
+import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
 import type { AdherenceBar, AdherenceSeries, BarUnit } from '@/lib/core/domain/adherence/chartBars';
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import type { DateRange, LocalDate } from '@/lib/core/domain/time/localDate';
@@ -17,9 +17,17 @@ function formatRange({ startDate, endDate }: DateRange, unit: BarUnit, formatter
   });
 }
 
-export function formatBarDates(bar: AdherenceBar, unit: BarUnit, formatter: DisplayFormatter): string {
+function formatBarDates(bar: AdherenceBar, unit: BarUnit, formatter: DisplayFormatter): string {
   if (unit === 'week') return formatRange(bar, unit, formatter);
   return formatter.formatDate(bar.startDate, unit === 'day' ? 'medium' : 'monthWithYear');
+}
+
+/** A day with open doses has no percentage, because 100% would suggest that it is complete. */
+export function formatBarTitle(bar: AdherenceBar, unit: BarUnit, formatter: DisplayFormatter): string {
+  const datesText = formatBarDates(bar, unit, formatter);
+  return getCountedDoseCount(bar) === 0 || bar.openCount
+    ? datesText
+    : `${datesText} · ${formatAdherence(bar)}`;
 }
 
 /** Lists only the bars below 100%, so that a screen reader does not read out 30 equal values. */
@@ -28,7 +36,6 @@ export function formatSeriesSummary(
   formatter: DisplayFormatter,
 ): string {
   const title = translateText(`progress.chart.title.${unit}`, { range: formatRange(range, unit, formatter) });
-  if (getCountedDoseCount(sumDoseCounts(bars)) === 0) return `${title} ${translateText('progress.noDoses')}.`;
   const incompleteBarTexts = bars
     .filter((bar) => bar.takenCount < getCountedDoseCount(bar))
     .map((bar) => `${formatBarDates(bar, unit, formatter)}: ${formatAdherence(bar)}.`);

@@ -66,6 +66,18 @@ test('Progress has selectable bars with a text summary, a pattern and a calendar
   await app.pressButton('Next week');
   await expect(app.getText(/^19 Mar to 25 Mar · \d+%$/)).toBeVisible();
 
+  await test.step('the bar of an unfinished day has its open doses and no percentage', async () => {
+    await app.openTab('Today');
+    await app.pressButton(/^Take Levothyroxine/);
+    await app.openTab('Progress');
+    await selectRadio(app, '7 days');
+    await expect(app.getText('Last 7 days')).toHaveCount(3);
+    const dailyChart = app.screen.getByRole('img', { name: /each day, 4 Jun to 10 Jun/ });
+    await dailyChart.locator('..').click({ position: { x: 340, y: 30 } });
+    await expect(app.getText(/^Wed,? 10 June$/)).toBeVisible();
+    await expect(app.getText('1 of 4 taken · 3 not logged yet')).toBeVisible();
+  });
+
   await expect(app.getButton('Next month')).toBeDisabled();
   await app.pressButton('June 2026, Choose a month');
   await expect(app.getButton('February 2026')).toBeDisabled();

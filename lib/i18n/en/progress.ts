@@ -56,6 +56,7 @@ export const progress = {
   byMedicine: 'By medicine',
   byTime: 'By time of day',
   byWeekday: 'By weekday',
+  lastDays: 'Last {{count}} days',
   yearTrend: 'Last 12 months',
   day: {
     correctionHint: 'Tap a dose to correct it.',

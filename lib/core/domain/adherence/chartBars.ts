@@ -5,7 +5,10 @@ import type { DayCounts } from './dayCounts';
 
 export type BarUnit = 'day' | 'week' | 'month';
 
-export interface AdherenceBar extends DoseCounts, DateRange {}
+export interface AdherenceBar extends DoseCounts, DateRange {
+  /** Set on daily bars only. */
+  openCount?: number;
+}
 
 export interface AdherenceSeries {
   unit: BarUnit;
@@ -26,10 +29,12 @@ export function buildPeriodSeries(range: DateRange, days: readonly DayCounts[]):
   const bars: AdherenceBar[] = [];
   for (let endIndex = dates.length; endIndex > 0; endIndex -= daysPerBar) {
     const barDates = dates.slice(Math.max(0, endIndex - daysPerBar), endIndex);
+    const barDays = barDates.flatMap((date) => dayByDate.get(date) ?? []);
     bars.unshift({
       startDate: barDates[0] ?? range.startDate,
       endDate: barDates.at(-1) ?? range.endDate,
-      ...sumDoseCounts(barDates.flatMap((date) => dayByDate.get(date) ?? [])),
+      ...sumDoseCounts(barDays),
+      openCount: unit === 'day' ? (barDays[0]?.openCount ?? 0) : undefined,
     });
   }
   return { unit, range, bars };
