@@ -18,16 +18,16 @@ interface AdherenceFiguresProps {
 }
 
 function listAdherenceCaptions(
-  { counts, periodDays, hasEarlierDoses }: AdherenceSummary,
-  namesPeriod: boolean,
+  { counts, periodDays, earlierDayCount }: AdherenceSummary,
+  shouldNamePeriod: boolean,
 ): string[] {
   const count = getCountedDoseCount(counts);
   if (count === 0) {
-    return hasEarlierDoses
+    return earlierDayCount > 0
       ? [translateText('progress.noDoses'), translateText('progress.inPeriod', { count: periodDays })]
       : [translateText('progress.noDosesYet')];
   }
-  if (namesPeriod) return [translateText('progress.takenInPeriod', { count: periodDays })];
+  if (shouldNamePeriod) return [translateText('progress.takenInPeriod', { count: periodDays })];
   return [
     translateText('progress.dosesTaken', { takenCount: counts.takenCount, count }),
     formatUntakenCounts(counts),

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { getWeekday, listWeekdays, WEEKDAYS } from '@/lib/core/domain/time/localDate';
-import type { CalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
+import type { CalendarDay, CalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
@@ -18,8 +18,42 @@ const CELL_PADDING = 3;
 /** Two digits at this scale fill a cell on a 320 dp screen. */
 const MAX_TEXT_SCALE = 1.5;
 
+const WeekdayLabel = memo(function WeekdayLabel({ text }: { text: string }): ReactNode {
+  return (
+    <AppText
+      aria-hidden
+      variant="caption"
+      weight="medium"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={styles.weekday}
+    >
+      {text}
+    </AppText>
+  );
+});
+
+/** Memoized, because most days keep their number and status from one month to the next. */
+const DayShape = memo(function DayShape({
+  dayNumber,
+  status,
+}: Pick<CalendarDay, 'status'> & { dayNumber: number }): ReactNode {
+  return (
+    <View style={[styles.shape, getDayShapeStyle(status, useColors())]}>
+      <AppText
+        variant="caption"
+        weight={status === 'future' ? 'regular' : 'medium'}
+        color={DAY_COLORS[status].text}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      >
+        {dayNumber}
+      </AppText>
+    </View>
+  );
+});
+
 export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'days'>): ReactNode {
-  const colors = useColors();
   const formatter = useFormatter();
   const weekdays = listWeekdays(formatter.locale.firstWeekday);
   const firstFutureWeekIndex = days.findIndex(
@@ -30,33 +64,11 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
   return (
     <View style={styles.grid}>
       {weekdays.map((weekday) => (
-        <AppText
-          key={`weekday-${weekday}`}
-          aria-hidden
-          variant="caption"
-          weight="medium"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={styles.weekday}
-        >
-          {formatter.formatWeekday(weekday, 'narrow')}
-        </AppText>
+        <WeekdayLabel key={weekday} text={formatter.formatWeekday(weekday, 'narrow')} />
       ))}
       <View style={{ width: `${weekdays.indexOf(getWeekday(month)) * COLUMN_PERCENTAGE}%` }} />
       {visibleDays.map((day, dayIndex) => {
-        const shape = (
-          <View style={[styles.shape, getDayShapeStyle(day.status, colors)]}>
-            <AppText
-              variant="caption"
-              weight={day.status === 'future' ? 'regular' : 'medium'}
-              color={DAY_COLORS[day.status].text}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            >
-              {dayIndex + 1}
-            </AppText>
-          </View>
-        );
+        const shape = <DayShape dayNumber={dayIndex + 1} status={day.status} />;
         // Keyed by index, so that a change of month updates the cells instead of mounting them again.
         return day.status === 'future' ? (
           <View key={dayIndex} aria-hidden style={styles.cell}>

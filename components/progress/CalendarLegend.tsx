@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +11,7 @@ import { getDayShapeStyle } from './dayAppearance';
 const LEGEND_STATUSES = ['allTaken', 'someTaken', 'noneTaken'] as const;
 
 /** Hidden from screen readers, because each day's label has its counts. */
-export function CalendarLegend(): ReactNode {
+export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.legend}>
@@ -25,7 +25,7 @@ export function CalendarLegend(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, paddingTop: SPACING.sm },

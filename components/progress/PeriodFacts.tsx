@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateAdherencePercentage, calculatePercentage } from '@/lib/core/domain/adherence/adherence';
@@ -24,7 +24,7 @@ function formatPatternName({ kind, group }: MissedDosePattern, formatter: Displa
 }
 
 /** The change from the period before, the pattern in missed doses and the share taken on time. */
-export const PeriodFacts = memo(function PeriodFacts({ details }: { details: PeriodDetails }): ReactNode {
+export function PeriodFacts({ details }: { details: PeriodDetails }): ReactNode {
   const { counts, periodDays, previousPercentage, pattern, onTimeCount } = details;
   const formatter = useFormatter();
   const percentage = calculateAdherencePercentage(counts);
@@ -61,7 +61,7 @@ export const PeriodFacts = memo(function PeriodFacts({ details }: { details: Per
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   facts: { gap: SPACING.sm },

@@ -4,7 +4,6 @@ import { Banner } from '@/components/ui/Banner';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
-import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { type PeriodDetails, readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
@@ -19,32 +18,18 @@ interface PeriodOverviewProps {
   children: ReactNode;
 }
 
-/** Reads its slower queries after the figures have painted, and renders the off-screen breakdown last. */
-function DeferredDetails({
-  periodDays,
-  children,
-}: PeriodOverviewProps & { periodDays: PeriodDays }): ReactNode {
-  const details = useReadModel(readPeriodDetails, useDeferredValue(periodDays));
-  const breakdownDetails = useDeferredValue<PeriodDetails | null>(details, null);
-  return (
-    <>
-      <PeriodFacts details={details} />
-      {children}
-      {breakdownDetails && <BreakdownSections details={breakdownDetails} />}
-    </>
-  );
-}
-
 export function PeriodOverview({ children }: PeriodOverviewProps): ReactNode {
   const [periodDays, setPeriodDays] = useState<PeriodDays>(30);
-  const adherence = useReadModel(readAdherenceSummary, null, periodDays);
-  const emptyReason = adherence.hasEarlierDoses ? 'noDosesInPeriod' : 'noDosesYet';
+  const details = useReadModel(readPeriodDetails, periodDays);
+  // The breakdown starts off screen, so it renders after the figures have painted.
+  const deferredDetails = useDeferredValue<PeriodDetails | null>(details, null);
+  const emptyReason = details.earlierDayCount > 0 ? 'noDosesInPeriod' : 'noDosesYet';
   return (
     <>
       <PeriodSelector value={periodDays} onChange={setPeriodDays} />
-      <AdherenceFigures medicineId={null} adherence={adherence} />
-      {getCountedDoseCount(adherence.counts) > 0 ? (
-        <AdherenceChart series={adherence.series} />
+      <AdherenceFigures medicineId={null} adherence={details} />
+      {getCountedDoseCount(details.counts) > 0 ? (
+        <AdherenceChart series={details.series} />
       ) : (
         <Banner
           variant="info"
@@ -52,7 +37,9 @@ export function PeriodOverview({ children }: PeriodOverviewProps): ReactNode {
           message={translateText(`progress.empty.${emptyReason}.message`)}
         />
       )}
-      <DeferredDetails periodDays={periodDays}>{children}</DeferredDetails>
+      <PeriodFacts details={details} />
+      {children}
+      {deferredDetails && <BreakdownSections details={deferredDetails} />}
     </>
   );
 }

@@ -31,6 +31,9 @@ function buildCountColumns(now: number | Placeholder): Record<keyof DoseCounts, 
   };
 }
 
+const isOfMedicine = eq(doses.medicineId, sql.placeholder('medicineId'));
+const isInDateRange = between(doses.localDate, sql.placeholder('startDate'), sql.placeholder('endDate'));
+
 /** The unary plus stops SQLite from scanning all of `doses_identity` to avoid a sort. */
 const unindexedMedicineId = sql`+${doses.medicineId}`;
 
@@ -48,11 +51,8 @@ export function selectDoseCountsByMedicine(
     .all();
 }
 
-export function selectDoseCountsByScheduledTime(
-  database: Database,
-  { startDate, endDate }: DateRange,
-  now: number,
-): ScheduledTimeCounts[] {
+const getCountsByScheduledTimeQuery = definePreparedQuery((database) => {
+  const now = sql.placeholder('now');
   return database
     .select({
       medicineId: doses.medicineId,
@@ -64,9 +64,16 @@ export function selectDoseCountsByScheduledTime(
       ),
     })
     .from(doses)
-    .where(between(doses.localDate, startDate, endDate))
-    .groupBy(unindexedMedicineId, doses.localTime)
-    .all();
+    .where(isInDateRange)
+    .groupBy(unindexedMedicineId, doses.localTime);
+});
+
+export function selectDoseCountsByScheduledTime(
+  database: Database,
+  { startDate, endDate }: DateRange,
+  now: number,
+): ScheduledTimeCounts[] {
+  return getCountsByScheduledTimeQuery(database).all({ startDate, endDate, now });
 }
 
 function defineCountsByDateQuery(
@@ -81,19 +88,14 @@ function defineCountsByDateQuery(
         openCount: countWhere(and(isUnlogged, gt(doses.deadlineAt, now))),
       })
       .from(doses)
-      .where(
-        and(
-          medicineCondition,
-          between(doses.localDate, sql.placeholder('startDate'), sql.placeholder('endDate')),
-        ),
-      )
+      .where(and(medicineCondition, isInDateRange))
       .groupBy(doses.localDate)
       .orderBy(doses.localDate),
   );
 }
 
 const getOverallCountsQuery = defineCountsByDateQuery();
-const getMedicineCountsQuery = defineCountsByDateQuery(eq(doses.medicineId, sql.placeholder('medicineId')));
+const getMedicineCountsQuery = defineCountsByDateQuery(isOfMedicine);
 
 /**
  * Returns the dates that have doses, in order. A null `medicineId` counts all medicines, and a null `startDate`
@@ -109,12 +111,21 @@ export function selectDoseCountsByDate(
   return getQuery(database).all({ medicineId, startDate: startDate ?? '', endDate, now });
 }
 
-export function selectFirstDoseDate(database: Database, medicineId: string | null): LocalDate | null {
-  return (
+function defineFirstDateQuery(medicineCondition?: SQL): (database: Database) => {
+  all: (parameters: Record<string, unknown>) => { localDate: LocalDate | null }[];
+} {
+  return definePreparedQuery((database) =>
     database
       .select({ localDate: min(doses.localDate) })
       .from(doses)
-      .where(medicineId === null ? undefined : eq(doses.medicineId, medicineId))
-      .get()?.localDate ?? null
+      .where(medicineCondition),
   );
+}
+
+const getOverallFirstDateQuery = defineFirstDateQuery();
+const getMedicineFirstDateQuery = defineFirstDateQuery(isOfMedicine);
+
+export function selectFirstDoseDate(database: Database, medicineId: string | null): LocalDate | null {
+  const getQuery = medicineId === null ? getOverallFirstDateQuery : getMedicineFirstDateQuery;
+  return getQuery(database).all({ medicineId })[0]?.localDate ?? null;
 }

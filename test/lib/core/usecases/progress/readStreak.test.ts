@@ -72,7 +72,7 @@ test('a paused week and as-needed doses change no figure', async () => {
   expect(readPeriodDetails(app.context, 30).counts.takenCount).toBe(6);
 });
 
-test('unanswered doses that predate their medicine are never counted', async () => {
+test('unlogged doses that predate their medicine are never counted', async () => {
   const app = await createTestApp({ now: '2026-06-10 21:00' });
   addMedicine(app);
   // No reconciliation runs, so the expired rows are still stored.
