@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { DAY_MS } from './durations';
+
 // UTC mode keeps calendar arithmetic independent of the process time zone, which Hermes caches.
 dayjs.extend(utc);
 
@@ -22,7 +24,8 @@ function serializeDate(date: dayjs.Dayjs): LocalDate {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return serializeDate(dayjs.utc(date).add(dayCount, 'day'));
+  // Every UTC day has the same length, and dayjs's `add` is several times slower.
+  return serializeDate(dayjs.utc(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** Clamps the day to the length of the resulting month. */

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 
-import type { TranslateText } from '@/lib/core/domain/text/translateText';
 import { SECOND_MS } from '@/lib/core/domain/time/durations';
 import { listWindowChanges } from '@/lib/core/domain/today/todayWindow';
 
@@ -54,21 +53,25 @@ function buildTimeline(input: WidgetInput): Pick<WidgetSnapshot, 'rows' | 'entri
   return { rows, entries: [...entries, createMessageEntry(input.endAt, 'outdated', input)] };
 }
 
-/** The rows repeat a few phrases hundreds of times, and translating them would be most of the cost. */
-function memoizeTranslations(translateText: TranslateText): TranslateText {
+/** The rows repeat a few phrases hundreds of times, and producing them would be most of the cost. */
+function memoizeText<Format extends (...formatArguments: never[]) => unknown>(formatText: Format): Format {
   const textByArguments = new Map<string, unknown>();
-  return ((...translationArguments: Parameters<TranslateText>) => {
-    const cacheKey = JSON.stringify(translationArguments);
-    if (!textByArguments.has(cacheKey)) textByArguments.set(cacheKey, translateText(...translationArguments));
+  return ((...formatArguments) => {
+    const cacheKey = JSON.stringify(formatArguments);
+    if (!textByArguments.has(cacheKey)) textByArguments.set(cacheKey, formatText(...formatArguments));
     return textByArguments.get(cacheKey);
-  }) as TranslateText;
+  }) as Format;
 }
 
 /** Computes what the widgets display from `input.now` on, so that they advance with no JavaScript running. */
 export function buildWidgetSnapshot(input: WidgetInput): WidgetSnapshot {
-  const { translateText } = input;
+  const { formatter, translateText } = input;
   return {
-    ...buildTimeline({ ...input, translateText: memoizeTranslations(translateText) }),
+    ...buildTimeline({
+      ...input,
+      formatter: { ...formatter, formatRelativeDate: memoizeText(formatter.formatRelativeDate) },
+      translateText: memoizeText(translateText),
+    }),
     timeZone: input.phoneTimeZone,
     pageDelayMs: PAGE_DELAY_MS,
     labels: {
