@@ -8,6 +8,7 @@
   padding: 12px 4px;
   border-radius: 16px;
   background: #71858c;
+  user-select: none;
 }
 
 .widget-flex {

@@ -36,13 +36,13 @@ export function formatNextDose(instant: number, context: RowContext): string {
   return context.translateText('widgets.nextDoseAt', { time: formatTimeAndDay(instant, context) });
 }
 
-/** Returns null for a dose that is upcoming or not open. */
-function describeOpenStatus(todayDose: TodayDose, context: RowContext): string | null {
+/** Returns null unless the dose is open, and is neither simply upcoming nor simply due. */
+function describeSpecialStatus(todayDose: TodayDose, context: RowContext): string | null {
   const { dose, state, isDue, isUpcoming } = todayDose;
   if (state === 'snoozed') return describeDoseStatus(todayDose, context, context.phoneTimeZone);
   if (state !== 'pending' || isUpcoming) return null;
   if (dose.isUnconfirmedAfterRestore) return context.translateText('widgets.unconfirmedAfterRestore');
-  return context.translateText(isDue ? 'today.group.due' : 'doses.state.unlogged');
+  return isDue ? null : context.translateText('doses.state.unlogged');
 }
 
 /** `members` share their instant and state. */
@@ -58,7 +58,8 @@ export function createWidgetRow(
   const time = formatter.formatTime(localTime);
   const day = localDate === phoneDate ? null : formatter.formatRelativeDate(localDate, phoneDate);
   const timeAndDay = formatTimeAndDay(dose.scheduledAt, context);
-  const status = describeOpenStatus(members[0], context);
+  const specialStatus = describeSpecialStatus(members[0], context);
+  const dueStatus = isDue && !specialStatus ? translateText('today.group.due') : null;
   const title = hideMedicineNames
     ? translateText('widgets.medicineCount', { count })
     : formatMedicineLabel({ name: medicine.name, strength: dose.strength });
@@ -76,9 +77,10 @@ export function createWidgetRow(
     ),
     isDatedToday: dose.localDate === context.scheduleDate,
     title,
-    caption: day ?? status ?? translateText('widgets.nextDose'),
+    caption: day ?? specialStatus ?? dueStatus ?? translateText('widgets.nextDose'),
     time,
-    openDetail: [timeAndDay, status, !hideMedicineNames && formatDoseDetail(dose)]
+    // Truncation removes `dueStatus`, which the button's colour repeats, before the amount.
+    openDetail: [timeAndDay, specialStatus, !hideMedicineNames && formatDoseDetail(dose), dueStatus]
       .filter(Boolean)
       .join(' · '),
     closedDetail: timeAndDay,

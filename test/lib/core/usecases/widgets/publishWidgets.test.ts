@@ -129,7 +129,7 @@ test('with more doses than fit, the latest due ones come first', async () => {
     'Metformin 20:00 open',
   ]);
   expect(readWidgetContent(app)).toMatchObject({
-    nextRow: { caption: 'Due now', time: '12:00', openDetail: '12:00 · Due now · 2 tablets' },
+    nextRow: { caption: 'Due now', time: '12:00', openDetail: '12:00 · 2 tablets · Due now' },
     nextRowNote: '+1 more',
     pageNote: '+2 more',
   });
