@@ -36,7 +36,7 @@ export const DEVICE_LOCAL_TABLES: SQLiteTable[] = [entitlement];
 /** A restore keeps this phone's values. */
 export const DEVICE_LOCAL_SETTINGS = ['lockEnabled'] as const;
 
-/** A restore leaves them empty, and the app computes them again. */
+/** A restore computes them again. */
 export const DERIVED_TABLES: SQLiteTable[] = [monthSummaries];
 
 /** A table comes after the tables that it references. */

@@ -12,10 +12,14 @@ import { DEVICE_LOCAL_SETTINGS, DEVICE_LOCAL_TABLES } from '@/lib/core/formats/b
 import type { SqlConnection } from '@/lib/core/services/sqlConnection';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { adjustRestoredDoses } from '@/lib/core/usecases/doses/adjustRestoredDoses';
+import { refreshMonthSummaries } from '@/lib/core/usecases/progress/monthSummaries';
 import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
 
 import type { Backup } from './openBackup';
 import { createProgressReporter, type ProgressListener } from './progress';
+
+/** Holds ten years of records, so that summarizing them decrypts no page. */
+const STAGING_CACHE_KIB = 64 * 1024;
 
 export interface RestoreContext extends Pick<UseCaseContext, 'services' | 'translateText'> {
   /** Null when this phone's database cannot be opened. */
@@ -57,6 +61,7 @@ export async function populateStagingDatabase(
 ): Promise<void> {
   const database = createDatabase(connection);
   const reportProgress = createProgressReporter(backup.pages.length, onProgress);
+  connection.execute(`pragma cache_size = -${STAGING_CACHE_KIB}`);
   // Nothing else uses this connection, so its transaction can stay open across an await.
   connection.execute('begin');
   for (const page of backup.pages) {
@@ -82,5 +87,6 @@ export async function populateStagingDatabase(
     updateSettings(database, { lastBackupAt: backup.createdAt });
     replacePhotoFileNames(database, photoFileNames);
     adjustRestoredDoses(stagingContext, backup.createdAt);
+    refreshMonthSummaries(stagingContext);
   });
 }
