@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { TapGuardView } from '@/components/ui/TapGuardView';
 import type { Database } from '@/lib/core/db/database';
 import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
@@ -87,7 +88,9 @@ export function ConfirmRestoreStep({
       />
       <LostRecordsNotice lostCounts={preview.lostCounts} />
       <AppText>{translateText('restore.preview.replaces')}</AppText>
-      <Button label={translateText('restore.preview.action')} onPress={restoreBackup} />
+      <TapGuardView>
+        <Button label={translateText('restore.preview.action')} onPress={restoreBackup} />
+      </TapGuardView>
       {overlay}
     </>
   );

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { type BackupFile, recordBackup } from '@/lib/core/usecases/backup/createBackup';
 import { navigateBack } from '@/lib/hooks/navigateBack';
 import { showWriteFailure } from '@/lib/hooks/showWriteFailure';
+import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
@@ -17,6 +18,8 @@ export function ShareBackupStep({ backupFile }: { backupFile: BackupFile }): Rea
   async function shareBackup(): Promise<void> {
     try {
       await fileSharing.shareFile(backupFile);
+      // "Yes, it’s saved" appears where the share button was.
+      blockScreenTaps();
       setStage('shared');
     } catch (error) {
       await showWriteFailure(error, translateText('backup.failed', { returnObjects: true }));

@@ -8,6 +8,7 @@ import type { Database } from '@/lib/core/db/database';
 import type { Bytes } from '@/lib/core/domain/bytes';
 import { openBackup } from '@/lib/core/usecases/backup/openBackup';
 import { previewRestore } from '@/lib/core/usecases/backup/previewRestore';
+import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 
@@ -35,10 +36,13 @@ export function UnlockBackupStep({
 
   async function submitPasscode(passcode: string, showError: (message: string) => void): Promise<void> {
     try {
-      await runWithProgress(async (onProgress) => {
+      const openedBackup = await runWithProgress(async (onProgress) => {
         const backup = await openBackup(crypto, fileBytes, passcode, onProgress);
-        onOpened({ backup, preview: await previewRestore(database, backup) });
+        return { backup, preview: await previewRestore(database, backup) };
       });
+      // "Replace and restore" appears where "Open backup" was.
+      blockTaps();
+      onOpened(openedBackup);
     } catch (error) {
       if (error instanceof ContainerError) {
         if (error.code === 'wrongPasscode') return showError(translateText('restore.errors.wrongPasscode'));

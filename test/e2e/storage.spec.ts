@@ -12,6 +12,25 @@ async function submitPasscode(app: PreviewApp, passcode: string) {
   await app.getField('Passcode').press('Enter');
 }
 
+/** Records whether a tap would reach the button with `label` at the moment it is first rendered. */
+function observeFirstHitTest(app: PreviewApp, label: string) {
+  return app.screen.evaluateHandle(
+    (root, text) => ({
+      isTappable: new Promise((resolve) =>
+        new MutationObserver(() => {
+          const button = [...root.querySelectorAll('[role=button]')].find(
+            ({ textContent }) => textContent === text,
+          );
+          if (!button) return;
+          const { x, y, width, height } = button.getBoundingClientRect();
+          resolve(button.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
+        }).observe(root, { childList: true, subtree: true }),
+      ),
+    }),
+    label,
+  );
+}
+
 test('a backup with a photo restores in another profile, and nothing readable is stored', async ({
   app,
   context,
@@ -33,7 +52,7 @@ test('a backup with a photo restores in another profile, and nothing readable is
   await app.pressButton('OK');
   await setPanelCheckbox(app, 'Disk full', false);
   await app.pressButton('Save');
-  await app.pressButton('Enlarge the photo of Warfarin');
+  await app.getButton('Enlarge the photo of Warfarin').dblclick();
   const photo = app.screen.getByRole('img', { name: 'Photo of Warfarin' });
   await expect(photo).toHaveJSProperty('naturalWidth', 1024);
   const photoUri = await photo.getAttribute('src');
@@ -90,7 +109,10 @@ test('a lost key leads to the recovery screen, a backup recovers, and Delete all
 
   await app.pressButton('Restore a backup');
   await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
+  const observation = await observeFirstHitTest(app, 'Replace and restore');
   await submitPasscode(app, '048 213');
+  // The second tap of a double tap on "Open backup" must not replace the records.
+  expect(await observation.evaluate(({ isTappable }) => isTappable)).toBe(false);
   await app.pressButton('Replace and restore');
   await expect(app.getText(/app lock .* is off on this phone/)).toBeVisible();
   await app.pressButton('OK');
