@@ -76,9 +76,12 @@ export function selectDoseCountsByScheduledTime(
   return getCountsByScheduledTimeQuery(database).all({ startDate, endDate, now });
 }
 
+/** The columns of `defineCountsByDateQuery`, in order. */
+type DayCountsRow = [LocalDate, number, number, number, number];
+
 function defineCountsByDateQuery(
   medicineCondition?: SQL,
-): (database: Database) => { all: (parameters: Record<string, unknown>) => DayCounts[] } {
+): (database: Database) => { values: (parameters: Record<string, unknown>) => unknown[][] } {
   const now = sql.placeholder('now');
   return definePreparedQuery((database) =>
     database
@@ -108,7 +111,15 @@ export function selectDoseCountsByDate(
   now: number,
 ): DayCounts[] {
   const getQuery = medicineId === null ? getOverallCountsQuery : getMedicineCountsQuery;
-  return getQuery(database).all({ medicineId, startDate: startDate ?? '', endDate, now });
+  // A summary rebuild reads thousands of rows, for which Drizzle's generic row mapping is slow.
+  const rows = getQuery(database).values({ medicineId, startDate: startDate ?? '', endDate, now });
+  return (rows as DayCountsRow[]).map(([localDate, takenCount, skippedCount, missedCount, openCount]) => ({
+    localDate,
+    takenCount,
+    skippedCount,
+    missedCount,
+    openCount,
+  }));
 }
 
 function defineFirstDateQuery(medicineCondition?: SQL): (database: Database) => {
