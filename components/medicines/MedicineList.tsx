@@ -7,13 +7,27 @@ import { ListRow } from '@/components/ui/ListRow';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
+import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import type { MedicineSummary } from '@/lib/core/usecases/medicines/readMedicineList';
 import { SPACING } from '@/lib/theme/layout';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { MedicinePicture } from './MedicinePicture';
 
 /** A string is a section heading. */
 type MedicineListItem = MedicineSummary | string;
+
+function MedicineRow({ medicine, scheduleText }: MedicineSummary): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <ListRow
+      leading={!isNarrow && <MedicinePicture medicine={medicine} isEnlargeable={false} />}
+      title={preventUnitWrap(formatMedicineLabel(medicine))}
+      subtitle={scheduleText}
+      onPress={() => router.navigate(`/medicine/${medicine.id}`)}
+    />
+  );
+}
 
 function renderItem({ item }: { item: MedicineListItem }): ReactElement {
   if (typeof item === 'string') {
@@ -23,14 +37,7 @@ function renderItem({ item }: { item: MedicineListItem }): ReactElement {
       </View>
     );
   }
-  return (
-    <ListRow
-      leading={<MedicinePicture medicine={item.medicine} isEnlargeable={false} />}
-      title={formatMedicineLabel(item.medicine)}
-      subtitle={item.scheduleText}
-      onPress={() => router.navigate(`/medicine/${item.medicine.id}`)}
-    />
-  );
+  return <MedicineRow {...item} />;
 }
 
 export function MedicineList({

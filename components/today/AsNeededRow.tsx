@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
@@ -7,6 +8,7 @@ import type { DisplayContext } from '@/lib/core/usecases/today/displayContext';
 import type { AsNeededMedicine } from '@/lib/core/usecases/today/readToday';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme/layout';
 
 import { ActionFeedback } from './ActionFeedback';
 import { formatLastTaken } from './doseText';
@@ -40,29 +42,33 @@ export const AsNeededRow = memo(function AsNeededRow({
     };
   }
 
-  const undoButton = undoableDoseId !== null && (
-    <Button
-      variant="text"
-      onPress={() => runUndo(medicine.id, undoableDoseId)}
-      {...getButtonLabels('undo')}
-    />
-  );
   return (
     <RowContainer>
-      <MedicineLine
-        medicine={medicine}
-        label={label}
-        captions={[amount, lastTakenText]}
-        control={undoButton}
-      />
+      <MedicineLine medicine={medicine} label={label} captions={[amount, lastTakenText]} />
       <ActionFeedback rowId={medicine.id}>
-        <Button
-          variant="tonal"
-          icon="checkmark"
-          onPress={() => runTake(medicine.id)}
-          {...getButtonLabels('take')}
-        />
+        <View style={styles.buttons}>
+          {undoableDoseId !== null && (
+            <Button
+              variant="text"
+              onPress={() => runUndo(medicine.id, undoableDoseId)}
+              {...getButtonLabels('undo')}
+            />
+          )}
+          <Button
+            // The action color would make it look like a dose that is due.
+            variant="secondary"
+            icon="checkmark"
+            style={styles.takeButton}
+            onPress={() => runTake(medicine.id)}
+            {...getButtonLabels('take')}
+          />
+        </View>
       </ActionFeedback>
     </RowContainer>
   );
 }, isEqual);
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  takeButton: { minWidth: '42%', marginLeft: 'auto' },
+});

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { MedicinePicture } from '@/components/medicines/MedicinePicture';
 import { AppText } from '@/components/ui/AppText';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
+import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import { SPACING } from '@/lib/theme/layout';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 interface MedicineLineProps {
   medicine: Medicine;
@@ -24,12 +26,13 @@ export function MedicineLine({
   control,
   children,
 }: MedicineLineProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.line}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, isNarrow && styles.fullWidth]}>
         <MedicinePicture medicine={medicine} />
-        <View accessible style={styles.text}>
-          <AppText weight="semiBold">{label}</AppText>
+        <View accessible style={isNarrow ? styles.fullWidth : styles.text}>
+          <AppText weight="semiBold">{preventUnitWrap(label)}</AppText>
           {captions.filter(Boolean).map((caption, captionIndex) => (
             <AppText key={captionIndex} variant="caption" color="textSecondary">
               {caption}
@@ -56,8 +59,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: '73%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
   },
   text: { flex: 1 },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -30,7 +30,7 @@ export function TodayContent({ scrollViewRef }: { scrollViewRef: RefObject<Scrol
           </View>
         )}
       </StableHeightView>
-      <DoseList model={frozenModel} currentGroupRef={currentGroupRef} />
+      <DoseList model={frozenModel} currentGroupRef={currentGroupRef} scrollViewRef={scrollViewRef} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { formatDoseTime } from './doseText';
 import { ProgressRing } from './ProgressRing';
@@ -24,16 +25,16 @@ export function TodaySummary({
 }: TodaySummaryProps): ReactNode {
   const { context } = useRuntime();
   const canRemind = useReminderStatus().reminderStatus.notifications === 'allowed';
-  const canNotify = useReminderStatus().reminderStatus.notifications === 'allowed';
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.summary}>
       <ProgressRing takenCount={takenCount} scheduledCount={summary.scheduledCount} />
-      <View style={styles.text}>
+      <View style={[styles.text, isNarrow && styles.fullWidth]}>
         <AppText variant="heading">
           {translateText(`today.status.${summary.status}`, { count: summary.statusCount })}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {nextReminderAt === null || !canNotify
+          {nextReminderAt === null
             ? translateText('today.noReminder')
             : translateText(canRemind ? 'today.nextReminder' : 'today.nextDose', {
                 time: formatDoseTime(nextReminderAt, display, context),
@@ -54,4 +55,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '62%', gap: 2 },
+  fullWidth: { flexBasis: '100%' },
 });

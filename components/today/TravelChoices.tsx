@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
+import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import { readTravelChoices, type TravelChoice } from '@/lib/core/usecases/today/readTravelChoices';
 import { keepScheduleTimeZone, switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 import { useRuntime } from '@/lib/hooks/useAppContext';
@@ -49,7 +50,7 @@ export function TravelChoices({ scheduleCity: city, onAnswer }: TravelChoicesPro
             time: formatRelativeInstant(scheduledAt, display.timeZone, display.today, context, 'inline'),
           })}
         </AppText>
-        <AppText variant="caption">{medicineLabels.join(', ')}</AppText>
+        <AppText variant="caption">{preventUnitWrap(medicineLabels.join(', '))}</AppText>
       </View>
     )),
   );

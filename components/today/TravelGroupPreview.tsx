@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
+import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import type { DisplayContext } from '@/lib/core/usecases/today/displayContext';
 import type { NextDose } from '@/lib/core/usecases/today/readTravelChoices';
 import { useRuntime } from '@/lib/hooks/useAppContext';
@@ -45,7 +46,7 @@ export function TravelGroupPreview({
   return (
     <View accessible>
       <AppText variant="caption" weight="medium">
-        {medicineLabels.join(', ')}
+        {preventUnitWrap(medicineLabels.join(', '))}
       </AppText>
       {nextDoses.map((nextDose, doseIndex) => (
         <AppText key={doseIndex} variant="caption" color="textSecondary">

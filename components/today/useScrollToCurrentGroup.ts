@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 
+import { findLatestStartedGroup } from '@/lib/core/domain/today/doseGroup';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { useServices } from '@/lib/hooks/useAppContext';
 
@@ -43,7 +44,7 @@ export function useScrollToCurrentGroup(
   const contentRef = useRef<View>(null);
   const summaryRef = useRef<View>(null);
   const currentGroupRef = useRef<View>(null);
-  const latestDoseTime = groups.filter(({ hasStarted }) => hasStarted).at(-1)?.scheduledAt;
+  const latestDoseTime = findLatestStartedGroup(groups)?.scheduledAt;
 
   const scrollToCurrentGroup = useEffectEvent(async () => {
     const summaryOffset = await measureOffset(summaryRef.current, contentRef.current);

@@ -2,6 +2,7 @@
 import '@/components/ui/AppText';
 
 import { TEXT_VARIANTS } from '@/lib/theme/typography';
+import { PixelRatio } from 'react-native';
 
 import { createProfileStore } from './profile';
 
@@ -24,4 +25,5 @@ export function applyTextScale(): void {
   overrideSheet.replaceSync(overrides.join('\n'));
 }
 
+PixelRatio.getFontScale = () => useTextScaleStore.getState().textScale;
 useTextScaleStore.subscribe(applyTextScale);

@@ -1,5 +1,7 @@
 import type { Locator } from '@playwright/test';
 
+import { HOUR_MS } from '@/lib/core/domain/time/durations';
+
 import type { PreviewApp } from './support/previewApp';
 import { expect, test } from './support/test';
 
@@ -119,9 +121,55 @@ test('a day of 30 doses opens at what is due, corrects a missed dose and rolls o
   await app.selectPanelOption('App state', 'active');
   await expect(app.getText('Thursday 11 June')).toBeVisible();
   await expect(app.getButton('Take all 10, 08:00')).toBeInViewport();
+  await expect(app.getButton('6 earlier doses not logged')).toBeInViewport();
+  await app.pressButton('6 earlier doses not logged');
+  await expect(app.getButton('Take all 6, yesterday 22:00')).toBeInViewport();
   await app.pressButton('Take all 6, yesterday 22:00');
   await expect(app.getButton('Undo all 6, yesterday 22:00')).toBeVisible();
   await expect(app.getText('0/30')).toBeVisible();
+});
+
+test('a long day lists as-needed medicines first, and promises no reminder that is blocked', async ({
+  app,
+}) => {
+  await app.launch({ fixture: 'demo' }, '/medicine/new');
+  await app.getField('Name').fill('Amoxicillin');
+  for (const name of ['3 times', 'Save', 'Edit']) await app.pressButton(name);
+  await app.openLink('/');
+  await expect(app.getButton(/^Take /).first()).toHaveAccessibleName('Take Salbutamol 100 mcg, as needed');
+
+  await app.selectPanelOption('notifications', 'blocked');
+  await expect(app.getText('Next dose 08:00')).toBeVisible();
+});
+
+test('at 320 px with 200% text, a name takes the full row width', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.launch({ fixture: 'demo', textScale: '2' });
+  expect((await app.getText('Levothyroxine 50 mcg').boundingBox())?.width).toBeGreaterThan(280);
+});
+
+test('a week with 12 medicines takes one tap per dose time, without scrolling', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch({ fixture: 'history-30-days', now: '2026-06-10T07:00' });
+  let currentHour = 7;
+  for (let dayIndex = 0; dayIndex < 7; dayIndex += 1) {
+    for (const [hour, doseCount] of [
+      [8, 10],
+      [12, 7],
+      [18, 7],
+      [22, 6],
+    ] as const) {
+      await page.clock.fastForward(((hour - currentHour + 24) % 24) * HOUR_MS);
+      currentHour = hour;
+      const takeAllButton = app.getField(`Take all ${doseCount}, ${String(hour).padStart(2, '0')}:00`);
+      await expect(app.getText(`${doseCount} doses due now`)).toBeVisible();
+      await expect(takeAllButton).toBeInViewport({ ratio: 1 });
+      await takeAllButton.click();
+      await page.clock.fastForward(500);
+    }
+    await expect(app.getText('30/30')).toBeVisible();
+  }
+  await expect(app.getText('Tuesday 16 June')).toBeVisible();
 });
 
 test('travel shows both choices, and a switch stays available after keeping the old time', async ({

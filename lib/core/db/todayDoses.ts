@@ -1,4 +1,4 @@
-import { and, between, eq, gt, gte, inArray, lt, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, lt, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { type Dose, MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
 import { DAY_MS } from '@/lib/core/domain/time/durations';
@@ -6,6 +6,7 @@ import { addDays, type LocalDate } from '@/lib/core/domain/time/localDate';
 import type { TodayWindow } from '@/lib/core/domain/today/todayWindow';
 
 import type { Database } from './database';
+import { isUnlogged } from './doses';
 import { asNeededDoses } from './schema/asNeededDoses';
 import { doses } from './schema/doses';
 import { medicines } from './schema/medicines';
@@ -21,9 +22,8 @@ function isDatedNear(today: LocalDate): SQL {
 
 /** Returns the doses dated today, and those of other dates that are open or were logged today. */
 export function selectTodayDoses(database: Database, { now, today, startAt, endAt }: TodayWindow): Dose[] {
-  const isLogged = inArray(doses.state, ['taken', 'skipped']);
-  const isOpen = and(not(isLogged), gt(doses.deadlineAt, now), lt(doses.scheduledAt, endAt));
-  const isLoggedToday = and(isLogged, gte(doses.actedAt, startAt), not(doses.isLoggedLater));
+  const isOpen = and(isUnlogged, gt(doses.deadlineAt, now), lt(doses.scheduledAt, endAt));
+  const isLoggedToday = and(not(isUnlogged), gte(doses.actedAt, startAt), not(doses.isLoggedLater));
   return database
     .select()
     .from(doses)

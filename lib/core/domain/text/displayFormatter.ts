@@ -63,6 +63,7 @@ export function createDisplayFormatter(
     return text;
   }
 
+  /** The no-break space keeps "8:00 PM" on one line. */
   function formatTime(time: LocalTime): string {
     return formatUtc(
       `${REFERENCE_SUNDAY}T${time}:00Z`,
@@ -70,7 +71,7 @@ export function createDisplayFormatter(
       locale.uses24HourClock
         ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
         : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-    );
+    ).replace(/\s/g, '\u00A0');
   }
 
   function formatDate(date: LocalDate, style: DateStyle): string {

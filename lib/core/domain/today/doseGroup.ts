@@ -19,6 +19,10 @@ export interface DoseGroup {
   isCollapsible: boolean;
 }
 
+export function isLongDay(doses: TodayDose[]): boolean {
+  return doses.length > MAX_EXPANDED_DOSE_COUNT;
+}
+
 export function listOpenDoses(doses: TodayDose[]): TodayDose[] {
   return doses.filter(({ state }) => isOpen(state));
 }
@@ -30,8 +34,7 @@ export function groupDoses(doses: TodayDose[], scheduleTimeZone: TimeZone, now: 
     timeZone: members[0]?.dose.timeZone ?? scheduleTimeZone,
     doses: members,
     hasStarted: scheduledAt <= now,
-    isCollapsible:
-      doses.length > MAX_EXPANDED_DOSE_COUNT && members.length > 1 && listOpenDoses(members).length === 0,
+    isCollapsible: isLongDay(doses) && members.length > 1 && listOpenDoses(members).length === 0,
   }));
 }
 
@@ -50,4 +53,12 @@ export function findCurrentGroup(groups: DoseGroup[]): DoseGroup | undefined {
     groups.filter(({ doses }) => doses.some(({ isDue }) => isDue)).at(-1) ??
     groups.find(({ doses }) => listOpenDoses(doses).length > 0)
   );
+}
+
+export function findLatestStartedGroup(groups: DoseGroup[]): DoseGroup | undefined {
+  return groups.filter(({ hasStarted }) => hasStarted).at(-1);
+}
+
+export function countDueDosesBefore(doses: TodayDose[], instant: number): number {
+  return doses.filter(({ dose, isDue }) => isDue && dose.scheduledAt < instant).length;
 }

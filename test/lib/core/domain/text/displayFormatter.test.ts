@@ -7,7 +7,7 @@ const createFormatter = (languageTag, overrides = {}) =>
 
 test('formatTime follows the clock setting, not the language', () => {
   expect(createFormatter('en-GB').formatTime('00:05')).toBe('00:05');
-  expect(createFormatter('en-US').formatTime('20:00')).toMatch(/^8:00\sPM$/);
+  expect(createFormatter('en-US').formatTime('20:00')).toBe('8:00\u00A0PM');
   expect(createFormatter('en-US', { uses24HourClock: true }).formatTime('00:05')).toBe('00:05');
   expect(createFormatter('en-GB', { uses24HourClock: false }).formatTime('12:05')).toMatch(/^12:05\spm$/);
 });
