@@ -48,12 +48,7 @@ interface PlanInput {
 }
 
 /** An open dose tells the user what to take, so it follows the prescription even when it is already due. */
-function refreshDose(
-  plan: DosePlan,
-  dose: Dose,
-  { strength, amount, instruction }: Pick<Dose, 'strength' | 'amount' | 'instruction'>,
-  now: number,
-): void {
+function refreshDose(plan: DosePlan, dose: Dose, { strength, amount, instruction }: Dose, now: number): void {
   if (!isOpenAt(dose, now)) return;
   // After a clock correction, a time that preceded the medicine can be ahead again.
   const timing = isUpcoming(dose, now) && {
@@ -141,12 +136,6 @@ export function planDoses(
   for (const date of listDates(range)) {
     const excludedTimes = exclusionsByDate.get(date)?.map(({ localTime }) => localTime) ?? [];
     planDay(plan, date, { doses: dosesByDate.get(date) ?? [], excludedTimes }, input);
-  }
-  // A dose of an earlier date can still be open after midnight.
-  for (const dose of doses.filter(({ localDate }) => localDate < range.startDate)) {
-    const scheduledTime = input.schedule.times.find(({ time }) => time === dose.localTime);
-    if (scheduledTime)
-      refreshDose(plan, dose, { ...scheduledTime, strength: input.medicine.strength }, input.now);
   }
   return plan;
 }
