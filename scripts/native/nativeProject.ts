@@ -6,6 +6,8 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { runTool } from './runTool';
 
+export const MODULE_SOURCE_DIRECTORY = 'modules/dose-alarms/android/src/main';
+
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
 /** The output of `expo prebuild`, beside a copy of its inputs. */

@@ -4,9 +4,8 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
-import type { NativeProject } from '@/scripts/native/nativeProject';
+import { MODULE_SOURCE_DIRECTORY, type NativeProject } from '@/scripts/native/nativeProject';
 
-const MODULE_SOURCE_DIRECTORY = 'modules/dose-alarms/android/src/main';
 const APP_SOURCE_DIRECTORY = 'android/app/src/main/java/app/dosewren';
 const DIRECT_BOOT_COMPONENT_NAMES = [
   '.AlarmActivity',

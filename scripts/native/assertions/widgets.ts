@@ -8,9 +8,8 @@ import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
 import { listCaptures } from '@/scripts/native/listCaptures';
-import type { NativeProject } from '@/scripts/native/nativeProject';
+import { MODULE_SOURCE_DIRECTORY, type NativeProject } from '@/scripts/native/nativeProject';
 
-const MODULE_SOURCE_DIRECTORY = 'modules/dose-alarms/android/src/main';
 const LIBRARY_PACKAGE = 'com.reactnativeandroidwidget';
 
 function readCaptures(path: string, pattern: RegExp): string[] {
