@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FactRow } from '@/components/progress/FactRow';
 import { Figure } from '@/components/ui/Figure';
+import { LongTitle } from '@/components/ui/LongTitle';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
 import { ReadingRow } from '@/components/vitals/ReadingRow';
@@ -35,6 +36,7 @@ export function FollowedVitalHistory({
 
   const header = (
     <View style={{ gap: SPACING.md }}>
+      <LongTitle title={vital.name} />
       <FactRow icon="person-outline" text={`${name} · ${packageDateText}`} />
       <Figure
         value={formatReadingValues(latestReading, vital.unit, context.formatter)}

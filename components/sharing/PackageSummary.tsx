@@ -5,6 +5,7 @@ import { formatAdherence, formatCounts } from '@/components/progress/countsText'
 import { FactRow } from '@/components/progress/FactRow';
 import { Banner } from '@/components/ui/Banner';
 import { Figure } from '@/components/ui/Figure';
+import { LongTitle } from '@/components/ui/LongTitle';
 import { Section } from '@/components/ui/Section';
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
 import { useFormatter } from '@/lib/hooks/useAppContext';
@@ -21,6 +22,7 @@ export function PackageSummary({ person }: { person: FollowedPersonView }): Reac
 
   return (
     <View style={{ gap: SPACING.lg }}>
+      <LongTitle title={person.name} />
       <Banner
         variant="info"
         title={person.packageDateText}

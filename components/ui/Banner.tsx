@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -23,6 +24,7 @@ interface BannerProps {
 
 export function Banner({ variant = 'warning', title, message, children }: BannerProps): ReactNode {
   const { background, accent, icon } = VARIANTS[variant];
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <View
       role="status"

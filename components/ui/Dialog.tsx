@@ -8,7 +8,7 @@ import { translateText } from '@/lib/i18n';
 import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
-import { AppText } from './AppText';
+import { FocusedHeading } from './FocusedHeading';
 import { IconButton } from './IconButton';
 import { OverlayPortal } from './Overlay';
 import { TapGuardView } from './TapGuardView';
@@ -60,9 +60,7 @@ function DialogSheet({ title, onDismiss, children }: DialogProps): ReactNode {
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
         >
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
+            <FocusedHeading key={title} title={title} style={styles.title} />
             <IconButton icon="close" accessibilityLabel={translateText('common.close')} onPress={onDismiss} />
           </View>
           {children}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { BORDER_RADIUS, INPUT_HEIGHT, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -38,6 +39,7 @@ export function FieldContainer({
 }
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
+  useAnnouncement(message);
   return message ? (
     <AppText role="alert" aria-live="polite" variant="caption" weight="medium" color="destructive">
       {message}

@@ -3,7 +3,7 @@ import { type Control, Controller, type FieldPath, type FieldValues } from 'reac
 
 import { TextInputField, type TextInputFieldProps } from './TextInputField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextInputFieldProps,
   'value' | 'onChangeText' | 'error' | 'ref'
 > {

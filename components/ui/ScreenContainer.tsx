@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
+import { LongTitle } from './LongTitle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenContainerProps extends ScreenHeaderProps {
   /** Implies `isRoot`. The tab bar covers the bottom inset. */
   isTab?: boolean;
-  /** Pass false when `children` is a list that scrolls itself; give that list `listContentStyle`. */
+  /** Pass false when `children` is a list that scrolls itself; give it `listContentStyle` and a `LongTitle`. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
   /** Stays visible below the content and above the keyboard. */
@@ -45,6 +46,7 @@ export function ScreenContainer({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[listContentStyle, styles.scrollContent]}
           >
+            <LongTitle title={headerProps.title} />
             {children}
           </ScrollView>
         ) : (

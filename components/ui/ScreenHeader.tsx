@@ -7,6 +7,7 @@ import { GUTTER, SPACING } from '@/lib/theme/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { isLongTitle } from './LongTitle';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -28,8 +29,8 @@ export function ScreenHeader({ title, isRoot, headerAction }: ScreenHeaderProps)
         />
       )}
       <View style={styles.title}>
-        {title ? (
-          <AppText role="heading" variant={isRoot ? 'title' : 'heading'} numberOfLines={2}>
+        {title && !isLongTitle(title) ? (
+          <AppText role="heading" variant={isRoot ? 'title' : 'heading'}>
             {title}
           </AppText>
         ) : null}

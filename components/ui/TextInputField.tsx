@@ -18,6 +18,8 @@ import { FieldContainer, type FieldProps, useInputStyle } from './FieldContainer
 export interface TextInputFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Shown beside the input, such as a unit or a button. */
   trailing?: ReactNode;
+  /** Marks the input as invalid and leaves the text of `error` to the parent. */
+  isErrorTextHidden?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -27,12 +29,13 @@ export function TextInputField({
   error,
   style,
   trailing,
+  isErrorTextHidden,
   ...inputProps
 }: TextInputFieldProps): ReactNode {
   const colors = useColors();
   const inputStyle = useInputStyle(Boolean(error)) as StyleProp<TextStyle>;
   return (
-    <FieldContainer label={label} hint={hint} error={error} style={style}>
+    <FieldContainer label={label} hint={hint} error={isErrorTextHidden ? undefined : error} style={style}>
       <View style={styles.row}>
         <TextInput
           aria-label={label}

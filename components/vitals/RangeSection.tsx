@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { FormTextFieldRow } from '@/components/ui/FormTextFieldRow';
 import { Section } from '@/components/ui/Section';
 import type { VitalType } from '@/lib/core/domain/vitals/vital';
 import type { RangeName, VitalTypeFormValues } from '@/lib/core/domain/vitals/vitalTypeForm';
@@ -34,24 +33,18 @@ export function RangeSection({
   unitSymbol,
   allowsNegative,
 }: RangeSectionProps): ReactNode {
+  const fields = BOUNDS.map(({ suffix, labelKey }) => {
+    const label = formatLabelWithUnit(translateText(labelKey), unitSymbol);
+    return {
+      name: `${rangeName}${suffix}` as const,
+      label,
+      'aria-label': translateText('vitals.type.boundLabel', { range: title, bound: label }),
+      keyboardType: getNumberKeyboardType(allowsNegative),
+    };
+  });
   return (
     <Section title={title} gap={SPACING.sm}>
-      <View style={styles.row}>
-        {BOUNDS.map(({ suffix, labelKey }) => {
-          const label = formatLabelWithUnit(translateText(labelKey), unitSymbol);
-          return (
-            <FormTextField
-              key={suffix}
-              control={control}
-              name={`${rangeName}${suffix}`}
-              label={label}
-              aria-label={translateText('vitals.type.boundLabel', { range: title, bound: label })}
-              keyboardType={getNumberKeyboardType(allowsNegative)}
-              style={styles.field}
-            />
-          );
-        })}
-      </View>
+      <FormTextFieldRow control={control} fields={fields} />
       {hint ? (
         <AppText variant="caption" color="textSecondary">
           {hint}
@@ -60,8 +53,3 @@ export function RangeSection({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
-});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldError } from '@/components/ui/FieldContainer';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { FormTextFieldRow } from '@/components/ui/FormTextFieldRow';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { ReadingFormValues } from '@/lib/core/domain/vitals/readingForm';
 import { hasTwoValues, type Vital } from '@/lib/core/domain/vitals/resolveVital';
@@ -32,26 +32,22 @@ export function ReadingValueFields({
 }: ValueFieldsProps): ReactNode {
   const keyboardType = getNumberKeyboardType(vital.allowedRanges.some(({ min }) => min === null || min < 0));
   const firstLabel = hasTwoValues(vital) ? translateText('vitals.reading.systolic') : vital.name;
+  const firstField = {
+    name: 'value1',
+    label: formatLabelWithUnit(firstLabel, unitSymbol),
+    keyboardType,
+    autoFocus: shouldAutoFocus,
+  } as const;
+  const secondField = {
+    name: 'value2',
+    label: formatLabelWithUnit(translateText('vitals.reading.diastolic'), unitSymbol),
+    keyboardType,
+  } as const;
   return (
-    <View style={styles.valueFields}>
-      <FormTextField
-        control={control}
-        name="value1"
-        label={formatLabelWithUnit(firstLabel, unitSymbol)}
-        keyboardType={keyboardType}
-        autoFocus={shouldAutoFocus}
-        style={styles.valueField}
-      />
-      {hasTwoValues(vital) && (
-        <FormTextField
-          control={control}
-          name="value2"
-          label={formatLabelWithUnit(translateText('vitals.reading.diastolic'), unitSymbol)}
-          keyboardType={keyboardType}
-          style={styles.valueField}
-        />
-      )}
-    </View>
+    <FormTextFieldRow
+      control={control}
+      fields={hasTwoValues(vital) ? [firstField, secondField] : [firstField]}
+    />
   );
 }
 
@@ -79,7 +75,5 @@ export function ReadingTimeFields({ control }: FieldsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  valueFields: { flexDirection: 'row', gap: SPACING.sm },
-  valueField: { flex: 1 },
   timeFields: { gap: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
+import { LongTitle } from '@/components/ui/LongTitle';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
@@ -40,6 +41,7 @@ export function VitalHistory({
 
   const header = (
     <View style={styles.header}>
+      <LongTitle title={vital.name} />
       <Figure
         value={formatReadingValues(latestReading, vital.unit, formatter)}
         unit={vital.unit.symbol}

@@ -35,6 +35,14 @@ export class PreviewApp {
     await this.waitUntilReady();
   }
 
+  /** The router handles `popstate` as it handles a start: it replaces its whole state with that of the URL. */
+  async openLinkWithoutRestart(path: string) {
+    await this.page.evaluate((url) => {
+      history.replaceState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
   async reload() {
     await this.page.reload();
     await this.waitUntilReady();

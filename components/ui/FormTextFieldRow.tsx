@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldValues, get, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/layout';
+
+import { FieldError } from './FieldContainer';
+import { FormTextField, type FormTextFieldProps } from './FormTextField';
+
+interface FormTextFieldRowProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  fields: Omit<FormTextFieldProps<Values, Output>, 'control'>[];
+}
+
+/** Text fields side by side. Their errors go below the row, because half a row is too narrow for large text. */
+export function FormTextFieldRow<Values extends FieldValues, Output>({
+  control,
+  fields,
+}: FormTextFieldRowProps<Values, Output>): ReactNode {
+  const { errors } = useFormState({ control });
+  const invalidFields = fields.filter(({ name }) => get(errors, name));
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {fields.map((field) => (
+          <FormTextField
+            key={field.name}
+            {...field}
+            control={control}
+            isErrorTextHidden
+            style={styles.field}
+          />
+        ))}
+      </View>
+      {invalidFields.map(({ name, label }) => {
+        const { message } = get(errors, name);
+        return (
+          <FieldError key={name} message={invalidFields.length > 1 ? `${label}: ${message}` : message} />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  field: { flex: 1 },
+});
