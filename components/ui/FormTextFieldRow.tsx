@@ -18,7 +18,10 @@ export function FormTextFieldRow<Values extends FieldValues, Output>({
   fields,
 }: FormTextFieldRowProps<Values, Output>): ReactNode {
   const { errors } = useFormState({ control });
-  const invalidFields = fields.filter(({ name }) => get(errors, name));
+  const invalidFields = fields.flatMap(({ name, label }) => {
+    const message = get(errors, `${name}.message`) as string | undefined;
+    return message ? { name, label, message } : [];
+  });
   return (
     <View style={styles.container}>
       <View style={styles.row}>
@@ -32,12 +35,9 @@ export function FormTextFieldRow<Values extends FieldValues, Output>({
           />
         ))}
       </View>
-      {invalidFields.map(({ name, label }) => {
-        const { message } = get(errors, name);
-        return (
-          <FieldError key={name} message={invalidFields.length > 1 ? `${label}: ${message}` : message} />
-        );
-      })}
+      {invalidFields.map(({ name, label, message }) => (
+        <FieldError key={name} message={invalidFields.length > 1 ? `${label}: ${message}` : message} />
+      ))}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/lib/theme/colors';
 import { MIN_ROW_HEIGHT, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -42,7 +43,9 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const colors = useColors();
-  const hasChevron = onPress && trailing === undefined && !control;
+  // In a narrow layout the text takes the width, so that a medicine's name is not broken within a word.
+  const isNarrow = useIsNarrowLayout();
+  const hasChevron = onPress && trailing === undefined && !control && !(isNarrow && leading);
   const content = (
     <>
       {leading}
@@ -56,8 +59,9 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {isNarrow && trailing}
       </View>
-      {hasChevron ? <Icon name="chevron-forward" color="textSecondary" size={18} /> : trailing}
+      {hasChevron ? <Icon name="chevron-forward" color="textSecondary" size={18} /> : !isNarrow && trailing}
     </>
   );
 

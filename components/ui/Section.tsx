@@ -30,6 +30,6 @@ export function Section({ title, action, gap = 0, children }: SectionProps): Rea
 
 const styles = StyleSheet.create({
   section: { paddingTop: SPACING.xs },
-  headingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  heading: { flex: 1 },
+  headingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  heading: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useInputStyle } from '@/components/ui/FieldContainer';
 import type { DateTimeInputProps } from '@/lib/runtime/platformViews';
+import { SPACING } from '@/lib/theme/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 import { type ReactNode, useState } from 'react';
@@ -20,7 +21,7 @@ export function BrowserDateTimeInput({
   const [partialValue, setPartialValue] = useState<string | null>(null);
 
   return (
-    <View style={[useInputStyle(), { justifyContent: 'center' }]}>
+    <View style={[useInputStyle(), { padding: 0 }]}>
       <input
         type={mode}
         required
@@ -35,7 +36,9 @@ export function BrowserDateTimeInput({
         style={{
           minWidth: 0,
           maxWidth: '100%',
-          padding: 0,
+          flexGrow: 1,
+          boxSizing: 'border-box',
+          padding: SPACING.md,
           border: 0,
           background: 'none',
           color: useColors().textPrimary,
