@@ -1,7 +1,8 @@
 import { Stack, useSitemap } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { type AccessLevel, readAccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
+import { dismissScreenPrompts } from '@/lib/hooks/prompts';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -27,7 +28,10 @@ export function RootStack(): ReactNode {
   const routeNames = (useSitemap()?.children ?? []).map(({ filename }) =>
     filename.replace(/(\/_layout)?\.tsx$/, ''),
   );
-  const allowedRouteNames = listAllowedRoutes(useReadModel(readAccessLevel), routeNames);
+  const accessLevel = useReadModel(readAccessLevel);
+  const allowedRouteNames = listAllowedRoutes(accessLevel, routeNames);
+  // The store can change `accessLevel`, and with it the screen, while a prompt is open.
+  useEffect(() => dismissScreenPrompts, [accessLevel]);
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}>

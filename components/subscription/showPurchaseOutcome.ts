@@ -6,6 +6,7 @@ import { translateText } from '@/lib/i18n';
 /** An active subscription needs no message, because the route guard replaces the Paywall with Today. */
 export function showPurchaseOutcome(result: CommandResult<PurchaseOutcome>): void {
   if (result.isSuccess && result.value !== 'active') {
-    void showMessage(translateText(`subscription.outcome.${result.value}`, { returnObjects: true }));
+    const text = translateText(`subscription.outcome.${result.value}`, { returnObjects: true });
+    void showMessage({ ...text, isScreenScoped: true });
   }
 }

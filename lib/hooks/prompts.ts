@@ -13,6 +13,8 @@ export interface PromptChoice<Value extends string> {
 interface PromptText {
   title: string;
   message?: string;
+  /** Whether `dismissScreenPrompts` closes it. Defaults to true for a question and false for a message. */
+  isScreenScoped?: boolean;
 }
 
 interface Prompt<Value extends string> extends PromptText {
@@ -34,6 +36,7 @@ export function requestChoice<Value extends string>(prompt: Prompt<Value>): Prom
   if (prompt.choices.length > 0) blockTaps();
   return new Promise((resolve) => {
     const pendingPrompt: PendingPrompt = {
+      isScreenScoped: prompt.choices.length > 0,
       ...prompt,
       resolve(value) {
         usePromptStore.setState(({ prompts }) => ({
@@ -44,6 +47,13 @@ export function requestChoice<Value extends string>(prompt: Prompt<Value>): Prom
     };
     usePromptStore.setState(({ prompts }) => ({ prompts: [...prompts, pendingPrompt] }));
   });
+}
+
+/** Cancels the prompts that make no sense without the screen that opened them. */
+export function dismissScreenPrompts(): void {
+  for (const prompt of usePromptStore.getState().prompts) {
+    if (prompt.isScreenScoped) prompt.resolve(null);
+  }
 }
 
 interface Confirmation extends PromptText {

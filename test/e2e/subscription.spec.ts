@@ -97,7 +97,10 @@ test('the Paywall says why a purchase did not complete, and opens when a pending
     await app.pressButton('Start free trial');
     await expectMessage(app, expectedTitle);
   }
+  await app.pressButton('Start free trial');
+  await expect(app.getText(titleByResult.pending)).toBeVisible();
   await app.selectPanelOption('Store state', 'active');
+  await expect(app.screen.getByRole('dialog')).toBeHidden();
   await expect(app.getButton('Add your first medicine')).toBeVisible();
 });
 

@@ -24,6 +24,8 @@ body {
 #root {
   display: flex;
   height: 100%;
+  /* As on a phone, only fields and `selectable` text can be selected. */
+  user-select: none;
 }
 
 #dev-panel {
