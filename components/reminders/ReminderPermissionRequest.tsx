@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useServices } from '@/lib/hooks/useAppContext';
+import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -17,7 +17,8 @@ import { reportSettingsFailure } from './reportSettingsFailure';
  * `onDone` runs whatever the answer: `ReminderProblemBanner` follows up on anything that is still missing.
  */
 export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): ReactNode {
-  const { appLifecycle, reminders } = useServices();
+  const { context, synchronizer } = useRuntime();
+  const { appLifecycle, reminders } = context.services;
   const supportsAlarms = useReminderStatus().reminderStatus.systemAlarms !== 'unsupported';
   // Android has no prompt for exact alarms, so they are a second step that leads to the system settings.
   const [needsExactAlarms, setNeedsExactAlarms] = useState(false);
@@ -35,7 +36,7 @@ export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): R
   function requestCurrentStep(): Promise<void> {
     return needsExactAlarms
       ? reminders.openSettings('exactAlarms')
-      : reminders.requestPermissions().then(advanceStep);
+      : reminders.requestPermissions().then(synchronizer.synchronize).then(advanceStep);
   }
 
   return (

@@ -6,9 +6,18 @@ const getNotification = (app: PreviewApp) => app.systemUi.getByRole('article');
 const pressSystemButton = (app: PreviewApp, name: string) =>
   app.systemUi.getByRole('button', { name, exact: true }).click();
 
-/** Adds Metformin at 08:00 and 20:00 as a new user would, and returns to Today. */
+const ONBOARDING_BUTTON_NAMES = [
+  'Get started',
+  'I understand and accept',
+  'Allow reminders',
+  'Continue',
+  'Start free trial',
+];
+
+/** Completes onboarding on a fresh install, adds Metformin at 08:00 and 20:00, and returns to Today. */
 async function launchAndAddMetformin(app: PreviewApp, changeAlarmSettings?: () => Promise<unknown>) {
-  await app.launch({ fixture: 'subscribed', reminders: 'visible' });
+  await app.launch({ reminders: 'visible' });
+  for (const buttonName of ONBOARDING_BUTTON_NAMES) await app.pressButton(buttonName);
   await app.pressButton('Add your first medicine');
   await app.getField('Name').fill('Metformin');
   await app.pressButton('Twice');
@@ -42,6 +51,8 @@ async function recordNotificationSounds({ page }: PreviewApp) {
 test('a new user adds a medicine, is reminded, and logs the dose with one tap', async ({ app }) => {
   await launchAndAddMetformin(app);
   await expect(app.getButton(/^Take Metformin/)).toHaveCount(2);
+  await expect(app.getText('Next reminder 08:00')).toBeVisible();
+  await expect(app.getText('You may miss a reminder')).toBeHidden();
   await app.setTime('2026-06-10T08:00');
   await expect(getAlarm(app)).toContainText('Metformin');
   expect(await app.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Metformin');
