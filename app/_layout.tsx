@@ -8,6 +8,7 @@ import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { PromptHost } from '@/components/ui/PromptHost';
 import { TapGuardView } from '@/components/ui/TapGuardView';
+import { TapPositionGuard } from '@/components/ui/TapPositionGuard';
 import { useColors } from '@/lib/theme/useColors';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/shell/RenderErrorScreen';
@@ -21,12 +22,14 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <RuntimeProvider>
         <AppLockGate>
-          <OverlayHost>
-            <TapGuardView scope="screen" style={{ flex: 1 }}>
-              <RootStack />
-            </TapGuardView>
-            <PromptHost />
-          </OverlayHost>
+          <TapPositionGuard>
+            <OverlayHost>
+              <TapGuardView scope="screen" style={{ flex: 1 }}>
+                <RootStack />
+              </TapGuardView>
+              <PromptHost />
+            </OverlayHost>
+          </TapPositionGuard>
         </AppLockGate>
       </RuntimeProvider>
     </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { type AccessLevel, readAccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
 import { dismissScreenPrompts } from '@/lib/hooks/prompts';
+import { blockLastTapPosition } from '@/lib/hooks/tapBlocking';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -34,7 +35,10 @@ export function RootStack(): ReactNode {
   useEffect(() => dismissScreenPrompts, [accessLevel]);
 
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}>
+    <Stack
+      screenListeners={{ focus: blockLastTapPosition }}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}
+    >
       {allowedRouteNames.map(renderScreen)}
       <Stack.Protected guard={false}>
         {routeNames.filter((name) => !allowedRouteNames.includes(name)).map(renderScreen)}

@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DOUBLE_TAP_WINDOW_MS } from '@/lib/hooks/tapBlocking';
+import { blockLastTapPosition } from '@/lib/hooks/tapBlocking';
 import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { translateText } from '@/lib/i18n';
 import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
@@ -21,6 +21,11 @@ interface DialogProps {
 
 /** A modal sheet at the bottom of the screen. It is open while it is mounted. */
 export function Dialog(props: DialogProps): ReactNode {
+  useLayoutEffect(() => {
+    blockLastTapPosition();
+    return blockLastTapPosition;
+  }, []);
+
   return (
     <OverlayPortal>
       <TapGuardView style={StyleSheet.absoluteFill}>
@@ -33,21 +38,15 @@ export function Dialog(props: DialogProps): ReactNode {
 function DialogSheet({ title, onDismiss, children }: DialogProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const [openedAt] = useState(() => performance.now());
   useEffect(() => Keyboard.dismiss(), []);
   useHardwareBackPress(onDismiss);
-
-  function handleScrimPress(): void {
-    // The second tap of a double tap must not close the dialog that the first one opened.
-    if (performance.now() - openedAt >= DOUBLE_TAP_WINDOW_MS) onDismiss();
-  }
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xl }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
       <View
         role="dialog"
         aria-modal

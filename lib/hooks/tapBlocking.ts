@@ -31,3 +31,30 @@ export function areTapsBlocked(): boolean {
 export function useAreTapsBlocked(scope: BlockScope = 'guardedViews'): boolean {
   return useBlockStore((blockCounts) => blockCounts[scope] > 0);
 }
+
+interface TapPosition {
+  left: number;
+  top: number;
+}
+
+let lastTapPosition: TapPosition | null = null;
+const usePositionStore = create<{ position: TapPosition | null }>(() => ({ position: null }));
+
+export function recordTapPosition(position: TapPosition): void {
+  lastTapPosition = position;
+}
+
+/** Blocks the area of the last tap for the double-tap window. Runs whenever a screen or dialog opens or closes. */
+export function blockLastTapPosition(): void {
+  const position = lastTapPosition;
+  if (!position) return;
+  lastTapPosition = null;
+  usePositionStore.setState({ position });
+  setTimeout(() => {
+    if (usePositionStore.getState().position === position) usePositionStore.setState({ position: null });
+  }, DOUBLE_TAP_WINDOW_MS);
+}
+
+export function useBlockedTapPosition(): TapPosition | null {
+  return usePositionStore(({ position }) => position);
+}

@@ -3,29 +3,11 @@ import type { Locator } from '@playwright/test';
 import { HOUR_MS } from '@/lib/core/domain/time/durations';
 
 import type { PreviewApp } from './support/previewApp';
+import { getCenter, tapTwice } from './support/taps';
 import { expect, test } from './support/test';
 
 const TAKE_METFORMIN = 'Take Metformin 500 mg, 08:00';
 const TAKE_RAMIPRIL = 'Take Ramipril 5 mg, 08:00';
-
-async function getCenter(target: Locator) {
-  const box = await target.boundingBox();
-  if (!box) throw new Error('target must be visible');
-  return [box.x + box.width / 2, box.y + box.height / 2] as const;
-}
-
-/** Taps where both targets were before the first tap, exactly 150 ms apart on the page's clock. */
-async function tapTwice({ page }: PreviewApp, firstTarget: Locator, secondTarget = firstTarget) {
-  await firstTarget.click({ trial: true });
-  const points = [await getCenter(firstTarget), await getCenter(secondTarget)];
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
-  for (const point of points) {
-    await page.mouse.click(...point);
-    await page.clock.runFor(150);
-  }
-  await page.clock.runFor(500);
-  await page.clock.resume();
-}
 
 async function swipeFrom({ page }: PreviewApp, target: Locator, distance: number) {
   await target.hover();
