@@ -61,12 +61,12 @@ export function isClockUncertain({ maxObservedTime, lapsedAt }: EntitlementState
   return now < Math.max(maxObservedTime, lapsedAt ?? 0);
 }
 
-/** A lapse dated before `maxObservedTime` may have arrived with the clock behind, so it restarts after that time. */
+/** A lapse dated before `maxObservedTime` may have arrived with the clock behind, so it restarts at that time. */
 function restartBackdatedLapse(state: EntitlementState, now: number): EntitlementState {
   const { maxObservedTime, lapsedAt, renewedAt } = state;
   const isBackdated = lapsedAt !== null && renewedAt === null && lapsedAt < maxObservedTime;
   return isBackdated && now >= maxObservedTime
-    ? { ...state, lapsedAt: now, firstFailedCheckAt: null }
+    ? { ...state, lapsedAt: maxObservedTime, firstFailedCheckAt: null }
     : state;
 }
 

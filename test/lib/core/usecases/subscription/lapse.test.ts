@@ -236,3 +236,12 @@ test('moving the time of a dose that the lapse removed does not bring it back th
   medicine.saveEdit({ times: ['10:00', '20:00'] });
   expect(medicine.describeDay()).toEqual(['20:00 pending']);
 });
+
+test('a lapse reported with the clock a minute behind leaves nothing missed after weeks unopened', async () => {
+  const app = await createTestApp();
+  const medicine = addMedicine(app);
+  app.clock.setTime('2026-06-10 06:59');
+  await setStoreStatus(app, 'expired');
+  await relaunchAndCheck(app, '2026-07-01 07:00');
+  expect(countMissedDoses(medicine)).toBe(0);
+});
