@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { SPACING } from '@/lib/theme/layout';
 
 export function StepHeading({ title, message }: { title: string; message: string }): ReactNode {
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View aria-live="polite" style={{ gap: SPACING.sm }}>
       <AppText role="heading" variant="title">

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
 export function TaskProgress({ title, percentage }: { title: string; percentage: number }): ReactNode {
   const colors = useColors();
+  useAnnouncement(title);
   // Back would close the screen that is running the task.
   useHardwareBackPress(() => undefined);
 

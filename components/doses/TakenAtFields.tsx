@@ -27,7 +27,7 @@ export function TakenAtFields({ input }: { input: TakenAtInput }): ReactNode {
           onChange={(localTime) => changeWallTime({ localTime })}
         />
       </WrappingRow>
-      <FieldError message={hasError ? translateText('doses.correction.futureTime') : null} />
+      <FieldError message={hasError ? translateText('common.futureTime') : null} />
       {foreignTimeZone !== null && (
         <AppText variant="caption" color="textSecondary">
           {translateText('doses.correction.timeZoneHint', { city: formatTimeZoneName(foreignTimeZone) })}

@@ -7,6 +7,7 @@ import { canRingAlarms } from '@/lib/core/domain/reminders/reminderStatus';
 import { SECOND_MS } from '@/lib/core/domain/time/durations';
 import { scheduleTestAlarm, TEST_ALARM_DELAY_SECONDS } from '@/lib/core/usecases/reminders/reminderCheck';
 import { showMessage } from '@/lib/hooks/prompts';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
@@ -40,6 +41,8 @@ export function TestAlarmButton(): ReactNode {
       canRingAlarms(reminderStatus) ? 'reminders.testAlarm.hint' : 'reminders.testAlarm.fallbackHint',
     );
   }
+
+  useAnnouncement(isScheduled ? getHint() : null);
 
   return (
     <View style={styles.container}>

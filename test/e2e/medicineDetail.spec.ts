@@ -51,7 +51,7 @@ test('history scrolls to the first dose, which can be corrected', async ({ app }
   await firstDose.dblclick();
   await app.getField('Day taken').fill('2026-06-11');
   await app.pressButton('Save');
-  await expect(app.getText(/^That time is still ahead/)).toBeVisible();
+  await expect(app.getText(/^This time is in the future/)).toBeVisible();
   await app.getField('Day taken').fill('2026-05-11');
   await app.getField('Time taken').fill('22:15');
   await app.pressButton('Save');

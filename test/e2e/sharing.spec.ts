@@ -106,9 +106,9 @@ test('a backup picked for Follow and a package picked for Restore are named as w
 }) => {
   await app.launch({ fixture: 'subscribed' }, '/sharing/follow');
   await pickFile(app, 'Choose file', readFixture('backup'));
-  await expect(app.getText(/^This is a backup, not a share package/)).toBeVisible();
+  await expect(app.getText(/^This is a backup, not an update/)).toBeVisible();
 
   await app.openLink('/settings/restore');
   await pickFile(app, 'Choose file', readFixture('package'));
-  await expect(app.getText(/^This is a share package, not a backup/)).toBeVisible();
+  await expect(app.getText(/^This is someone’s update, not a backup/)).toBeVisible();
 });

@@ -17,14 +17,6 @@ async function expectMessage(app: PreviewApp, title: string) {
   await app.pressButton('OK');
 }
 
-/** The router handles `popstate` as it handles a start: it replaces its whole state with that of the URL. */
-function openLinkWithoutRestart(app: PreviewApp, path: string) {
-  return app.page.evaluate((url) => {
-    history.replaceState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-}
-
 async function exportCsvFiles(app: PreviewApp) {
   const fileContents: string[] = [];
   for (const buttonName of ['Export doses', 'Export readings']) {
@@ -155,7 +147,7 @@ test('without a subscription, every URL except export and the legal pages opens 
   }
 
   for (const path of [...listRoutePaths(), '/unknown-page']) {
-    await openLinkWithoutRestart(app, path);
+    await app.openLinkWithoutRestart(path);
     await expectPaywall(path);
   }
   // A start costs seconds and applies the same list of routes, so it gets one URL of each kind.

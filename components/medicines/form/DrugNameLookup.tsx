@@ -11,6 +11,7 @@ import {
   MIN_SEARCH_LENGTH,
   searchDrugNames,
 } from '@/lib/core/usecases/drugNames/searchDrugNames';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -27,6 +28,9 @@ export function DrugNameLookup({ typedName, onSelect }: DrugNameLookupProps): Re
   if (search && search.text !== typedName) setSearch(null);
   const result = search?.result;
   const failure = result && 'failure' in result ? result.failure : null;
+  const failureText =
+    failure && translateText(`drugNames.failure.${failure}`, { minLength: MIN_SEARCH_LENGTH });
+  useAnnouncement(failureText);
 
   async function lookUpName(): Promise<void> {
     const outcome = await runSearch(typedName);
@@ -53,9 +57,7 @@ export function DrugNameLookup({ typedName, onSelect }: DrugNameLookupProps): Re
         color={failure ? 'warning' : 'textSecondary'}
         style={styles.status}
       >
-        {failure
-          ? translateText(`drugNames.failure.${failure}`, { minLength: MIN_SEARCH_LENGTH })
-          : translateText('drugNames.hint')}
+        {failureText ?? translateText('drugNames.hint')}
       </AppText>
       {result && 'matches' in result && (
         <Dialog title={translateText('drugNames.matches')} onDismiss={() => setSearch(null)}>

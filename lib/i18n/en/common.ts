@@ -17,6 +17,7 @@ export const common = {
   minuteCount_one: '{{count}} minute',
   minuteCount_other: '{{count}} minutes',
   textTooLong: 'Use at most {{maxLength, number}} characters. This has {{length, number}}.',
+  futureTime: 'This time is in the future. Choose now or earlier.',
   dateAndTime: { standalone: '{{date}}, {{time}}', inline: '{{date}} at {{time}}' },
   relativeDate: {
     standalone: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },

@@ -19,7 +19,6 @@ export const doses = {
     date: 'Day taken',
     time: 'Time taken',
     timeZoneHint: 'These times are in {{city}} time.',
-    futureTime: 'That time is still ahead. Choose a time that has passed.',
     remove: 'Remove this dose',
     removeTitle: 'Remove this dose?',
     removeMessage: 'It will no longer appear in your history.',

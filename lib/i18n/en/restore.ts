@@ -51,7 +51,7 @@ export const restore = {
   failed: { title: 'Could not restore this file', message: 'Nothing has changed. Please try again.' },
   errors: {
     unknownFormat: 'This is not a Dosewren backup. Look for a file whose name starts with “Dosewren-backup”.',
-    wrongKind: 'This is a share package, not a backup. Open it in Sharing, with “Follow someone”.',
+    wrongKind: 'This is someone’s update, not a backup. Open it in Sharing, with “Follow someone”.',
     newerVersion: 'This backup was made by a newer version. Update Dosewren, then try again.',
     tooLarge: 'This file is over 200 MB, too large to be a Dosewren backup.',
     wrongPasscode:

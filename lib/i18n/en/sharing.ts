@@ -4,7 +4,7 @@ export const sharing = {
   profiles: {
     title: 'People you share with',
     message:
-      'Choose what a partner, relative or caregiver may see. Nothing leaves this phone until you send an update.',
+      'Choose what a partner, relative or carer may see. Nothing leaves this phone until you send an update.',
     add: 'Share with someone',
   },
   people: {
@@ -27,7 +27,7 @@ export const sharing = {
     noMedicines: 'You haven’t added any medicines.',
     noVitals: 'You have no vitals turned on.',
     privacy:
-      'Notes, instructions and photos are never shared. Medicines and vitals that you add later start switched off.',
+      'Notes, instructions and photos are never shared. Medicines and vitals that you add later start turned off.',
   },
   profile: {
     noUpdate: 'No update sent yet',
@@ -35,7 +35,7 @@ export const sharing = {
     contents: 'What they see',
     summary: 'The last {{count}} days, under the name “{{name}}”.',
     emptyTitle: 'Nothing is chosen to share',
-    emptyMessage: 'Switch on at least one medicine or vital before you send an update.',
+    emptyMessage: 'Turn on at least one medicine or vital before you send an update.',
     choose: 'Choose what to share',
     send: 'Send update',
     sendFailed: 'Could not send this update',
@@ -68,14 +68,13 @@ export const sharing = {
     failedMessage: 'Nothing has changed. Please try again.',
     errors: {
       unknownFormat:
-        'This is not a Dosewren share package. Look for a file whose name starts with “Dosewren-update”.',
+        'This is not a Dosewren update. Look for a file whose name starts with “Dosewren-update”.',
       wrongKind:
-        'This is a backup, not a share package. Ask them to use “Send update” in Sharing. Your own backup opens in Settings, under Backup and export.',
-      newerVersion: 'This package was made by a newer version. Update Dosewren, then try again.',
-      tooLarge:
-        'This file is too large. A share package holds up to 20 MB, and up to 20,000 doses and readings.',
+        'This is a backup, not an update. Ask them to use “Send update” in Sharing. Your own backup opens in Settings, under Backup and export.',
+      newerVersion: 'This update was made by a newer version. Update Dosewren, then try again.',
+      tooLarge: 'This file is too large. An update holds up to 20 MB, and up to 20,000 doses and readings.',
       wrongPasscode: 'Could not open package. Check the passcode and try again.',
-      damaged: 'This package is damaged or incomplete. Nothing has changed. Ask them to send a new update.',
+      damaged: 'This update is damaged or incomplete. Nothing has changed. Ask them to send a new update.',
     },
   },
   conflict: {

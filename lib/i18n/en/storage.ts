@@ -9,7 +9,7 @@ export const storage = {
     title: 'Delete all data?',
     message:
       'This deletes every medicine, dose, reading and photo on this phone, your sharing choices and the people you follow, and stops all reminders. It doesn’t cancel your subscription or delete files that you saved elsewhere.',
-    finalTitle: 'This can’t be undone',
+    finalTitle: 'This cannot be undone',
     finalMessage: 'Only a backup could bring your records back.',
     keep: 'Keep my data',
     confirm: 'Delete everything',

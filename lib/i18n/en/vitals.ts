@@ -102,7 +102,6 @@ export const vitals = {
     belowMin: 'Enter {{min}} or more.',
     aboveMax: 'Enter {{max}} or less.',
     diastolicOrder: 'Diastolic must be below systolic.',
-    futureTime: 'This time is in the future. Choose now or earlier.',
     nameRequired: 'Enter a name.',
     duplicateName: 'There is already a vital with this name.',
     rangeOrder: '“To” cannot be less than “From”.',

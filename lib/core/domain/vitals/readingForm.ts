@@ -78,7 +78,7 @@ export function createReadingSchema(
       .transform((wallTime) => resolveEditedInstant(wallTime, draft.takenAt, draft.timeZone))
       .refine(
         (takenAt) => takenAt === draft.takenAt || takenAt <= getTime(),
-        translateText('vitals.errors.futureTime'),
+        translateText('common.futureTime'),
       ),
     note: createOptionalTextSchema(MAX_READING_NOTE_LENGTH, translateText, { isMultiline: true }),
   });
