@@ -24,6 +24,8 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 /** Any Sunday: adding an ISO weekday number to it gives a date with that weekday. */
 const REFERENCE_SUNDAY = '2023-12-31';
+const GREGORIAN_UTC_OPTIONS = { calendar: 'gregory', timeZone: 'UTC' };
+const FALLBACK_LANGUAGE_TAG = 'en-GB';
 
 /** Formats dates, times and numbers as the phone's locale writes them. */
 export interface DisplayFormatter {
@@ -42,10 +44,22 @@ export interface DisplayFormatter {
   formatNumber: (value: number, decimalCount: number) => string;
 }
 
+/**
+ * Hermes does not apply `calendar: 'gregory'`, because it passes that name to system APIs that expect
+ * `gregorian`. A Persian or Thai locale would then label Gregorian months and years with its own.
+ */
+function selectGregorianLanguageTag(languageTag: string): string {
+  const date = new Date(REFERENCE_SUNDAY);
+  const yearFormat = new Intl.DateTimeFormat(languageTag, { ...GREGORIAN_UTC_OPTIONS, year: 'numeric' });
+  const expectedYearText = date.getUTCFullYear().toLocaleString(languageTag, { useGrouping: false });
+  return yearFormat.format(date).includes(expectedYearText) ? languageTag : FALLBACK_LANGUAGE_TAG;
+}
+
 export function createDisplayFormatter(
   locale: LocaleSettings,
   translateText: TranslateText,
 ): DisplayFormatter {
+  const languageTag = selectGregorianLanguageTag(locale.languageTag);
   // Both caches avoid repeated `Intl` calls, which are native calls on Hermes.
   const formatByStyle = new Map<string, Intl.DateTimeFormat>();
   const textByKey = new Map<string, string>();
@@ -55,7 +69,7 @@ export function createDisplayFormatter(
     if (text === undefined) {
       const dateTimeFormat =
         formatByStyle.get(styleName) ??
-        new Intl.DateTimeFormat(locale.languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+        new Intl.DateTimeFormat(languageTag, { ...options, ...GREGORIAN_UTC_OPTIONS });
       formatByStyle.set(styleName, dateTimeFormat);
       text = dateTimeFormat.format(Date.parse(isoText));
       textByKey.set(styleName + isoText, text);

@@ -30,3 +30,26 @@ test('formatWeekday uses ISO weekday numbers', () => {
 test('formatNumber uses the decimal separator and no grouping', () => {
   expect(createFormatter('de-DE').formatNumber(1234.56, 1)).toBe('1234,6');
 });
+
+describe('on an engine that ignores the calendar option', () => {
+  const { DateTimeFormat } = Intl;
+  beforeEach(() => {
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (languageTag, { calendar, ...options }) => new DateTimeFormat(languageTag, options),
+      );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ['fa-IR', 'June 2026'],
+    ['th-TH', 'June 2026'],
+    ['de-DE', 'Juni 2026'],
+    ['ja-JP', '2026年6月'],
+    ['ar-EG', 'يونيو ٢٠٢٦'],
+  ])('formatDate returns the Gregorian month for %s', (languageTag, expectedText) => {
+    const { formatDate } = createFormatter('en-GB', { languageTag });
+    expect(formatDate('2026-06-01', 'monthWithYear')).toBe(expectedText);
+  });
+});
