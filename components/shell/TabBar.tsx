@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,9 @@ const TABS = [
   { routeName: 'vitals', labelKey: 'navigation.vitals', icon: 'pulse' },
   { routeName: 'more', labelKey: 'navigation.more', icon: 'ellipsis-horizontal-circle' },
 ] as const;
+
+/** React Native maps `tab` to no iOS trait, so VoiceOver would read the tabs as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
@@ -34,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <PressableSurface
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={translateText(labelKey)}
               onPress={() => navigation.navigate(routeName)}

@@ -22,8 +22,11 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const colors = useColors();
   const definition = TEXT_VARIANTS[variant];
+  const liveRegion = textProps['aria-live'];
   return (
     <Text
+      // Unlike `View`, React Native's `Text` does not map `aria-live` to its native prop.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={definition.maxScale}
       style={[
         textVariantStyles[variant],
@@ -40,7 +43,7 @@ function createVariantStyle(variant: TextVariant, extraStyle?: TextStyle): TextS
   return { fontSize, lineHeight, ...extraStyle };
 }
 
-export const textVariantStyles = StyleSheet.create({
+const textVariantStyles = StyleSheet.create({
   figure: createVariantStyle('figure', { letterSpacing: -2, fontVariant: ['tabular-nums'] }),
   title: createVariantStyle('title', { letterSpacing: -0.6 }),
   heading: createVariantStyle('heading', { letterSpacing: -0.2 }),

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -12,8 +13,10 @@ import { SPACING } from '@/lib/theme/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 
-import { textVariantStyles } from './AppText';
 import { FieldContainer, type FieldProps, useInputStyle } from './FieldContainer';
+
+/** Android paints the selection behind the text in exactly the given color; iOS lightens it. */
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '4D' : 'FF';
 
 export interface TextInputFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Shown beside the input, such as a unit or a button. */
@@ -44,10 +47,13 @@ export function TextInputField({
           autoComplete="off"
           maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.action}
+          cursorColor={colors.action}
+          selectionColor={colors.action + SELECTION_ALPHA_HEX}
+          selectionHandleColor={colors.action}
+          // iOS scrolls a multiline input above the keyboard only if the input does not scroll itself.
+          scrollEnabled={false}
           style={[
             inputStyle,
-            textVariantStyles.body,
             styles.input,
             inputProps.multiline && styles.multilineInput,
             { color: colors.textPrimary },
@@ -62,6 +68,7 @@ export function TextInputField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  input: { flex: 1, width: 0, fontFamily: FONT_FAMILIES.regular },
+  // It has no `lineHeight`, with which iOS draws an input's text below its center.
+  input: { flex: 1, width: 0, fontFamily: FONT_FAMILIES.regular, fontSize: TEXT_VARIANTS.body.fontSize },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
 });
