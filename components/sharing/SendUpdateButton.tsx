@@ -5,7 +5,6 @@ import { ContainerError } from '@/lib/core/crypto/containerError';
 import type { ShareProfileDetail } from '@/lib/core/usecases/sharing/readShareProfile';
 import { sendUpdate } from '@/lib/core/usecases/sharing/sendUpdate';
 import { showWriteFailure } from '@/lib/hooks/showWriteFailure';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 
@@ -17,8 +16,6 @@ export function SendUpdateButton({ profile }: { profile: ShareProfileDetail }): 
   const [passcodeRequest, setPasscodeRequest] = useState<{ resolve: (isConfirmed: boolean) => void }>();
 
   async function requestPasscodeConfirmation(): Promise<boolean> {
-    // The dialog's confirmation appears where this button is, and a double tap would hide the passcode unread.
-    blockTaps();
     const isConfirmed = await new Promise<boolean>((resolve) => setPasscodeRequest({ resolve }));
     setPasscodeRequest(undefined);
     return isConfirmed;

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import type { ShareProfileDetail } from '@/lib/core/usecases/sharing/readShareProfile';
 import { removeShareProfile, renewPasscode } from '@/lib/core/usecases/sharing/shareProfiles';
 import { requestConfirmation } from '@/lib/hooks/prompts';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -25,9 +24,7 @@ export function ShareProfileActions({ profile }: { profile: ShareProfileDetail }
       message: translateText('sharing.passcode.renewMessage'),
       confirmLabel: translateText('sharing.passcode.renewConfirm'),
     });
-    if (!isConfirmed) return;
-    blockTaps();
-    setIsPasscodeVisible((await runRenewPasscode(profileId)).isSuccess);
+    if (isConfirmed) setIsPasscodeVisible((await runRenewPasscode(profileId)).isSuccess);
   }
 
   async function confirmDeletion(): Promise<void> {

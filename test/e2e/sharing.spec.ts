@@ -77,7 +77,15 @@ test('an older package and a second sender with one name each ask first, and bot
   await app.pressButton('Renew passcode');
   await app.pressButton('Renew');
   const renewedPasscode = await getPasscodeText(app).innerText();
-  await app.pressButton('I’ve written it down');
+  await app.pressButton('Close');
+  // Cancel is above Send update, which a second tap would press, opening the unconfirmed passcode.
+  await app.pressButton('Stop sharing');
+  await app.getButton('Cancel').dblclick({ delay: 30 });
+  await expect(app.screen.getByRole('dialog')).toHaveCount(0);
+  await app.pressButton('Send update');
+  await expect(getPasscodeText(app)).toHaveText(renewedPasscode);
+  await receiveSharedFile(app, 'I’ve written it down');
+  await expect(app.getText('Last update made today at 13:00')).toBeVisible();
   const newerFile = await receiveSharedFile(app, 'Send update');
   await app.pressButton('Stop sharing');
   await app.pressButton('Delete');
