@@ -45,7 +45,7 @@ export function ListRow({
   const colors = useColors();
   // In a narrow layout the text takes the width, so that a medicine's name is not broken within a word.
   const isNarrow = useIsNarrowLayout();
-  const hasChevron = onPress && trailing === undefined && !control && !(isNarrow && leading);
+  const hasChevron = onPress && trailing === undefined && !control && (!isNarrow || leading === undefined);
   const content = (
     <>
       {leading}

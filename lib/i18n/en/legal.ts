@@ -57,7 +57,7 @@ export const legal = {
       },
       {
         heading: 'Files you send',
-        body: 'Reports, exports, backups and caregiver updates are made on your phone and leave it only when you send them. Reports and exports are not encrypted. Backups and caregiver updates are, but someone who gets such a file could work out a 6-digit passcode, so keep it private. A file that you have sent cannot be taken back.',
+        body: 'Reports, exports, backups and shared updates are made on your phone and leave it only when you send them. Reports and exports are not encrypted. Backups and caregiver updates are, but someone who gets such a file could work out a 6-digit passcode, so keep it private. A file that you have sent cannot be taken back.',
       },
       {
         heading: 'What others can see',

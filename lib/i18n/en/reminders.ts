@@ -47,7 +47,7 @@ export const reminders = {
   },
   check: {
     title: 'Reminder check',
-    summary: 'Make sure your reminders will reach you',
+    summary: 'Make sure reminders reach you',
     open: 'Open Reminder check',
     problemCount_one: 'One thing needs your attention',
     problemCount_other: '{{count}} things need your attention',

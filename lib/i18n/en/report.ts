@@ -1,6 +1,6 @@
 export const report = {
   title: 'Reports',
-  summary: 'A PDF for your doctor or your own records',
+  summary: 'A PDF for you or your doctor',
   name: 'Name on the report (optional)',
   privacy: 'The report is made on this phone. Nothing is uploaded.',
   create: 'Create PDF',

@@ -1,6 +1,6 @@
 export const sharing = {
   title: 'Sharing',
-  summary: 'Send updates to someone, or follow theirs',
+  summary: 'Send updates or follow someone',
   profiles: {
     title: 'People you share with',
     message:
