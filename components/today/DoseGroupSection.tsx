@@ -99,7 +99,6 @@ const styles = StyleSheet.create({
   collapsedHeader: { paddingBottom: SPACING.md, borderBottomWidth: 1 },
   title: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: '52%',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
   },
   identity: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: '73%',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     rowGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '62%', gap: 2 },
+  text: { flexGrow: 1, flexBasis: '62%', gap: 2 },
   fullWidth: { flexBasis: '100%' },
 });

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginTop: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  text: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -28,7 +28,7 @@ export function ScreenHeader({ title, isRoot, headerAction }: ScreenHeaderProps)
           style={styles.backButton}
         />
       )}
-      <View style={styles.title}>
+      <View style={isRoot ? styles.rootTitle : styles.title}>
         {title && !isLongTitle(title) ? (
           <AppText role="heading" variant={isRoot ? 'title' : 'heading'}>
             {title}
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   },
   rootHeader: { flexWrap: 'wrap', alignContent: 'center' },
   backButton: { marginLeft: -SPACING.md },
-  title: { flexGrow: 1, flexShrink: 1, paddingRight: SPACING.sm },
+  title: { flex: 1, paddingRight: SPACING.sm },
+  rootTitle: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.sm },
 });

@@ -31,5 +31,5 @@ export function Section({ title, action, gap = 0, children }: SectionProps): Rea
 const styles = StyleSheet.create({
   section: { paddingTop: SPACING.xs },
   headingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  heading: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexGrow: 1, maxWidth: '100%' },
 });
