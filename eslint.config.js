@@ -61,6 +61,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.strict],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-import-type-side-effects': 'error',
@@ -74,7 +75,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
