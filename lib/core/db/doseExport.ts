@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { AsNeededDose } from '@/lib/core/domain/doses/asNeededDose';
+import type { NamedAsNeededDose } from '@/lib/core/domain/doses/asNeededDose';
 import type { Month } from '@/lib/core/domain/time/month';
 
 import type { Database } from './database';
@@ -16,7 +16,7 @@ export function selectDoseMonths(database: Database): Month[] {
     .map(({ month }) => month);
 }
 
-export function selectAllAsNeededDoses(database: Database): { dose: AsNeededDose; medicineName: string }[] {
+export function selectAllAsNeededDoses(database: Database): NamedAsNeededDose[] {
   return database
     .select({ dose: asNeededDoses, medicineName: medicines.name })
     .from(asNeededDoses)

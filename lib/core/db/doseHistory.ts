@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, lte, min, notInArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, lte, min, type SQL } from 'drizzle-orm';
 
 import type { AsNeededDose } from '@/lib/core/domain/doses/asNeededDose';
 import type { Dose } from '@/lib/core/domain/doses/dose';
@@ -6,17 +6,18 @@ import { DAY_MS } from '@/lib/core/domain/time/durations';
 import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 
 import type { Database } from './database';
+import { isUnlogged } from './doses';
 import { asNeededDoses } from './schema/asNeededDoses';
 import { doses } from './schema/doses';
 
 /** `startAt <= instant < endAt`. A null bound is open. */
-export interface InstantRange {
+export interface OpenInstantRange {
   startAt: number | null;
   endAt: number | null;
 }
 
 /** `localDate` is within a day of the UTC date of `scheduledAt`, which lets `doses_identity` bound the scan. */
-function isScheduledIn(medicineId: string, { startAt, endAt }: InstantRange): SQL | undefined {
+function isScheduledIn(medicineId: string, { startAt, endAt }: OpenInstantRange): SQL | undefined {
   const { localDate, scheduledAt } = doses;
   return and(
     eq(doses.medicineId, medicineId),
@@ -29,7 +30,7 @@ function isScheduledIn(medicineId: string, { startAt, endAt }: InstantRange): SQ
   );
 }
 
-function isTakenAsNeededIn(medicineId: string, { startAt, endAt }: InstantRange): SQL | undefined {
+function isTakenAsNeededIn(medicineId: string, { startAt, endAt }: OpenInstantRange): SQL | undefined {
   return and(
     eq(asNeededDoses.medicineId, medicineId),
     startAt === null ? undefined : gte(asNeededDoses.takenAt, startAt),
@@ -37,14 +38,14 @@ function isTakenAsNeededIn(medicineId: string, { startAt, endAt }: InstantRange)
   );
 }
 
-export function selectDosesIn(database: Database, medicineId: string, range: InstantRange): Dose[] {
+export function selectDosesIn(database: Database, medicineId: string, range: OpenInstantRange): Dose[] {
   return database.select().from(doses).where(isScheduledIn(medicineId, range)).all();
 }
 
 export function selectAsNeededDosesIn(
   database: Database,
   medicineId: string,
-  range: InstantRange,
+  range: OpenInstantRange,
 ): AsNeededDose[] {
   return database.select().from(asNeededDoses).where(isTakenAsNeededIn(medicineId, range)).all();
 }
@@ -78,10 +79,7 @@ export function selectDoseInstantsBefore(
 }
 
 export function selectNextDoseAt(database: Database, medicineId: string, now: number): number | null {
-  const isUpcoming = and(
-    isScheduledIn(medicineId, { startAt: now + 1, endAt: null }),
-    notInArray(doses.state, ['taken', 'skipped']),
-  );
+  const isUpcoming = and(isScheduledIn(medicineId, { startAt: now + 1, endAt: null }), isUnlogged);
   return (
     database
       .select({ instant: min(doses.scheduledAt) })

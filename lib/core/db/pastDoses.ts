@@ -1,4 +1,4 @@
-import { and, between, eq, gte, inArray, lt, lte, or } from 'drizzle-orm';
+import { and, between, eq, gte, lt, lte, not, or } from 'drizzle-orm';
 
 import type { PastDose } from '@/lib/core/domain/medicines/dosage';
 import { toInstantRange } from '@/lib/core/domain/time/instantRange';
@@ -6,6 +6,7 @@ import type { DateRange } from '@/lib/core/domain/time/localDate';
 import { type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
 
 import type { Database } from './database';
+import { isUnlogged } from './doses';
 import { asNeededDoses } from './schema/asNeededDoses';
 import { doses } from './schema/doses';
 
@@ -17,10 +18,7 @@ export function selectPastScheduledDoses(
   now: number,
 ): PastDose[] {
   const { strength, amount, localDate, localTime, state } = doses;
-  const isPast = or(
-    inArray(state, ['taken', 'skipped']),
-    and(lte(doses.scheduledAt, now), eq(doses.predatesMedicine, false)),
-  );
+  const isPast = or(not(isUnlogged), and(lte(doses.scheduledAt, now), eq(doses.predatesMedicine, false)));
   // Rows are read as arrays: Drizzle's mapping to objects dominates the cost of a 90-day report.
   const rows = database
     .select({ strength, amount, localDate, localTime, state })

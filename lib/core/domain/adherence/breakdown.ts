@@ -14,28 +14,28 @@ export interface ScheduledTimeCounts extends DoseCounts {
   missedDates: LocalDate[];
 }
 
-export interface DoseGroup<Key> extends DoseCounts {
+export interface BreakdownGroup<Key> extends DoseCounts {
   key: Key;
   /** The number of dates on which a dose of this group was missed. */
   missedDayCount: number;
 }
 
 /** Its `key` is the medicine's id. */
-export interface MedicineDoseGroup extends DoseGroup<string> {
+export interface MedicineBreakdownGroup extends BreakdownGroup<string> {
   label: string;
 }
 
 export interface Breakdown {
-  byMedicine: MedicineDoseGroup[];
-  byTime: DoseGroup<LocalTime>[];
-  byWeekday: DoseGroup<Weekday>[];
+  byMedicine: MedicineBreakdownGroup[];
+  byTime: BreakdownGroup<LocalTime>[];
+  byWeekday: BreakdownGroup<Weekday>[];
 }
 
 function buildGroups<Row extends DoseCounts, Key>(
   rows: readonly Row[],
   getKey: (row: Row) => Key,
   listMissedDates: (row: Row) => LocalDate[],
-): DoseGroup<Key>[] {
+): BreakdownGroup<Key>[] {
   const countedRows = rows.filter((row) => getCountedDoseCount(row) > 0);
   return [...groupBy(countedRows, getKey)].map(([key, groupRows]) => ({
     key,

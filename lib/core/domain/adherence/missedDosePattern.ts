@@ -2,12 +2,12 @@ import type { Weekday } from '@/lib/core/domain/time/localDate';
 import type { LocalTime } from '@/lib/core/domain/time/localTime';
 
 import { type DoseCounts, getCountedDoseCount, sumDoseCounts } from './adherence';
-import type { Breakdown, DoseGroup, MedicineDoseGroup } from './breakdown';
+import type { Breakdown, BreakdownGroup, MedicineBreakdownGroup } from './breakdown';
 
 export type MissedDosePattern =
-  | { kind: 'time'; group: DoseGroup<LocalTime> }
-  | { kind: 'medicine'; group: MedicineDoseGroup }
-  | { kind: 'weekday'; group: DoseGroup<Weekday> };
+  | { kind: 'time'; group: BreakdownGroup<LocalTime> }
+  | { kind: 'medicine'; group: MedicineBreakdownGroup }
+  | { kind: 'weekday'; group: BreakdownGroup<Weekday> };
 
 /** Several doses missed on one day are one event, so the threshold counts days. */
 const MIN_MISSED_DAY_COUNT = 4;
@@ -18,7 +18,7 @@ function getMissRate(counts: DoseCounts): number {
   return counts.missedCount / getCountedDoseCount(counts);
 }
 
-function isPattern(group: DoseGroup<unknown>, total: DoseCounts): boolean {
+function isPattern(group: BreakdownGroup<unknown>, total: DoseCounts): boolean {
   const otherMissedCount = total.missedCount - group.missedCount;
   const otherDoseCount = getCountedDoseCount(total) - getCountedDoseCount(group);
   return (

@@ -3,7 +3,7 @@
  * therefore be read again on its own, and no write makes a dose appear twice or not at all.
  */
 import {
-  type InstantRange,
+  type OpenInstantRange,
   selectAsNeededDosesIn,
   selectDoseInstantsBefore,
   selectDosesIn,
@@ -18,7 +18,7 @@ import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 export const HISTORY_PAGE_SIZE = 8;
 
-export type HistoryPage = InstantRange;
+export type HistoryPage = OpenInstantRange;
 
 type HistoryRecord = ({ kind: 'scheduled' } & DoseRecord) | { kind: 'asNeeded'; dose: AsNeededDose };
 
