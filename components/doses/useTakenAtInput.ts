@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { resolveEditedInstant } from '@/lib/core/domain/time/resolveEditedInstant';
-import { getUtcOffset, type TimeZone, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
+import { hasSameUtcOffset, type TimeZone, toWallTime, type WallTime } from '@/lib/core/domain/time/wallTime';
 import { useServices } from '@/lib/hooks/useAppContext';
 
 export interface TakenAtInput {
@@ -19,8 +19,7 @@ export function useTakenAtInput(defaultInstant: number, timeZone: TimeZone): Tak
   const [initialInstant] = useState(() => Math.min(defaultInstant, clock.getTime()));
   const [wallTime, setWallTime] = useState(() => toWallTime(initialInstant, timeZone));
   const [hasError, setHasError] = useState(false);
-  const isPhoneOffset =
-    getUtcOffset(initialInstant, timeZone) === getUtcOffset(initialInstant, clock.getTimeZone());
+  const isPhoneOffset = hasSameUtcOffset(initialInstant, timeZone, clock.getTimeZone());
 
   return {
     wallTime,

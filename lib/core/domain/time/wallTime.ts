@@ -73,6 +73,14 @@ export function getUtcOffset(instant: number, timeZone: TimeZone): number {
     : dayStartOffset;
 }
 
+export function hasSameUtcOffset(
+  instant: number,
+  firstTimeZone: TimeZone,
+  secondTimeZone: TimeZone,
+): boolean {
+  return getUtcOffset(instant, firstTimeZone) === getUtcOffset(instant, secondTimeZone);
+}
+
 export function toWallTime(instant: number, timeZone: TimeZone): WallTime {
   const isoText = new Date(instant + getUtcOffset(instant, timeZone)).toISOString();
   return { localDate: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };

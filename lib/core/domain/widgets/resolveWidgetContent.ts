@@ -1,7 +1,7 @@
 /** Android and the preview run this file. modules/dose-alarms/ios/Core/WidgetContent.swift is its port. */
 import type { QueuedDoseAction } from '@/lib/core/domain/doses/doseAction';
 import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
-import { getUtcOffset, type TimeZone } from '@/lib/core/domain/time/wallTime';
+import { hasSameUtcOffset, type TimeZone } from '@/lib/core/domain/time/wallTime';
 
 import {
   COUNT_PLACEHOLDER,
@@ -79,7 +79,7 @@ export function resolveWidgetContent(
   timeZone: TimeZone,
 ): WidgetContent | null {
   const entry = snapshot.entries.filter(({ startAt }) => startAt <= now).at(-1);
-  if (!entry || getUtcOffset(now, timeZone) !== getUtcOffset(now, snapshot.timeZone)) return null;
+  if (!entry || !hasSameUtcOffset(now, timeZone, snapshot.timeZone)) return null;
 
   const storedRows = entry.rowIndexes.flatMap((rowIndex) => snapshot.rows[rowIndex] ?? []);
   const queuedTakeCount = storedRows

@@ -1,6 +1,7 @@
 import { selectSettings } from '@/lib/core/db/settings';
 import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { getPhoneDate } from '@/lib/core/usecases/phoneTime';
 
 export function describeLastBackup({
   database,
@@ -10,7 +11,7 @@ export function describeLastBackup({
 }: UseCaseContext): string {
   const { lastBackupAt } = selectSettings(database);
   if (lastBackupAt === null) return translateText('backup.overview.never');
-  const today = toLocalDate(clock.getTime(), clock.getTimeZone());
+  const today = getPhoneDate(clock);
   const date = formatter.formatRelativeDate(toLocalDate(lastBackupAt, clock.getTimeZone()), today, 'inline');
   return translateText('backup.overview.lastBackup', { date });
 }

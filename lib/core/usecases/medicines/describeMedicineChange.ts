@@ -1,10 +1,9 @@
 import { describeOutcome } from '@/lib/core/domain/schedules/describeOutcome';
 import type { IntervalConflict } from '@/lib/core/domain/schedules/intervalConflicts';
 import { createScheduleSchema, type ScheduleFormValues } from '@/lib/core/domain/schedules/scheduleForm';
-import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import { formatTimeZoneName } from '@/lib/core/domain/time/timeZoneName';
-import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { formatPhoneInstant } from '@/lib/core/usecases/phoneTime';
 import { readTravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
 
 import type { MedicineEditor } from './readMedicineEditor';
@@ -12,9 +11,7 @@ import { previewMedicineSave } from './saveMedicine';
 
 /** Returns the phone's time, such as "today at 14:00", followed during travel by "(20:00 Berlin time)". */
 export function describeDoseInstant(context: UseCaseContext, instant: number): string {
-  const { clock } = context.services;
-  const today = toLocalDate(clock.getTime(), clock.getTimeZone());
-  const phoneTime = formatRelativeInstant(instant, clock.getTimeZone(), today, context, 'inline');
+  const phoneTime = formatPhoneInstant(context, instant);
   const travelStatus = readTravelStatus(context);
   if (!travelStatus) return phoneTime;
   return context.translateText('medicines.travel.instant', {

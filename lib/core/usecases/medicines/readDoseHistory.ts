@@ -13,7 +13,7 @@ import { isExpired } from '@/lib/core/domain/doses/dose';
 import { createDoseRecord, type DoseRecord } from '@/lib/core/domain/doses/doseRecord';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import { formatTimeZoneName } from '@/lib/core/domain/time/timeZoneName';
-import { getUtcOffset, toLocalDate } from '@/lib/core/domain/time/wallTime';
+import { hasSameUtcOffset, toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 export const HISTORY_PAGE_SIZE = 8;
@@ -53,7 +53,7 @@ function createEntry(record: HistoryRecord, now: number, context: UseCaseContext
   const { strength, amount, timeZone } = record.dose;
   const instant = getInstant(record);
   const timeZoneText =
-    getUtcOffset(instant, timeZone) !== getUtcOffset(instant, context.services.clock.getTimeZone()) &&
+    !hasSameUtcOffset(instant, timeZone, context.services.clock.getTimeZone()) &&
     context.translateText('medicines.travel.timeZone', { city: formatTimeZoneName(timeZone) });
   return {
     ...record,

@@ -1,7 +1,8 @@
 import type { LocaleSettings } from '@/lib/core/domain/text/localeSettings';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
-import { type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
+import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { getPhoneDate } from '@/lib/core/usecases/phoneTime';
 
 /** The phone settings on which displayed times depend. Memoized rows render again when one changes. */
 export interface DisplayContext {
@@ -11,6 +12,5 @@ export interface DisplayContext {
 }
 
 export function readDisplayContext({ services: { clock }, formatter }: UseCaseContext): DisplayContext {
-  const timeZone = clock.getTimeZone();
-  return { timeZone, today: toLocalDate(clock.getTime(), timeZone), locale: formatter.locale };
+  return { timeZone: clock.getTimeZone(), today: getPhoneDate(clock), locale: formatter.locale };
 }

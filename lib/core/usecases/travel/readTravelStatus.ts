@@ -1,5 +1,5 @@
 import { selectSettings } from '@/lib/core/db/settings';
-import { getUtcOffset, type TimeZone } from '@/lib/core/domain/time/wallTime';
+import { hasSameUtcOffset, type TimeZone } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 export interface TravelStatus {
@@ -14,6 +14,6 @@ export function readTravelStatus({ database, services: { clock } }: UseCaseConte
   const { scheduleTimeZone, declinedTimeZone } = selectSettings(database);
   const phoneTimeZone = clock.getTimeZone();
   const now = clock.getTime();
-  if (getUtcOffset(now, phoneTimeZone) === getUtcOffset(now, scheduleTimeZone)) return null;
+  if (hasSameUtcOffset(now, phoneTimeZone, scheduleTimeZone)) return null;
   return { scheduleTimeZone, phoneTimeZone, isSwitchDeclined: declinedTimeZone !== null };
 }

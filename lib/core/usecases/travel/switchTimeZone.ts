@@ -2,7 +2,7 @@ import { applyDoseChangeSet } from '@/lib/core/db/applyDoseChangeSet';
 import { selectActiveMedicines, updateGenerationState } from '@/lib/core/db/medicines';
 import { selectSettings, updateSettings } from '@/lib/core/db/settings';
 import { isRunning } from '@/lib/core/domain/schedules/recurrence';
-import { getUtcOffset } from '@/lib/core/domain/time/wallTime';
+import { hasSameUtcOffset } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { computeTimeZoneSwitch } from '@/lib/core/usecases/doses/computeTimeZoneSwitch';
 import { generateDoses } from '@/lib/core/usecases/doses/generateDoses';
@@ -39,10 +39,7 @@ export function reconcileTimeZone(context: UseCaseContext): void {
   const { now, today } = readScheduleTime(context);
   if (!selectActiveMedicines(database).some(({ schedule }) => isRunning(schedule, today))) {
     updateSettings(database, { scheduleTimeZone: phoneTimeZone, declinedTimeZone: null });
-  } else if (
-    declinedTimeZone !== null &&
-    getUtcOffset(now, declinedTimeZone) !== getUtcOffset(now, phoneTimeZone)
-  ) {
+  } else if (declinedTimeZone !== null && !hasSameUtcOffset(now, declinedTimeZone, phoneTimeZone)) {
     updateSettings(database, { declinedTimeZone: null });
   }
 }

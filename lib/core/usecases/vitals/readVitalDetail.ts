@@ -2,10 +2,11 @@ import { selectLatestReadings, selectReadingsBetween } from '@/lib/core/db/vital
 import { toInstantRange } from '@/lib/core/domain/time/instantRange';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 import { getPeriodRange, type PeriodDays } from '@/lib/core/domain/time/period';
-import { type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
+import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 import type { Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { getPhoneDate } from '@/lib/core/usecases/phoneTime';
 
 import { readVital } from './vitalTypes';
 
@@ -35,7 +36,7 @@ export function readVitalDetail(
   if (!vital) return null;
 
   const timeZone = services.clock.getTimeZone();
-  const dateRange = getPeriodRange(toLocalDate(services.clock.getTime(), timeZone), periodDays);
+  const dateRange = getPeriodRange(getPhoneDate(services.clock), periodDays);
   const { startAt, endAt } = toInstantRange(dateRange, timeZone);
   // No upper bound: a reading saved while the clock was ahead must stay listed, so that it can be corrected.
   const readings = selectReadingsBetween(database, typeId, startAt);

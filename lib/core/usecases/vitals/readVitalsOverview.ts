@@ -1,9 +1,9 @@
 import { selectLatestReadings } from '@/lib/core/db/vitalReadings';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
-import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { getPhoneDate } from '@/lib/core/usecases/phoneTime';
 
 import { readEnabledVitals } from './vitalTypes';
 
@@ -22,7 +22,7 @@ export function readVitalsOverview(context: UseCaseContext): VitalsOverview {
     recentReadings: selectLatestReadings(context.database, vital.id, SPARKLINE_READING_COUNT).reverse(),
   }));
   return {
-    today: toLocalDate(clock.getTime(), clock.getTimeZone()),
+    today: getPhoneDate(clock),
     rows: [
       ...rows.filter(({ recentReadings }) => recentReadings.length > 0),
       ...rows.filter(({ recentReadings }) => recentReadings.length === 0),
