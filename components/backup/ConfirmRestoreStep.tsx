@@ -5,7 +5,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TapGuardView } from '@/components/ui/TapGuardView';
 import type { Database } from '@/lib/core/db/database';
-import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { Backup } from '@/lib/core/usecases/backup/openBackup';
 import {
@@ -22,6 +21,7 @@ import { translateText } from '@/lib/i18n';
 import { showRestoreFailure } from './showRestoreFailure';
 import { StepHeading } from './StepHeading';
 import { useProgressOverlay } from './useProgressOverlay';
+import { createFormatter } from '@/lib/runtime/useCaseContext';
 
 export interface OpenedBackup {
   backup: Backup;
@@ -57,7 +57,7 @@ export function ConfirmRestoreStep({
   const restartRuntime = useRestartRuntime();
   const { overlay, runWithProgress } = useProgressOverlay(translateText('restore.preview.progress'));
   // The recovery screen has no runtime, and so no `useFormatter`.
-  const formatter = createDisplayFormatter(services.localeProvider.getLocaleSettings(), translateText);
+  const formatter = createFormatter(services);
   const { localDate, localTime } = toWallTime(backup.createdAt, services.clock.getTimeZone());
 
   async function restoreBackup(): Promise<void> {

@@ -12,7 +12,7 @@ import type { FollowedVital } from '@/lib/core/domain/sharing/followedVitals';
 import type { SharedDose } from '@/lib/core/domain/sharing/sharePackage';
 import { DISPLAY_TIME_ZONE, toDisplayInstant } from '@/lib/core/domain/sharing/timestamp';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
-import { appendUnit, formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
+import { formatReading } from '@/lib/core/domain/vitals/formatVital';
 import { useFormatter, useRuntime } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -29,7 +29,7 @@ export function FollowedVitalRow({
   value: { vital, latestReading },
 }: RowProps<FollowedVital>): ReactNode {
   const { context } = useRuntime();
-  const valueText = appendUnit(formatReadingValues(latestReading, vital.unit, context.formatter), vital.unit);
+  const valueText = formatReading(latestReading, vital.unit, context.formatter);
   const timeText = formatRelativeInstant(
     latestReading.takenAt,
     latestReading.timeZone,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
-import { appendUnit, formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
+import { formatReading } from '@/lib/core/domain/vitals/formatVital';
 import { isReadingOutsideTarget, type Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import { useFormatter } from '@/lib/hooks/useAppContext';
@@ -22,7 +22,7 @@ export function ReadingRow({ reading, vital, today, onPress }: ReadingRowProps):
   const formatter = useFormatter();
   return (
     <ListRow
-      title={appendUnit(formatReadingValues(reading, vital.unit, formatter), vital.unit)}
+      title={formatReading(reading, vital.unit, formatter)}
       subtitle={[
         formatRelativeInstant(reading.takenAt, reading.timeZone, today, { formatter, translateText }),
         reading.note,

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { createEventEmitter, type Unsubscribe } from '@/lib/core/domain/eventEmitter';
 import type { ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus';
+import { waitForAll } from '@/lib/core/domain/waitForAll';
 import type { UseCase, UseCaseContext } from '@/lib/core/usecases/context';
 import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
 import { publishReminders } from '@/lib/core/usecases/reminders/publishReminders';
@@ -71,9 +72,7 @@ export function createSynchronizer(context: UseCaseContext): Synchronizer {
   const refreshStatus = defineStep(async () => updateState({ reminderStatus: await reminders.getStatus() }));
 
   const publish = defineStep(async () => {
-    const publications = PUBLISHERS.map((runPublisher) => runPublisher(context));
-    await Promise.allSettled(publications);
-    await Promise.all(publications);
+    await waitForAll(PUBLISHERS.map((runPublisher) => runPublisher(context)));
     // Native code merges an action into its plan until now, so no earlier acknowledgement is safe.
     if (committedActionIds.length > 0) await doseActionQueue.acknowledgeActions(committedActionIds);
     committedActionIds = [];

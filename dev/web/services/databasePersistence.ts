@@ -6,10 +6,11 @@
 import type { SqlValue } from '@/lib/core/services/sqlConnection';
 import { gcm } from '@noble/ciphers/aes';
 import { managedNonce } from '@noble/ciphers/webcrypto';
-import { base64, hex, utf8 } from '@scure/base';
+import { base64, hex } from '@scure/base';
 import { del, get, keys, set } from 'idb-keyval';
 
 import { listStorageKeys, profileIndexedDb, toStorageKey } from '@/dev/web/profile';
+import { decodeUtf8, encodeUtf8 } from '@/lib/core/domain/bytes';
 
 export type JournalEntry = [sqlText: string, parameters: SqlValue[]][];
 
@@ -79,7 +80,7 @@ export async function createDatabasePersistence(hexKey: string): Promise<Databas
     for (;;) {
       const storedEntry = localStorage.getItem(toStorageKey(JOURNAL_KEY_PREFIX + (sequenceNumber + 1)));
       if (storedEntry === null) return journal;
-      const entryText = utf8.encode(journalCipher.decrypt(base64.decode(storedEntry)));
+      const entryText = decodeUtf8(journalCipher.decrypt(base64.decode(storedEntry)));
       journal.push(JSON.parse(entryText) as JournalEntry);
       journalLength += entryText.length;
       sequenceNumber += 1;
@@ -105,7 +106,7 @@ export async function createDatabasePersistence(hexKey: string): Promise<Databas
       const entrySequenceNumber = ++sequenceNumber;
       journalLength += entryText.length;
       if (entryText.length <= MAX_JOURNAL_LENGTH) {
-        const storedEntry = base64.encode(journalCipher.encrypt(utf8.decode(entryText)));
+        const storedEntry = base64.encode(journalCipher.encrypt(encodeUtf8(entryText)));
         localStorage.setItem(toStorageKey(JOURNAL_KEY_PREFIX + entrySequenceNumber), storedEntry);
       }
       if (journalLength > MAX_JOURNAL_LENGTH) {

@@ -8,7 +8,7 @@ export function encodeUtf8(text: string): Bytes {
   return utf8.decode(text) as Bytes;
 }
 
-export function decodeUtf8(bytes: Bytes): string {
+export function decodeUtf8(bytes: Uint8Array): string {
   return utf8.encode(bytes);
 }
 

@@ -27,6 +27,11 @@ export function appendUnit(text: string, { symbol }: VitalUnit): string {
   return symbol === '' || symbol === '%' ? text + symbol : `${text} ${symbol}`;
 }
 
+/** Returns text such as "124/79 mmHg". */
+export function formatReading(reading: ReadingValues, unit: VitalUnit, formatter: DisplayFormatter): string {
+  return appendUnit(formatReadingValues(reading, unit, formatter), unit);
+}
+
 /** Returns text such as "400–600", "at least 95" or "up to 7.0", or null when `range` has no bound. */
 function formatRange(
   range: ValueRange,

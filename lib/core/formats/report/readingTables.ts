@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import type { TextContext } from '@/lib/core/domain/text/textContext';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
-import { appendUnit, formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
+import { formatReading } from '@/lib/core/domain/vitals/formatVital';
 import { isReadingOutsideTarget, type Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 
@@ -25,7 +25,7 @@ const COLUMN_TEXT_FRACTION = 0.45;
 function renderRow(reading: VitalReading, vital: Vital, width: number, { formatter }: TextContext): Row {
   const { localDate, localTime } = toWallTime(reading.takenAt, reading.timeZone);
   const isOutsideTarget = isReadingOutsideTarget(reading, vital);
-  const value = appendUnit(formatReadingValues(reading, vital.unit, formatter), vital.unit);
+  const value = formatReading(reading, vital.unit, formatter);
   const noteHeight = reading.note ? estimateTextHeight(reading.note, width) + ROW_SPACING / 2 : 0;
   return {
     height: estimateTextHeight(value, 0.4 * width) + noteHeight + ROW_SPACING,

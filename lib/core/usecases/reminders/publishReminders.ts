@@ -11,7 +11,10 @@ import { findScheduledDate } from '@/lib/core/domain/schedules/recurrence';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import type { TimeZone } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
-import { applyLapseToReminders } from '@/lib/core/usecases/subscription/applyLapseToReminders';
+import {
+  applyLapseToReminders,
+  type ReminderInput,
+} from '@/lib/core/usecases/subscription/applyLapseToReminders';
 
 /** A sparse schedule runs out of generated doses before it fills the plan, and must not end without a notice. */
 function listGenerationCutoffs(
@@ -42,7 +45,7 @@ function readReminderOptions(context: UseCaseContext): ReminderOptions {
   };
 }
 
-export function readReminderInput(context: UseCaseContext): ReturnType<typeof applyLapseToReminders> {
+export function readReminderInput(context: UseCaseContext): ReminderInput {
   const options = readReminderOptions(context);
   return applyLapseToReminders(context, { doses: selectOpenDoses(context.database, options.now), options });
 }

@@ -3,6 +3,7 @@ import { selectMedicines } from '@/lib/core/db/medicines';
 import { selectPastAsNeededDoses, selectPastScheduledDoses } from '@/lib/core/db/pastDoses';
 import { selectLatestReadings, selectReadingsBetween } from '@/lib/core/db/vitalReadings';
 import { EMPTY_DOSE_COUNTS } from '@/lib/core/domain/adherence/adherence';
+import { hasEnded } from '@/lib/core/domain/schedules/recurrence';
 import { toInstantRange } from '@/lib/core/domain/time/instantRange';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 import { getPeriodRange, type PeriodDays } from '@/lib/core/domain/time/period';
@@ -33,10 +34,10 @@ function readMedicines(
         ),
       };
     })
-    .filter(({ medicine, schedule: { endDate }, pastDoses }) => {
-      const hasEnded = endDate !== null && endDate < dateRange.startDate;
-      return pastDoses.length > 0 || (medicine.status !== 'archived' && !hasEnded);
-    });
+    .filter(
+      ({ medicine, schedule, pastDoses }) =>
+        pastDoses.length > 0 || (medicine.status !== 'archived' && !hasEnded(schedule, dateRange.startDate)),
+    );
 }
 
 /** A vital is included when it is enabled and has ever been logged. */

@@ -1,3 +1,4 @@
+import { waitForAll } from '@/lib/core/domain/waitForAll';
 import type { AppServices } from '@/lib/core/services/appServices';
 
 /** Returns the app to a fresh install. The database must be closed. */
@@ -20,6 +21,5 @@ export async function deleteAllData({
       .then((fileNames) => Promise.all(fileNames.map((fileName) => fileStore.deleteFile(fileName)))),
   ];
   // Every deletion must end before a failure is reported, or a late one would remove the next launch's key.
-  await Promise.allSettled(deletions);
-  await Promise.all(deletions);
+  await waitForAll(deletions);
 }

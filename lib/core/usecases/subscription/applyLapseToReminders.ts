@@ -5,7 +5,7 @@ import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readSubscriptionStatus } from './entitlementState';
 import { formatEndTime } from './readSubscriptionNotices';
 
-interface ReminderInput {
+export interface ReminderInput {
   doses: MedicineDose[];
   options: ReminderOptions;
 }
