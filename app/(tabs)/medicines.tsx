@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MedicineList } from '@/components/medicines/MedicineList';
-import { LinkRow } from '@/components/settings/LinkRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { readMedicineList } from '@/lib/core/usecases/medicines/readMedicineList';
 import { useReadModel } from '@/lib/hooks/useReadModel';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LinkRow } from '@/components/settings/LinkRow';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { translateText } from '@/lib/i18n';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { CsvExportSection } from '@/components/backup/CsvExportSection';
 import { DeleteAllDataRow } from '@/components/backup/DeleteAllDataRow';
-import { StepHeading } from '@/components/backup/StepHeading';
 import { Button } from '@/components/ui/Button';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { describeLastBackup } from '@/lib/core/usecases/backup/describeLastBackup';
 import { readAccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
 import { useReadModel } from '@/lib/hooks/useReadModel';

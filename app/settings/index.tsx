@@ -5,8 +5,8 @@ import { AboutSection } from '@/components/settings/AboutSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
 import { RemindersSection } from '@/components/settings/RemindersSection';
 import { SubscriptionSection } from '@/components/settings/SubscriptionSection';
+import { UnitsSection } from '@/components/settings/UnitsSection';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
-import { UnitsSection } from '@/components/vitals/UnitsSection';
 import { translateText } from '@/lib/i18n';
 
 export default function SettingsScreen(): ReactNode {

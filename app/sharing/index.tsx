@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LinkRow } from '@/components/settings/LinkRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
 import { readSharingOverview } from '@/lib/core/usecases/sharing/readSharingOverview';

@@ -4,10 +4,9 @@ import { PasscodeDisplay } from '@/components/passcode/PasscodeDisplay';
 import { PasscodeForm } from '@/components/passcode/PasscodeForm';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { MIN_PASSPHRASE_LENGTH, type PasscodeKind } from '@/lib/core/crypto/passcodeForm';
 import { translateText } from '@/lib/i18n';
-
-import { StepHeading } from './StepHeading';
 
 interface ChoosePasscodeStepProps {
   kind: PasscodeKind;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { TapGuardView } from '@/components/ui/TapGuardView';
 import type { Database } from '@/lib/core/db/database';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
@@ -17,11 +18,10 @@ import { showMessage } from '@/lib/hooks/prompts';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { useRestartRuntime } from '@/lib/hooks/useRestartRuntime';
 import { translateText } from '@/lib/i18n';
+import { createFormatter } from '@/lib/runtime/useCaseContext';
 
 import { showRestoreFailure } from './showRestoreFailure';
-import { StepHeading } from './StepHeading';
 import { useProgressOverlay } from './useProgressOverlay';
-import { createFormatter } from '@/lib/runtime/useCaseContext';
 
 export interface OpenedBackup {
   backup: Backup;

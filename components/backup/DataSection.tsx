@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { LinkRow } from '@/components/settings/LinkRow';
 import { AppText } from '@/components/ui/AppText';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
 import { describeLastBackup } from '@/lib/core/usecases/backup/describeLastBackup';
 import { useReadModel } from '@/lib/hooks/useReadModel';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { PasscodeForm } from '@/components/passcode/PasscodeForm';
 import { Button } from '@/components/ui/Button';
+import { StepHeading } from '@/components/ui/StepHeading';
 import type { PasscodeKind } from '@/lib/core/crypto/passcodeForm';
 import { type BackupFile, createBackup } from '@/lib/core/usecases/backup/createBackup';
 import { showWriteFailure } from '@/lib/hooks/showWriteFailure';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 
-import { StepHeading } from './StepHeading';
 import { useProgressOverlay } from './useProgressOverlay';
 
 interface RetypePasscodeStepProps {

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { PasscodeForm } from '@/components/passcode/PasscodeForm';
 import { Button } from '@/components/ui/Button';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { ContainerError } from '@/lib/core/crypto/containerError';
 import type { PasscodeKind } from '@/lib/core/crypto/passcodeForm';
 import type { Database } from '@/lib/core/db/database';
@@ -14,7 +15,6 @@ import { translateText } from '@/lib/i18n';
 
 import type { OpenedBackup } from './ConfirmRestoreStep';
 import { showRestoreFailure } from './showRestoreFailure';
-import { StepHeading } from './StepHeading';
 import { useProgressOverlay } from './useProgressOverlay';
 
 interface UnlockBackupStepProps {

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { OverlayPortal } from '@/components/ui/Overlay';
-import type { ProgressListener } from '@/lib/core/usecases/backup/progress';
+import type { ProgressListener } from '@/lib/core/usecases/backup/progressReporter';
 
 import { TaskProgress } from './TaskProgress';
 

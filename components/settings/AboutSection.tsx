@@ -1,12 +1,11 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { showMessage } from '@/lib/hooks/prompts';
 import { translateText } from '@/lib/i18n';
-
-import { LinkRow } from './LinkRow';
 
 export function AboutSection(): ReactNode {
   const disclaimerTitle = translateText('settings.about.disclaimer');

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { DoseStateIcon } from '@/components/doses/DoseStateIcon';
 import { formatCounts } from '@/components/progress/countsText';
-import { LinkRow } from '@/components/settings/LinkRow';
 import { AppText } from '@/components/ui/AppText';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { describeSharedDose, type FollowedDay } from '@/lib/core/domain/sharing/followedDoses';

@@ -1,8 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StepHeading } from '@/components/backup/StepHeading';
 import { PasscodeForm } from '@/components/passcode/PasscodeForm';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { ContainerError } from '@/lib/core/crypto/containerError';
 import type { Bytes } from '@/lib/core/domain/bytes';
 import { importPackage, openPackage } from '@/lib/core/usecases/sharing/importPackage';

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import type { RegimenStatus } from '@/lib/core/domain/medicines/regimenStatus';
 import { SECOND_MS } from '@/lib/core/domain/time/durations';
 import { listWindowChanges } from '@/lib/core/domain/today/todayWindow';
 
@@ -9,7 +10,7 @@ import { COUNT_PLACEHOLDER, type WidgetEntry, type WidgetSnapshot } from './widg
 const PAGE_DELAY_MS = 5 * SECOND_MS;
 
 export interface WidgetInput extends EntryInput {
-  status: 'active' | 'empty' | 'paused' | 'unsubscribed';
+  status: RegimenStatus | 'unsubscribed';
   /** `doses` has every dose that Today lists before this instant. */
   endAt: number;
 }

@@ -8,9 +8,9 @@ import { BACKUP_TABLES } from '@/lib/core/formats/backup/backupTables';
 import type { OutgoingFile } from '@/lib/core/services/fileSharing';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { openPhotoStore } from '@/lib/core/usecases/photos/photoStore';
+import { createExportFileName } from '@/lib/core/usecases/storage/createExportFileName';
 
-import { createExportFileName } from './createExportFileName';
-import { createProgressReporter, type ProgressListener } from './progress';
+import { createProgressReporter, type ProgressListener } from './progressReporter';
 
 export interface BackupFile extends OutgoingFile {
   createdAt: number;

@@ -8,7 +8,7 @@ import type { VitalType } from '@/lib/core/domain/vitals/vital';
 import { type CsvRow, escapeCsvText } from '@/lib/core/formats/csv';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
-import type { ProgressListener } from './progress';
+import type { ProgressListener } from './progressReporter';
 import { type CsvExportResult, shareCsvFile } from './shareCsvFile';
 
 const COLUMNS = ['date', 'time', 'vital', 'value', 'diastolic', 'unit', 'note', 'timeZone'] as const;

@@ -5,7 +5,7 @@ import type { Bytes } from '@/lib/core/domain/bytes';
 import { parseManifest, parsePage } from '@/lib/core/formats/backup/backupChunks';
 import type { WebCrypto } from '@/lib/core/services/webCrypto';
 
-import { createProgressReporter, type ProgressListener } from './progress';
+import { createProgressReporter, type ProgressListener } from './progressReporter';
 
 export interface Backup {
   createdAt: number;

@@ -16,7 +16,7 @@ import { refreshMonthSummaries } from '@/lib/core/usecases/progress/monthSummari
 import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
 
 import type { Backup } from './openBackup';
-import { createProgressReporter, type ProgressListener } from './progress';
+import { createProgressReporter, type ProgressListener } from './progressReporter';
 
 /** Holds ten years of records, so that summarizing them decrypts no page. */
 const STAGING_CACHE_KIB = 64 * 1024;

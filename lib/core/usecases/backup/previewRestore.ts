@@ -15,7 +15,7 @@ import { type DoseState, isLogged } from '@/lib/core/domain/doses/dose';
 import type { SqlValue } from '@/lib/core/services/sqlConnection';
 
 import type { Backup } from './openBackup';
-import { yieldToEventLoop } from './progress';
+import { yieldToEventLoop } from './progressReporter';
 
 export const RECORD_KINDS = [
   'medicine',

@@ -1,8 +1,8 @@
 import { assembleCsvFile, type CsvRow, encodeCsvRows } from '@/lib/core/formats/csv';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { createExportFileName } from '@/lib/core/usecases/storage/createExportFileName';
 
-import { createExportFileName } from './createExportFileName';
-import { createProgressReporter, type ProgressListener } from './progress';
+import { createProgressReporter, type ProgressListener } from './progressReporter';
 
 interface CsvContent {
   contentName: string;

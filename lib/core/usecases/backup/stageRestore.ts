@@ -4,7 +4,7 @@ import { initializeConnection } from '@/lib/core/usecases/storage/openDatabase';
 
 import type { Backup } from './openBackup';
 import { populateStagingDatabase, type RestoreContext } from './populateStagingDatabase';
-import type { ProgressListener } from './progress';
+import type { ProgressListener } from './progressReporter';
 
 /** Replaces this phone's records with the staged ones. The database must be closed. */
 type CommitRestore = () => Promise<void>;

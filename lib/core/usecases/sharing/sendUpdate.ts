@@ -1,8 +1,8 @@
 import { CONTAINER_MIME_TYPE, encryptContainer } from '@/lib/core/crypto/container';
 import { selectShareProfile, updateShareProfile } from '@/lib/core/db/shareProfiles';
 import { encodeSharePackage } from '@/lib/core/formats/sharePackage';
-import { createExportFileName } from '@/lib/core/usecases/backup/createExportFileName';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { createExportFileName } from '@/lib/core/usecases/storage/createExportFileName';
 
 import { buildSharePackage } from './buildSharePackage';
 

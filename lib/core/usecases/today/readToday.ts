@@ -8,6 +8,7 @@ import {
 import { isExpired } from '@/lib/core/domain/doses/dose';
 import { groupBy } from '@/lib/core/domain/groupBy';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
+import { getRegimenStatus, type RegimenStatus } from '@/lib/core/domain/medicines/regimenStatus';
 import { hasEnded } from '@/lib/core/domain/schedules/recurrence';
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 import { addDays, type LocalDate } from '@/lib/core/domain/time/localDate';
@@ -31,16 +32,11 @@ export interface AsNeededMedicine {
 
 export interface TodayModel {
   display: DisplayContext;
-  regimenStatus: 'empty' | 'paused' | 'active';
+  regimenStatus: RegimenStatus;
   summary: DaySummary;
   nextReminderAt: number | null;
   groups: DoseGroup[];
   asNeededMedicines: AsNeededMedicine[];
-}
-
-export function getRegimenStatus(medicines: ScheduledMedicine[]): TodayModel['regimenStatus'] {
-  const statuses = medicines.map(({ medicine }) => medicine.status);
-  return (['active', 'paused'] as const).find((status) => statuses.includes(status)) ?? 'empty';
 }
 
 function findNextReminderAt({ database }: UseCaseContext, doses: TodayDose[], now: number): number | null {

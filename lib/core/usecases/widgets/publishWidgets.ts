@@ -4,6 +4,7 @@ import { selectSettings } from '@/lib/core/db/settings';
 import { selectNextPendingInstant } from '@/lib/core/db/todayDoses';
 import { MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
 import { groupBy } from '@/lib/core/domain/groupBy';
+import { getRegimenStatus } from '@/lib/core/domain/medicines/regimenStatus';
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import { getStartOfDay } from '@/lib/core/domain/time/wallTime';
@@ -12,7 +13,6 @@ import type { WidgetSnapshot } from '@/lib/core/domain/widgets/widgetSnapshot';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 import { readSubscriptionStatus } from '@/lib/core/usecases/subscription/entitlementState';
-import { getRegimenStatus } from '@/lib/core/usecases/today/readToday';
 
 /** Ends before the generated doses do, because an evening lists doses of the next date. */
 const MAX_COVERED_DAY_COUNT = 13;

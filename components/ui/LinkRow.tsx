@@ -1,8 +1,8 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { Icon, type IconName } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface LinkRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
   href: Href;

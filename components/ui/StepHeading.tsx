@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { SPACING } from '@/lib/theme/layout';
+
+import { AppText } from './AppText';
 
 export function StepHeading({ title, message }: { title: string; message: string }): ReactNode {
   useAnnouncement(`${title}. ${message}`);
