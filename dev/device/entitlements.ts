@@ -1,3 +1,8 @@
+import { registerDevMenuItems } from 'expo-dev-client';
+import { deleteItemAsync, getItem, setItem } from 'expo-secure-store';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
 import {
   createFakeEntitlements,
   FAKE_STORE_STATUSES,
@@ -5,10 +10,6 @@ import {
 } from '@/dev/fakes/entitlements';
 import type { Clock } from '@/lib/core/services/clock';
 import type { Entitlements } from '@/lib/core/services/entitlements';
-import { registerDevMenuItems } from 'expo-dev-client';
-import { deleteItemAsync, getItem, setItem } from 'expo-secure-store';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { createStore } from 'zustand/vanilla';
 
 /** The fake store on a phone. Its state survives a relaunch and is switched in the development menu. */
 export function createSandboxEntitlements(clock: Clock): Entitlements {

@@ -1,8 +1,9 @@
 import '@expo/metro-runtime';
 import './launchParameters';
 
-import { registerApp } from '@/lib/runtime/registerApp';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+import { registerApp } from '@/lib/runtime/registerApp';
 
 import { applyLaunchOptions } from './applyLaunchOptions';
 import { mountDevPanel } from './panel/DevPanel';

@@ -1,8 +1,9 @@
 // Registers the style rules that are scaled below.
 import '@/components/ui/AppText';
 
-import { TEXT_VARIANTS } from '@/lib/theme/typography';
 import { PixelRatio } from 'react-native';
+
+import { TEXT_VARIANTS } from '@/lib/theme/typography';
 
 import { createProfileStore } from './profile';
 

@@ -1,6 +1,3 @@
-import type { Unsubscribe } from '@/lib/core/domain/eventEmitter';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/core/domain/time/durations';
-import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import { type ReactNode, useSyncExternalStore } from 'react';
 
 import {
@@ -10,6 +7,9 @@ import {
   setPreviewWallTime,
   useClockStore,
 } from '@/dev/web/services/clock';
+import type { Unsubscribe } from '@/lib/core/domain/eventEmitter';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/core/domain/time/durations';
+import { toWallTime } from '@/lib/core/domain/time/wallTime';
 
 import { PanelSection, PanelSelect } from './controls';
 

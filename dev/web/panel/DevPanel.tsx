@@ -1,9 +1,9 @@
-import type { AppServices } from '@/lib/core/services/appServices';
-import { ServicesContext } from '@/lib/runtime/contexts';
 import { type ReactNode, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { profileName } from '@/dev/web/profile';
+import type { AppServices } from '@/lib/core/services/appServices';
+import { ServicesContext } from '@/lib/runtime/contexts';
 
 import { ClockSection } from './ClockSection';
 import { FixtureSection } from './FixtureSection';

@@ -1,6 +1,6 @@
-import { FIXTURE_NAMES } from '@/dev/fixtures/loadFixture';
 import type { ReactNode } from 'react';
 
+import { FIXTURE_NAMES } from '@/dev/fixtures/loadFixture';
 import { eraseProfile } from '@/dev/web/profile';
 
 import { PanelSection } from './controls';

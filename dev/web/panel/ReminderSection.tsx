@@ -1,15 +1,15 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
 import { ALLOWED_STATUS_BY_SYSTEM } from '@/dev/fakes/reminders/systemStatus';
+import { browserAlarmSystem, changeSystemSettings } from '@/dev/web/services/alarmSystem';
+import { browserClock, setPreviewTime } from '@/dev/web/services/clock';
+import { useSystemUiStore } from '@/dev/web/systemUi/systemUiStore';
 import type { ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { AppServices } from '@/lib/core/services/appServices';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { synchronizeInBackground } from '@/lib/runtime/synchronizeInBackground';
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-
-import { browserAlarmSystem, changeSystemSettings } from '@/dev/web/services/alarmSystem';
-import { browserClock, setPreviewTime } from '@/dev/web/services/clock';
-import { useSystemUiStore } from '@/dev/web/systemUi/systemUiStore';
 
 import { PanelCheckbox, PanelSection, PanelSelect } from './controls';
 

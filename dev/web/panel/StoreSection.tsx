@@ -1,6 +1,6 @@
-import { FAKE_PURCHASE_RESULTS, FAKE_STORE_STATUSES } from '@/dev/fakes/entitlements';
 import type { ReactNode } from 'react';
 
+import { FAKE_PURCHASE_RESULTS, FAKE_STORE_STATUSES } from '@/dev/fakes/entitlements';
 import { useBillingStore } from '@/dev/web/services/entitlements';
 import { NETWORK_MODES, useNetworkStore } from '@/dev/web/services/networkStatus';
 

@@ -1,5 +1,4 @@
 /** Draws a react-native-android-widget tree in the DOM, for the style properties that widgets/ uses. */
-import { TAKE_CLICK_ACTION } from '@/widgets/DoseRow';
 import { Children, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import {
   FlexWidget,
@@ -11,6 +10,7 @@ import {
 } from 'react-native-android-widget';
 
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
+import { TAKE_CLICK_ACTION } from '@/widgets/DoseRow';
 
 function toFlexCss({
   width,

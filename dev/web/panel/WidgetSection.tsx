@@ -1,12 +1,12 @@
-import { HOUR_MS } from '@/lib/core/domain/time/durations';
-import { listRedrawInstants } from '@/lib/core/domain/widgets/resolveWidgetContent';
-import { renderWidget, WIDGET_NAMES } from '@/widgets/renderWidget';
 import { type ReactNode, useEffect, useReducer } from 'react';
 import { useStore } from 'zustand';
 
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
 import { browserClock, useClockStore } from '@/dev/web/services/clock';
 import { useTextScaleStore } from '@/dev/web/textScale';
+import { HOUR_MS } from '@/lib/core/domain/time/durations';
+import { listRedrawInstants } from '@/lib/core/domain/widgets/resolveWidgetContent';
+import { renderWidget, WIDGET_NAMES } from '@/widgets/renderWidget';
 
 import { PanelSection } from './controls';
 import { WidgetElement } from './WidgetElement';

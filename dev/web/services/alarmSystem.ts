@@ -1,9 +1,8 @@
 import { type AlarmSystemState, createAlarmSystem } from '@/dev/fakes/reminders/alarmSystem';
 import { ALLOWED_STATUS_BY_SYSTEM } from '@/dev/fakes/reminders/systemStatus';
+import { createProfileStore } from '@/dev/web/profile';
 import type { ReminderStatus } from '@/lib/core/domain/reminders/reminderStatus';
 import { HOUR_MS } from '@/lib/core/domain/time/durations';
-
-import { createProfileStore } from '@/dev/web/profile';
 
 import { useLifecycleStore } from './appLifecycle';
 import { browserClock } from './clock';

@@ -1,5 +1,6 @@
-import type { AppLifecycle, AppLifecycleState } from '@/lib/core/services/appLifecycle';
 import { create } from 'zustand';
+
+import type { AppLifecycle, AppLifecycleState } from '@/lib/core/services/appLifecycle';
 
 export const useLifecycleStore = create<{ state: AppLifecycleState }>(() => ({ state: 'active' }));
 

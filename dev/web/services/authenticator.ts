@@ -1,6 +1,5 @@
-import type { AuthenticationResult, Authenticator } from '@/lib/core/services/authenticator';
-
 import { createProfileStore } from '@/dev/web/profile';
+import type { AuthenticationResult, Authenticator } from '@/lib/core/services/authenticator';
 
 import { useLifecycleStore } from './appLifecycle';
 

@@ -1,7 +1,6 @@
+import { createProfileStore } from '@/dev/web/profile';
 import { type TimeZone, toInstant } from '@/lib/core/domain/time/wallTime';
 import type { Clock } from '@/lib/core/services/clock';
-
-import { createProfileStore } from '@/dev/web/profile';
 
 export const useClockStore = createProfileStore('clock', {
   offsetMs: 0,

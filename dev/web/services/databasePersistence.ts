@@ -3,7 +3,6 @@
  * later transactions in localStorage. A journal write is small and synchronous, so it neither delays a paint
  * nor is lost by an immediate reload.
  */
-import type { SqlValue } from '@/lib/core/services/sqlConnection';
 import { gcm } from '@noble/ciphers/aes';
 import { managedNonce } from '@noble/ciphers/webcrypto';
 import { base64, hex } from '@scure/base';
@@ -11,6 +10,7 @@ import { del, get, keys, set } from 'idb-keyval';
 
 import { listStorageKeys, profileIndexedDb, toStorageKey } from '@/dev/web/profile';
 import { decodeUtf8, encodeUtf8 } from '@/lib/core/domain/bytes';
+import type { SqlValue } from '@/lib/core/services/sqlConnection';
 
 export type JournalEntry = [sqlText: string, parameters: SqlValue[]][];
 

@@ -1,5 +1,4 @@
 import { createFakeEntitlements, UNSUBSCRIBED_STORE_STATE } from '@/dev/fakes/entitlements';
-
 import { createProfileStore } from '@/dev/web/profile';
 
 import { browserClock } from './clock';

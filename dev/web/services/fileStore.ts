@@ -1,8 +1,8 @@
-import type { Bytes } from '@/lib/core/domain/bytes';
-import type { FileStore } from '@/lib/core/services/fileStore';
 import { del, get, keys, set } from 'idb-keyval';
 
 import { profileIndexedDb } from '@/dev/web/profile';
+import type { Bytes } from '@/lib/core/domain/bytes';
+import type { FileStore } from '@/lib/core/services/fileStore';
 
 import { assertDiskSpace } from './diskSpace';
 

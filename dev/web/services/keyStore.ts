@@ -1,7 +1,7 @@
-import type { KeyStore } from '@/lib/core/services/keyStore';
 import { del, get, set } from 'idb-keyval';
 
 import { profileIndexedDb } from '@/dev/web/profile';
+import type { KeyStore } from '@/lib/core/services/keyStore';
 
 export const browserKeyStore: KeyStore = {
   getKey: async (keyName) => (await get<string>(`keys/${keyName}`, profileIndexedDb)) ?? null,

@@ -1,7 +1,6 @@
+import { createProfileStore } from '@/dev/web/profile';
 import type { Weekday } from '@/lib/core/domain/time/localDate';
 import type { LocaleProvider } from '@/lib/core/services/localeProvider';
-
-import { createProfileStore } from '@/dev/web/profile';
 
 export const useLocaleStore = createProfileStore('locale', {
   languageTag: new Intl.DateTimeFormat().resolvedOptions().locale,

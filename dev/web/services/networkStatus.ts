@@ -1,6 +1,5 @@
-import type { NetworkStatus } from '@/lib/core/services/networkStatus';
-
 import { createProfileStore } from '@/dev/web/profile';
+import type { NetworkStatus } from '@/lib/core/services/networkStatus';
 
 export const NETWORK_MODES = ['online', 'airplane mode'] as const;
 

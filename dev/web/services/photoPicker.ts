@@ -1,6 +1,5 @@
-import { MAX_PHOTO_EDGE_PIXELS, PHOTO_JPEG_QUALITY, type PhotoPicker } from '@/lib/core/services/photoPicker';
-
 import { createProfileStore } from '@/dev/web/profile';
+import { MAX_PHOTO_EDGE_PIXELS, PHOTO_JPEG_QUALITY, type PhotoPicker } from '@/lib/core/services/photoPicker';
 
 import { selectBrowserFile } from './fileSharing';
 

@@ -1,10 +1,11 @@
+import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
+
 import type {
   SqlConnection,
   SqlConnectionFactory,
   SqlResult,
   SqlValue,
 } from '@/lib/core/services/sqlConnection';
-import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import {
   createDatabasePersistence,

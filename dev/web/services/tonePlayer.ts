@@ -1,7 +1,8 @@
+import { Asset } from 'expo-asset';
+
 import type { AlarmTone } from '@/lib/core/domain/medicines/medicine';
 import type { TonePlayer } from '@/lib/core/services/tonePlayer';
 import { TONE_ASSETS } from '@/lib/device/toneAssets';
-import { Asset } from 'expo-asset';
 
 export function getToneUrl(tone: AlarmTone): string {
   return Asset.fromModule(TONE_ASSETS[tone]).uri;

@@ -1,11 +1,11 @@
-import { findDoseTexts, formatCountLabel } from '@/dev/fakes/reminders/reminderText';
-import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
-import { translateText } from '@/lib/i18n';
 import type { ReactNode } from 'react';
 
+import { findDoseTexts, formatCountLabel } from '@/dev/fakes/reminders/reminderText';
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
 import { browserClock } from '@/dev/web/services/clock';
 import { browserLocaleProvider } from '@/dev/web/services/localeProvider';
+import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
+import { translateText } from '@/lib/i18n';
 
 import { type NotificationProps, openToday } from './NotificationCard';
 import { ToneAudio } from './ToneAudio';

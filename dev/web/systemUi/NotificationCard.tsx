@@ -1,11 +1,11 @@
-import { formatCountLabel } from '@/dev/fakes/reminders/reminderText';
-import type { SystemNotification } from '@/dev/fakes/reminders/systemNotification';
-import type { ReminderPlan } from '@/lib/core/domain/reminders/reminderPlan';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { formatCountLabel } from '@/dev/fakes/reminders/reminderText';
+import type { SystemNotification } from '@/dev/fakes/reminders/systemNotification';
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
 import { useLifecycleStore } from '@/dev/web/services/appLifecycle';
+import type { ReminderPlan } from '@/lib/core/domain/reminders/reminderPlan';
 
 const { queueAction, stopRinging, dismissNotification } = browserAlarmSystem;
 

@@ -1,8 +1,8 @@
-import type { ReminderRequirement } from '@/lib/core/domain/reminders/reminderStatus';
-import { translateText } from '@/lib/i18n';
 import type { ReactNode } from 'react';
 
 import { browserAlarmSystem, changeSystemSettings } from '@/dev/web/services/alarmSystem';
+import type { ReminderRequirement } from '@/lib/core/domain/reminders/reminderStatus';
+import { translateText } from '@/lib/i18n';
 
 const { store } = browserAlarmSystem;
 

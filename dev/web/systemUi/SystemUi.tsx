@@ -1,12 +1,12 @@
-import { findRingingNotification } from '@/dev/fakes/reminders/alarmSystem';
-import type { AppServices } from '@/lib/core/services/appServices';
-import { synchronizeInBackground } from '@/lib/runtime/synchronizeInBackground';
-import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import type { CSSProperties, ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 
+import { findRingingNotification } from '@/dev/fakes/reminders/alarmSystem';
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
+import type { AppServices } from '@/lib/core/services/appServices';
+import { synchronizeInBackground } from '@/lib/runtime/synchronizeInBackground';
+import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 
 import { AlarmScreen } from './AlarmScreen';
 import { NotificationCard } from './NotificationCard';

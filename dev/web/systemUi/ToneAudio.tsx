@@ -1,7 +1,7 @@
-import type { AlarmTone } from '@/lib/core/domain/medicines/medicine';
 import { type ReactNode, useEffect, useRef } from 'react';
 
 import { getToneUrl } from '@/dev/web/services/tonePlayer';
+import type { AlarmTone } from '@/lib/core/domain/medicines/medicine';
 
 const INITIAL_VOLUME = 0.3;
 /** Browsers emit `timeupdate` about four times a second, so the fade takes about ten seconds. */

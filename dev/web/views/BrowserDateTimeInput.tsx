@@ -1,12 +1,12 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
 import { useInputStyle } from '@/components/ui/FieldContainer';
+import { useTextScaleStore } from '@/dev/web/textScale';
 import type { DateTimeInputProps } from '@/lib/runtime/platformViews';
 import { SPACING } from '@/lib/theme/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-
-import { useTextScaleStore } from '@/dev/web/textScale';
 
 const DATE_LIMITS = { min: '1900-01-01', max: '2100-12-31' };
 

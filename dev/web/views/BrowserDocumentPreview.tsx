@@ -1,7 +1,8 @@
-import { getViewportWidth } from '@/lib/core/domain/paper';
-import type { DocumentPreviewProps } from '@/lib/runtime/platformViews';
 import { type ReactNode, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
+
+import { getViewportWidth } from '@/lib/core/domain/paper';
+import type { DocumentPreviewProps } from '@/lib/runtime/platformViews';
 
 /** An iframe ignores the document's viewport tag, so it is scaled to fit as a phone's web view would be. */
 export function BrowserDocumentPreview({ document, accessibilityLabel }: DocumentPreviewProps): ReactNode {
