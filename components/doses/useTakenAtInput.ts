@@ -9,7 +9,7 @@ export interface TakenAtInput {
   /** The time zone of `wallTime`, when its UTC offset differs from the phone's. */
   foreignTimeZone: TimeZone | null;
   hasError: boolean;
-  changeWallTime: (changes: Partial<WallTime>) => void;
+  changeWallTime: (wallTime: WallTime) => void;
   /** Returns the picked instant, or sets `hasError` and returns null when it is in the future. */
   validateInstant: () => number | null;
 }
@@ -25,8 +25,8 @@ export function useTakenAtInput(defaultInstant: number, timeZone: TimeZone): Tak
     wallTime,
     foreignTimeZone: isPhoneOffset ? null : timeZone,
     hasError,
-    changeWallTime(changes) {
-      setWallTime({ ...wallTime, ...changes });
+    changeWallTime(newWallTime) {
+      setWallTime(newWallTime);
       setHasError(false);
     },
     validateInstant() {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FactRow } from '@/components/ui/FactRow';
 import { calculateAdherencePercentage, calculatePercentage } from '@/lib/core/domain/adherence/adherence';
 import type { MissedDosePattern } from '@/lib/core/domain/adherence/missedDosePattern';
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
@@ -8,8 +9,6 @@ import type { PeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetai
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
-
-import { FactRow } from './FactRow';
 
 const CHANGE_ICONS = { up: 'trending-up', down: 'trending-down', same: 'remove' } as const;
 

@@ -2,18 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { FactRow } from '@/components/progress/FactRow';
-import { Figure } from '@/components/ui/Figure';
+import { FactRow } from '@/components/ui/FactRow';
 import { LongTitle } from '@/components/ui/LongTitle';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
+import { ReadingFigure } from '@/components/vitals/ReadingFigure';
 import { ReadingRow } from '@/components/vitals/ReadingRow';
 import { VitalChart } from '@/components/vitals/VitalChart';
 import { type FollowedVital, listChartReadings } from '@/lib/core/domain/sharing/followedVitals';
 import { DISPLAY_TIME_ZONE } from '@/lib/core/domain/sharing/timestamp';
-import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
-import { formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
-import { useRuntime } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -29,7 +26,6 @@ export function FollowedVitalHistory({
   latestReading,
   readings,
 }: FollowedVitalHistoryProps): ReactNode {
-  const { context } = useRuntime();
   const { name, packageDateText, today } = person;
   const { dateRange } = person.content;
   const chartReadings = useMemo(() => listChartReadings(readings, dateRange), [readings, dateRange]);
@@ -38,11 +34,7 @@ export function FollowedVitalHistory({
     <View style={{ gap: SPACING.md }}>
       <LongTitle title={vital.name} />
       <FactRow icon="person-outline" text={`${name} · ${packageDateText}`} />
-      <Figure
-        value={formatReadingValues(latestReading, vital.unit, context.formatter)}
-        unit={vital.unit.symbol}
-        captions={[formatRelativeInstant(latestReading.takenAt, latestReading.timeZone, today, context)]}
-      />
+      <ReadingFigure reading={latestReading} vital={vital} today={today} />
       <VitalChart
         vital={vital}
         readings={chartReadings}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatAdherence, formatCounts } from '@/components/progress/countsText';
-import { FactRow } from '@/components/progress/FactRow';
 import { Banner } from '@/components/ui/Banner';
+import { FactRow } from '@/components/ui/FactRow';
 import { Figure } from '@/components/ui/Figure';
 import { LongTitle } from '@/components/ui/LongTitle';
 import { Section } from '@/components/ui/Section';

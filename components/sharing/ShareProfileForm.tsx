@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { FactRow } from '@/components/progress/FactRow';
 import { Button } from '@/components/ui/Button';
+import { FactRow } from '@/components/ui/FactRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';

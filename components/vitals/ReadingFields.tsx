@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldError } from '@/components/ui/FieldContainer';
 import { FormTextFieldRow } from '@/components/ui/FormTextFieldRow';
-import { WrappingRow } from '@/components/ui/WrappingRow';
+import { WallTimeFields } from '@/components/ui/WallTimeFields';
 import type { ReadingFormValues } from '@/lib/core/domain/vitals/readingForm';
 import { hasTwoValues, type Vital } from '@/lib/core/domain/vitals/resolveVital';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
@@ -55,20 +54,12 @@ export function ReadingTimeFields({ control }: FieldsProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'takenAt' });
   return (
     <View style={styles.timeFields}>
-      <WrappingRow>
-        <DateTimeField
-          mode="date"
-          label={translateText('vitals.reading.date')}
-          value={field.value.localDate}
-          onChange={(localDate) => field.onChange({ ...field.value, localDate })}
-        />
-        <DateTimeField
-          mode="time"
-          label={translateText('vitals.reading.time')}
-          value={field.value.localTime}
-          onChange={(localTime) => field.onChange({ ...field.value, localTime })}
-        />
-      </WrappingRow>
+      <WallTimeFields
+        dateLabel={translateText('vitals.reading.date')}
+        timeLabel={translateText('vitals.reading.time')}
+        value={field.value}
+        onChange={field.onChange}
+      />
       <FieldError message={fieldState.error?.message} />
     </View>
   );

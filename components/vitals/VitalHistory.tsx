@@ -4,20 +4,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Figure } from '@/components/ui/Figure';
 import { LongTitle } from '@/components/ui/LongTitle';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
-import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
-import { formatReadingValues } from '@/lib/core/domain/vitals/formatVital';
 import { hasBound, type VitalReading } from '@/lib/core/domain/vitals/vital';
 import type { VitalDetail } from '@/lib/core/usecases/vitals/readVitalDetail';
-import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
+import { ReadingFigure } from './ReadingFigure';
 import { ReadingRow } from './ReadingRow';
 import { VitalChart } from './VitalChart';
 
@@ -36,22 +33,12 @@ export function VitalHistory({
   onChangePeriod,
   onShowEarlier,
 }: VitalHistoryProps): ReactNode {
-  const formatter = useFormatter();
   const today = dateRange.endDate;
 
   const header = (
     <View style={styles.header}>
       <LongTitle title={vital.name} />
-      <Figure
-        value={formatReadingValues(latestReading, vital.unit, formatter)}
-        unit={vital.unit.symbol}
-        captions={[
-          formatRelativeInstant(latestReading.takenAt, latestReading.timeZone, today, {
-            formatter,
-            translateText,
-          }),
-        ]}
-      />
+      <ReadingFigure reading={latestReading} vital={vital} today={today} />
       <PeriodSelector value={periodDays} onChange={onChangePeriod} />
       <VitalChart
         vital={vital}

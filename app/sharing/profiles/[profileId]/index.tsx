@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FactRow } from '@/components/progress/FactRow';
 import { SendUpdateButton } from '@/components/sharing/SendUpdateButton';
 import { ShareProfileActions } from '@/components/sharing/ShareProfileActions';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FactRow } from '@/components/ui/FactRow';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';

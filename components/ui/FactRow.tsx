@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { SPACING } from '@/lib/theme/layout';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 export function FactRow({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
