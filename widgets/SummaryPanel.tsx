@@ -49,7 +49,7 @@ export function SummaryPanel({ content, theme }: WidgetProps): ReactElement {
         theme={theme}
         variant="caption"
         color={progress ? 'textSecondary' : 'action'}
-        text={progress?.text ?? translateText('widgets.appName')}
+        text={progress?.text ?? translateText('common.appName')}
       />
       {progress && <ProgressBar progress={progress} theme={theme} />}
     </FlexWidget>

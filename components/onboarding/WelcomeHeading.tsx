@@ -18,7 +18,7 @@ export function WelcomeHeading(): ReactNode {
         style={styles.logo}
       />
       <AppText role="heading" variant="title" align="center">
-        {translateText('onboarding.welcome.appName')}
+        {translateText('common.appName')}
       </AppText>
       <AppText color="textSecondary" align="center">
         {translateText('onboarding.welcome.tagline')}

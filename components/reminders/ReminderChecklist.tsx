@@ -54,10 +54,7 @@ function CoverageRow(): ReactNode {
       />
     );
   }
-  const date = formatter.formatDate(
-    lastDate,
-    lastDate.slice(0, 4) === today.slice(0, 4) ? 'long' : 'withYear',
-  );
+  const date = formatter.formatLongDate(lastDate, today);
   return (
     <ListRow
       leading={SUCCESS_ICON}

@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
-import { getYear } from '@/lib/core/domain/time/month';
 import { readDayDoses } from '@/lib/core/usecases/progress/readDayDoses';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { useReadModel } from '@/lib/hooks/useReadModel';
@@ -23,9 +22,7 @@ export default function DayDosesScreen(): ReactNode {
   const { today, counts, records, asNeededDoses } = day;
 
   return (
-    <ScreenContainer
-      title={formatter.formatDate(date, getYear(date) === getYear(today) ? 'long' : 'withYear')}
-    >
+    <ScreenContainer title={formatter.formatLongDate(date, today)}>
       {counts && (
         <View>
           <AppText weight="medium" aria-live="polite">

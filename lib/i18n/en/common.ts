@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Dosewren',
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',

@@ -1,7 +1,6 @@
 export const onboarding = {
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   welcome: {
-    appName: 'Dosewren',
     tagline: 'Your medicines, on time and private',
     action: 'Get started',
     reminders: { title: 'Gentle reminders', subtitle: 'Log each dose with one tap.' },

@@ -19,7 +19,6 @@ export const report = {
     failedTitle: 'The PDF could not be shared',
     failedMessage: 'Check that your phone has some free space, then try again.',
   },
-  appName: 'Dosewren',
   documentTitle: 'Medication and vitals report',
   period: '{{startDate}} – {{endDate}} ({{dayCount}} days)',
   pageNumber: 'Page {{pageNumber}} of {{pageCount}}',

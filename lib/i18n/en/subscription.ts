@@ -95,7 +95,6 @@ export const subscription = {
     limitBody:
       'A dose is due now, and this is your last reminder until you open the app. Unless you renew your subscription, reminders end on {{endTime}}.',
   },
-  dateAndTime: '{{date}} at {{time}}',
   offlineWarning: {
     title: 'Connect to the internet soon',
     message:

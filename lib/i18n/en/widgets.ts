@@ -1,5 +1,4 @@
 export const widgets = {
-  appName: 'Dosewren',
   progress: '{{takenCount}} of {{scheduledCount}} taken',
   more: '+{{hiddenCount}} more',
   nextDose: 'Next dose',

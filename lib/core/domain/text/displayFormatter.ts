@@ -1,5 +1,6 @@
 import { addDays, type LocalDate, type Weekday } from '@/lib/core/domain/time/localDate';
 import type { LocalTime } from '@/lib/core/domain/time/localTime';
+import { getYear } from '@/lib/core/domain/time/month';
 import { type TimeZone, toWallTime } from '@/lib/core/domain/time/wallTime';
 
 import type { LocaleSettings } from './localeSettings';
@@ -34,6 +35,8 @@ export interface DisplayFormatter {
   /** Formats the wall time that `instant` has in `timeZone`. */
   formatInstantTime: (instant: number, timeZone: TimeZone) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
+  /** Uses the `long` style in the year of `today`, and `withYear` in any other. */
+  formatLongDate: (date: LocalDate, today: LocalDate) => string;
   /**
    * Returns "Today", "Yesterday", "Tomorrow" or the date, with its year when that differs from the year of
    * `today`. The `inline` position is for use inside a sentence.
@@ -96,12 +99,13 @@ export function createDisplayFormatter(
     locale,
     formatTime,
     formatDate,
+    formatLongDate: (date, today) => formatDate(date, getYear(date) === getYear(today) ? 'long' : 'withYear'),
     formatInstantTime: (instant, timeZone) => formatTime(toWallTime(instant, timeZone).localTime),
     formatRelativeDate(date, today, position = 'standalone') {
       if (date === today) return translateText(`common.relativeDate.${position}.today`);
       if (date === addDays(today, -1)) return translateText(`common.relativeDate.${position}.yesterday`);
       if (date === addDays(today, 1)) return translateText(`common.relativeDate.${position}.tomorrow`);
-      return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear');
+      return formatDate(date, getYear(date) === getYear(today) ? 'medium' : 'withYear');
     },
     formatWeekday: (weekday, width) =>
       formatUtc(addDays(REFERENCE_SUNDAY, weekday), `weekday-${width}`, { weekday: width }),

@@ -58,7 +58,7 @@ export function renderReportHtml(
       pageCount: pageContents.length,
     });
     return markup`<div class="page">
-      <p class="page-header"><span>${pageIndex === 0 ? translateText('report.appName') : runningTitle}</span><span class="page-number">${pageNumber}</span></p>
+      <p class="page-header"><span>${pageIndex === 0 ? translateText('common.appName') : runningTitle}</span><span class="page-number">${pageNumber}</span></p>
       ${pageContent}
     </div>`;
   });

@@ -23,7 +23,7 @@ export function formatEndTime(
   instant: number,
 ): string {
   const { localDate, localTime } = toWallTime(instant, services.clock.getTimeZone());
-  return translateText('subscription.dateAndTime', {
+  return translateText('common.dateAndTime.inline', {
     date: formatter.formatDate(localDate, 'long'),
     time: formatter.formatTime(localTime),
   });
