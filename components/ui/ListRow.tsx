@@ -22,7 +22,6 @@ export interface ListRowProps {
   onPress?: () => void;
   role?: 'button' | 'switch' | 'radio' | 'checkbox';
   isChecked?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
   /** Further lines below the subtitle. */
   children?: ReactNode;
@@ -38,7 +37,6 @@ export function ListRow({
   onPress,
   role,
   isChecked,
-  isDisabled,
   accessibilityLabel,
   children,
 }: ListRowProps): ReactNode {
@@ -72,7 +70,6 @@ export function ListRow({
           role={role}
           aria-checked={isChecked}
           aria-label={accessibilityLabel}
-          disabled={isDisabled}
           onPress={() => onPress()}
           style={styles.content}
         >

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type RadioRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'control'> &
+type RadioRowProps = Pick<ListRowProps, 'title' | 'control'> &
   Required<Pick<ListRowProps, 'isChecked' | 'onPress'>>;
 
 /** Belongs inside a view with `role="radiogroup"`. */

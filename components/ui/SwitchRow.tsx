@@ -5,10 +5,7 @@ import { useColors } from '@/lib/theme/useColors';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'leading' | 'control' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'control'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

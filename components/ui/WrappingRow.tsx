@@ -1,18 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/layout';
 
-interface WrappingRowProps {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Gives its children about equal widths, and wraps them onto more lines when their text needs the room. */
-export function WrappingRow({ children, style }: WrappingRowProps): ReactNode {
+export function WrappingRow({ children }: { children: ReactNode }): ReactNode {
   const minWidth = `${80 / Children.toArray(children).length}%` as const;
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>)}
     </View>
   );

@@ -7,7 +7,7 @@ import type { DoseAlarmsModule } from '@/modules/dose-alarms';
 
 import { type AlarmSystem, CLEARED_STATE } from './alarmSystem';
 
-export function setRequirementState(
+function setRequirementState(
   { store }: AlarmSystem,
   requirement: ReminderRequirement,
   state: RequirementState,

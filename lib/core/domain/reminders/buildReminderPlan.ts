@@ -9,7 +9,7 @@ import { MINUTE_MS } from '@/lib/core/domain/time/durations';
 import type { DoseText, PlannedDose, PlannedNotice, ReminderPlan } from './reminderPlan';
 
 /** iOS keeps 64 notifications. The other four are for snoozes that native code adds and for the test alarm. */
-export const MAX_PENDING_REMINDER_COUNT = 60;
+const MAX_PENDING_REMINDER_COUNT = 60;
 const REPEAT_OFFSETS_MS = [15 * MINUTE_MS, 30 * MINUTE_MS];
 const REPEATED_GROUP_COUNT = 2;
 /** What remains after the repeats and the last notice. */
