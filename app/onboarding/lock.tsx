@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
-import { PrivacySwitches } from '@/components/settings/PrivacySection';
+import { PrivacySwitches } from '@/components/settings/PrivacySwitches';
 import { Button } from '@/components/ui/Button';
 import { completeOnboarding } from '@/lib/core/usecases/onboarding/onboarding';
 import { useCommand } from '@/lib/hooks/useCommand';

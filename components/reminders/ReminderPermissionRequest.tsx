@@ -10,7 +10,7 @@ import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
-import { reportSettingsFailure } from './reportSettingsFailure';
+import { showSettingsFailure } from './showSettingsFailure';
 
 /**
  * Explains the permissions and requests them. It fills the rest of a screen, with its buttons at the bottom.
@@ -28,7 +28,7 @@ export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): R
     else onDone();
   }
 
-  const handleResume = useEffectEvent(() => void advanceStep().catch(reportSettingsFailure));
+  const handleResume = useEffectEvent(() => void advanceStep().catch(showSettingsFailure));
   useEffect(() => {
     if (needsExactAlarms) return appLifecycle.subscribe((state) => state === 'active' && handleResume());
   }, [appLifecycle, needsExactAlarms]);
@@ -67,7 +67,7 @@ export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): R
           label={translateText(
             needsExactAlarms ? 'reminders.permission.allowAlarms' : 'reminders.permission.allow',
           )}
-          onPress={() => requestCurrentStep().catch(reportSettingsFailure)}
+          onPress={() => requestCurrentStep().catch(showSettingsFailure)}
         />
         <Button variant="text" label={translateText('reminders.permission.skip')} onPress={onDone} />
       </View>

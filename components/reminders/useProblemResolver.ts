@@ -1,7 +1,7 @@
 import type { ReminderRequirement } from '@/lib/core/domain/reminders/reminderStatus';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 
-import { reportSettingsFailure } from './reportSettingsFailure';
+import { showSettingsFailure } from './showSettingsFailure';
 
 /** Returns a function that shows the system prompt for a requirement if there is one, or else opens its setting. */
 export function useProblemResolver(): (requirement: ReminderRequirement) => Promise<void> {
@@ -12,5 +12,5 @@ export function useProblemResolver(): (requirement: ReminderRequirement) => Prom
     (synchronizer.getState().reminderStatus[requirement] === 'requestable'
       ? reminders.requestPermissions().then(synchronizer.synchronize)
       : reminders.openSettings(requirement)
-    ).catch(reportSettingsFailure);
+    ).catch(showSettingsFailure);
 }

@@ -5,7 +5,7 @@ import { OfflineWarningBanner } from '@/components/subscription/OfflineWarningBa
 
 import { TravelBanner } from './TravelNotice';
 
-/** Each banner reads its own state, and renders null when it has nothing to say. */
+/** Each banner reads its own state, and renders null unless its condition applies. */
 export const TodayBanners = memo(function TodayBanners(): ReactNode {
   return (
     <>

@@ -10,7 +10,7 @@ import { publishWidgets } from '@/lib/core/usecases/widgets/publishWidgets';
 
 import { createSerialQueue } from './serialQueue';
 
-/** Each copies part of the database to native code. One that fails does not hold up the others. */
+/** Each copies part of the database to native code. One that fails does not block the others. */
 const PUBLISHERS: UseCase<[], Promise<void>>[] = [publishReminders, publishWidgets];
 
 export interface SynchronizationState {
@@ -19,7 +19,7 @@ export interface SynchronizationState {
   reminderStatus: ReminderStatus;
 }
 
-/** Keeps the database and native code in step. Its promises never reject: a failure sets `hasFailed`. */
+/** Synchronizes the database and native code. Its promises never reject: a failure sets `hasFailed`. */
 export interface Synchronizer {
   /** Commits the queued actions, generates doses and reads the reminder status. */
   reconcile: () => Promise<void>;

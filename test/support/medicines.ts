@@ -33,6 +33,7 @@ export function addMedicine(app: TestApp, initialOptions: DraftOptions = {}) {
     getDoseId,
     listDoses,
     getDose: (doseKey: string) => listDoses().find(({ id }) => id === getDoseId(doseKey)),
+    countMissedDoses: () => listDoses().filter(({ state }) => state === 'missed').length,
     /** Returns text such as `08:00 taken` for each dose of `date`. */
     describeDay: (date = getToday()) =>
       listDoses()

@@ -12,7 +12,7 @@ export interface Entitlement {
   checkedAt: number;
 }
 
-/** What the app remembers of the store's answers. */
+/** The persisted result of the store checks. */
 export interface EntitlementState {
   /** The time of the latest "active" answer. */
   checkedAt: number | null;

@@ -15,7 +15,7 @@ export interface DoseGroup {
   doses: TodayDose[];
   /** `scheduledAt` has passed. */
   hasStarted: boolean;
-  /** The group is finished, and the day is long enough for it to be in the way. */
+  /** The group is finished, and the day has more than `MAX_EXPANDED_DOSE_COUNT` doses. */
   isCollapsible: boolean;
 }
 

@@ -67,7 +67,7 @@ test.each([true, false])(
   },
 );
 
-test('a restore invents no missed dose, and marks the dose that is due', async () => {
+test('a restore adds no missed dose, and marks the dose that is due', async () => {
   const app = await createFastCryptoApp();
   const metformin = addMedicine(app);
   const fileBytes = await createBackupBytes(app);

@@ -10,8 +10,6 @@ function openAppAt(app, wallTime) {
   reconcileDoses(app.context, []);
 }
 
-const countMissedDoses = (medicine) => medicine.listDoses().filter(({ state }) => state === 'missed').length;
-
 describe('wall-clock times', () => {
   test('a daily time keeps its wall time across a DST transition', async () => {
     const medicine = addMedicine(await createTestApp({ now: '2026-03-28 06:00' }), { times: ['08:00'] });
@@ -70,7 +68,7 @@ describe('the day on which a medicine is added', () => {
     expect(medicine.describeDay('2026-06-10')).toEqual([]);
   });
 
-  test('a time that has passed stays until midnight when that is later, and for good once it is logged', async () => {
+  test('a time that has passed stays until midnight when that is later, and permanently once it is logged', async () => {
     const app = await createTestApp({ now: '2026-06-10 09:00' });
     const medicine = addMedicine(app, { times: ['07:00', '08:00'] });
     openAppAt(app, '2026-06-10 23:59');
@@ -110,7 +108,7 @@ describe('the generation horizon', () => {
     medicine.applyAction('take', '08:00');
 
     openAppAt(app, '2026-07-10 12:00');
-    expect(countMissedDoses(medicine)).toBe(59);
+    expect(medicine.countMissedDoses()).toBe(59);
     expect(medicine.describeDay()).toEqual(['08:00 pending', '20:00 pending']);
   });
 
@@ -131,7 +129,7 @@ describe('a wrong clock', () => {
     openAppAt(app, '2027-06-10 12:00');
     openAppAt(app, '2026-06-10 12:00');
 
-    expect(countMissedDoses(medicine)).toBe(0);
+    expect(medicine.countMissedDoses()).toBe(0);
     expect(medicine.describeDay()).toEqual(['08:00 pending', '20:00 pending']);
     expect(selectOpenDoses(app.context.database, app.clock.getTime())).toHaveLength(63);
   });

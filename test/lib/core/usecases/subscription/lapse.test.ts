@@ -27,7 +27,6 @@ async function renewSubscription(app) {
   await waitForStoreChecks(app);
 }
 
-const countMissedDoses = (medicine) => medicine.listDoses().filter(({ state }) => state === 'missed').length;
 const getNextFireTime = (app) => listPendingNotifications(app)[0]?.fireAt;
 
 test('reminders continue for 14 days, and the Paywall and the last notice give the end date', async () => {
@@ -69,7 +68,7 @@ test('a lapse is not retroactive: it starts at the answer and keeps earlier miss
   await relaunchAndCheck(app, '2026-06-15 12:00');
   await relaunchAndCheck(app, '2026-07-12 12:00');
   expect(readPaywall(app.context).reminderNotice).toEqual(expectedNotice);
-  expect(countMissedDoses(medicine)).toBe(60);
+  expect(medicine.countMissedDoses()).toBe(60);
 });
 
 test.each(['in the app', 'in the store'])(
@@ -87,9 +86,9 @@ test.each(['in the app', 'in the store'])(
     expect(medicine.describeDay('2026-06-30')).toEqual([]);
     expect(getNextFireTime(app)).toBe(parseWallTime('2026-07-01 08:00'));
     await relaunchAndCheck(app, '2026-07-01 19:59');
-    expect(countMissedDoses(medicine)).toBe(0);
+    expect(medicine.countMissedDoses()).toBe(0);
     await relaunchAndCheck(app, '2026-07-01 20:00');
-    expect(countMissedDoses(medicine)).toBe(1);
+    expect(medicine.countMissedDoses()).toBe(1);
   },
 );
 
@@ -142,7 +141,7 @@ test.each(['2026-09-10 07:00', '2025-06-10 07:00'])(
     expect(getNextFireTime(app)).toBe(parseWallTime('2026-06-13 08:00'));
     await renewSubscription(app);
     await relaunchAndCheck(app, '2026-06-13 12:00');
-    expect(countMissedDoses(medicine)).toBe(0);
+    expect(medicine.countMissedDoses()).toBe(0);
   },
 );
 
@@ -170,7 +169,7 @@ describe('with the clock set back from 10 July to 15 June', () => {
         endTime: 'Friday 24 July at 12:00',
       });
       expect(getNextFireTime(app)).toBe(parseWallTime('2026-07-13 20:00'));
-      expect(countMissedDoses(medicine)).toBe(60);
+      expect(medicine.countMissedDoses()).toBe(60);
     },
   );
 
@@ -189,7 +188,7 @@ describe('with the clock set back from 10 July to 15 June', () => {
 
       await relaunchAndCheck(app, '2026-07-10 12:00');
       expect(getNextFireTime(app)).toBe(parseWallTime('2026-07-10 20:00'));
-      expect(countMissedDoses(medicine)).toBe(60);
+      expect(medicine.countMissedDoses()).toBe(60);
     },
   );
 
@@ -201,7 +200,7 @@ describe('with the clock set back from 10 July to 15 June', () => {
     await relaunchAndCheck(app, '2026-06-18 12:00');
     await renewSubscription(app);
     await relaunchAndCheck(app, '2026-07-10 12:00');
-    expect(countMissedDoses(medicine)).toBe(60);
+    expect(medicine.countMissedDoses()).toBe(60);
   });
 
   test('offline days do not move a lapse that has ended', async () => {
@@ -213,7 +212,7 @@ describe('with the clock set back from 10 July to 15 June', () => {
     await relaunchAndCheck(app, '2026-06-18 12:00');
     await setStoreStatus(app, 'active');
     await relaunchAndCheck(app, '2026-07-10 12:00');
-    expect(countMissedDoses(medicine)).toBe(60);
+    expect(medicine.countMissedDoses()).toBe(60);
   });
 });
 
@@ -226,7 +225,7 @@ test('after a check made with the clock a year ahead, a lapse still has 14 days 
   await relaunchAndCheck(app, '2026-07-01 07:00');
   expect(readPaywall(app.context).reminderNotice).toEqual({ kind: 'ended', endTime: END_TIME_TEXT });
   await renewSubscription(app);
-  expect(countMissedDoses(medicine)).toBe(0);
+  expect(medicine.countMissedDoses()).toBe(0);
 });
 
 test('moving the time of a dose that the lapse removed does not bring it back that day', async () => {
@@ -243,5 +242,5 @@ test('a lapse reported with the clock a minute behind leaves nothing missed afte
   app.clock.setTime('2026-06-10 06:59');
   await setStoreStatus(app, 'expired');
   await relaunchAndCheck(app, '2026-07-01 07:00');
-  expect(countMissedDoses(medicine)).toBe(0);
+  expect(medicine.countMissedDoses()).toBe(0);
 });
