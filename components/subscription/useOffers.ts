@@ -23,7 +23,8 @@ export function useOffers(): OffersQuery {
 
   useEffect(() => {
     let isCurrent = true;
-    void checkSubscription(context);
+    // It rejects when the answer cannot be stored; the next check requests it again.
+    checkSubscription(context).catch(() => undefined);
     void loadOffers(context).then((loadedResult) => {
       if (isCurrent) setResult(loadedResult);
     });

@@ -5,8 +5,12 @@ import type { HapticFeedback } from '@/lib/core/services/hapticFeedback';
 export function createDeviceHapticFeedback(haptics: typeof Haptics): HapticFeedback {
   return {
     playEffect(effect) {
-      if (effect === 'success') void haptics.notificationAsync(haptics.NotificationFeedbackType.Success);
-      else void haptics.selectionAsync();
+      const playback =
+        effect === 'success'
+          ? haptics.notificationAsync(haptics.NotificationFeedbackType.Success)
+          : haptics.selectionAsync();
+      // The action has already committed, so a failed effect is ignored.
+      playback.catch(() => undefined);
     },
   };
 }
