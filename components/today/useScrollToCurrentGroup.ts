@@ -3,7 +3,9 @@ import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 
 import { findLatestStartedGroup } from '@/lib/core/domain/today/doseGroup';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
+import { readTravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
 import { useServices } from '@/lib/hooks/useAppContext';
+import { useReadModel } from '@/lib/hooks/useReadModel';
 
 /** A group that starts within this fraction of the window is usable with the summary still in view. */
 const VISIBLE_WINDOW_FRACTION = 0.55;
@@ -45,6 +47,8 @@ export function useScrollToCurrentGroup(
   const summaryRef = useRef<View>(null);
   const currentGroupRef = useRef<View>(null);
   const latestDoseTime = findLatestStartedGroup(groups)?.scheduledAt;
+  // The user scrolls to answer this prompt, and the same offset would then be in the middle of a group.
+  const hasTravelPrompt = useReadModel(readTravelStatus)?.isSwitchDeclined === false;
 
   const scrollToCurrentGroup = useEffectEvent(async () => {
     const summaryOffset = await measureOffset(summaryRef.current, contentRef.current);
@@ -56,7 +60,7 @@ export function useScrollToCurrentGroup(
 
   useEffect(() => {
     void scrollToCurrentGroup();
-  }, [resumeCount, latestDoseTime, display.timeZone]);
+  }, [resumeCount, latestDoseTime, display.timeZone, hasTravelPrompt]);
 
   return { contentRef, summaryRef, currentGroupRef };
 }

@@ -173,3 +173,10 @@ test('travel shows both choices, and a switch stays available after keeping the 
   await expect(app.getText('Reminders follow Los Angeles time')).toHaveCount(0);
   await expect(app.getButton(/^Take Metformin/)).toHaveAccessibleName('Take Metformin 500 mg, 17:00');
 });
+
+test('answering a long travel prompt returns Today to the doses that are due', async ({ app }) => {
+  await app.launch({ fixture: 'history-30-days', now: '2026-06-10T12:05' });
+  await app.selectPanelOption('Time zone', 'America/Los_Angeles');
+  await app.pressButton('Keep Berlin time');
+  await expect(app.getButton('Take all 7, 03:00')).toBeInViewport();
+});
