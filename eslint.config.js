@@ -27,6 +27,30 @@ const NETWORK_METHODS = [
 ];
 const NETWORK_MESSAGE = `Network APIs are allowed only in ${DRUG_NAME_ADAPTER}.`;
 
+const CLOCK_RESTRICTIONS = [
+  "MemberExpression[object.name='Date'][property.name='now']",
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "CallExpression[callee.name='dayjs']",
+].map((selector) => ({ selector, message: 'Read the current time and time zone from Clock.' }));
+
+/** Code that passes in Node and Chromium, and fails on a phone. */
+const PHONE_RESTRICTIONS = [
+  ...[
+    "MemberExpression[object.name=/^(Map|Object)$/][property.name='groupBy']",
+    'MemberExpression[property.name=/^(toSorted|fromAsync|(to|from)(Base64|Hex))$/]',
+    "MemberExpression[object.name!='z'][property.name=/^(union|intersection|difference|symmetricDifference|is(Sub|Super)setOf|isDisjointFrom)$/]",
+    "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
+    "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+    'MemberExpression[object.name=/^(Buffer|Iterator|Temporal)$/]',
+  ].map((selector) => ({ selector, message: 'Unsupported on a phone: Hermes lacks this built-in.' })),
+  {
+    selector:
+      "ObjectExpression:has(> [key.name='flexGrow'][value.value>0]) > [key.name='flexShrink'][value.value>0]",
+    message:
+      "Unsupported on a phone: Yoga can ignore the basis of an item that grows and shrinks. Use flex, or maxWidth: '100%'.",
+  },
+];
+
 const toFileGlob = (directory) => `${directory}/**/*.{ts,tsx}`;
 const toImportGlob = (directory) => `@/${directory}`;
 const shippedFiles = ['index.ts', ...[...LAYERS.flat(), ...DEVICE_DIRECTORIES].map(toFileGlob)];
@@ -112,16 +136,7 @@ module.exports = defineConfig([
   },
   {
     files: shippedFiles,
-    ignores: ['lib/device/clock.ts'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          "MemberExpression[object.name='Date'][property.name='now']",
-          "NewExpression[callee.name='Date'][arguments.length=0]",
-          "CallExpression[callee.name='dayjs']",
-        ].map((selector) => ({ selector, message: 'Read the current time and time zone from Clock.' })),
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS, ...CLOCK_RESTRICTIONS] },
   },
+  { files: ['lib/device/clock.ts'], rules: { 'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS] } },
 ]);
