@@ -4,6 +4,7 @@ import type { PeriodDays } from '@/lib/core/domain/time/period';
 import { renderReportHtml } from '@/lib/core/formats/report/renderReportHtml';
 import type { PrintableDocument } from '@/lib/core/services/pdfPrinter';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { createExportFileName } from '@/lib/core/usecases/storage/createExportFileName';
 
 import { readReportContent } from './readReportContent';
 
@@ -31,6 +32,6 @@ export function buildReport(
   return {
     html: renderReportHtml(includedContent, normalizeText(name), paper, context),
     paper,
-    fileName: `dosewren-report-${content.dateRange.endDate}.pdf`,
+    fileName: createExportFileName(context.services.clock, 'report', 'pdf'),
   };
 }

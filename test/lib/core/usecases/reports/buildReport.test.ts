@@ -148,7 +148,7 @@ test("the user's text stays text", () => {
   });
   expect(html).not.toContain('<img');
   expect(html).toContain('1 reading: 350 &#60;img src=x&#62;&#34;&#38;{{a}}$&#38;.');
-  expect(fileName).toBe('dosewren-report-2026-06-09.pdf');
+  expect(fileName).toBe('Dosewren-report-2026-06-09-0700.pdf');
 });
 
 test('a report in the United States uses Letter paper, pounds and a 12-hour clock', async () => {
