@@ -4,7 +4,7 @@
  * Offsets come from `Intl.DateTimeFormat` with an explicit `timeZone`, because Hermes `Date` keeps the
  * time zone that the process started with and the dayjs timezone plugin is unreliable on Hermes.
  */
-import { DAY_MS, SECOND_MS } from './durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
 import type { LocalDate } from './localDate';
 import type { LocalTime } from './localTime';
 
@@ -20,6 +20,9 @@ interface ZoneCache {
   dateTimeFormat: Intl.DateTimeFormat;
   offsetByInstant: Map<number, number>;
 }
+
+/** A phone that gets only an offset from its network reports a name that `Intl` rejects, such as `GMT+05:30`. */
+const FIXED_OFFSET_PATTERN = /^GMT([+-])(\d\d):?(\d\d)$/;
 
 const zoneCaches = new Map<TimeZone, ZoneCache>();
 
@@ -65,6 +68,9 @@ function readUtcOffset(instant: number, timeZone: TimeZone): number {
 
 /** Returns wall time minus UTC at `instant`, in milliseconds. */
 export function getUtcOffset(instant: number, timeZone: TimeZone): number {
+  const [, sign, hours, minutes] = FIXED_OFFSET_PATTERN.exec(timeZone) ?? [];
+  if (sign) return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+
   const utcDayStart = Math.floor(instant / DAY_MS) * DAY_MS;
   const dayStartOffset = readUtcOffset(utcDayStart, timeZone);
   const hasTransition = dayStartOffset !== readUtcOffset(utcDayStart + DAY_MS, timeZone);

@@ -9,6 +9,8 @@ test.each([
   ['in a DST gap', 'Europe/Berlin', '2026-03-29', '02:30', '2026-03-29T01:30Z'],
   ['in a repeated hour', 'Europe/Berlin', '2026-10-25', '02:30', '2026-10-25T00:30Z'],
   ['in a 30-minute gap', 'Australia/Lord_Howe', '2026-10-04', '02:15', '2026-10-03T15:45Z'],
+  ["at Android's fixed offset", 'GMT+05:30', '2026-06-10', '08:00', '2026-06-10T02:30Z'],
+  ["at iOS's fixed offset", 'GMT-0330', '2026-06-10', '08:00', '2026-06-10T11:30Z'],
   ['at UTC+14', 'Pacific/Kiritimati', '2026-06-10', '00:00', '2026-06-09T10:00Z'],
 ])('toInstant converts a time %s', (_description, timeZone, localDate, localTime, expectedIsoText) => {
   expect(toInstant({ localDate, localTime }, timeZone)).toBe(Date.parse(expectedIsoText));
