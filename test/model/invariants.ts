@@ -19,7 +19,7 @@ export function assertLoggedDosesUnchanged(before, after, correctedDoseId) {
   }
 }
 
-/** A day may lose only a dose in excess of the schedule, left over from a time that was removed earlier. */
+/** A day may lose only a dose in excess of the schedule, left over from a removed time. An exclusion counts as a dose. */
 export function assertDoseCountsPreserved(before, after) {
   // While the clock is behind, an edit also applies the changes that are dated after it.
   if (before.isClockSetBack) return;
@@ -30,8 +30,9 @@ export function assertDoseCountsPreserved(before, after) {
       const [oldCount, newCount] = [before, after].map(
         (snapshot) => listDayDoses(snapshot, medicine.id, date).length,
       );
-      const isPreserved =
-        newCount <= oldCount && newCount >= Math.min(oldCount, listExpectedTimes(schedule, date).length);
+      const exclusionCount = listDayDoses({ doses: before.exclusions }, medicine.id, date).length;
+      const requiredCount = Math.min(oldCount, listExpectedTimes(schedule, date).length - exclusionCount);
+      const isPreserved = newCount <= oldCount && newCount >= requiredCount;
       assert(isPreserved, `${medicine.name} went from ${oldCount} to ${newCount} doses on ${date}`);
     }
   }

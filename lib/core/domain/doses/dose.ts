@@ -87,3 +87,9 @@ export function isOpenAt(dose: DoseTiming, now: number): boolean {
 export function isUpcoming(dose: Pick<Dose, 'state' | 'scheduledAt'>, now: number): boolean {
   return !isLogged(dose.state) && dose.scheduledAt > now;
 }
+
+/** Returns `dose` as an ordinary pending dose that is due at `scheduledAt`. */
+export function rescheduleDose(dose: Dose, scheduledAt: number): Dose {
+  const deadlineAt = scheduledAt + MISSED_AFTER_MS;
+  return { ...dose, scheduledAt, deadlineAt, state: 'pending', snoozeUntil: null, predatesMedicine: false };
+}

@@ -1,5 +1,11 @@
 import { createDosesOn } from '@/lib/core/domain/doses/createDoses';
-import { type Dose, isOpenAt, isUpcoming, MISSED_AFTER_MS } from '@/lib/core/domain/doses/dose';
+import {
+  type Dose,
+  isOpenAt,
+  isUpcoming,
+  MISSED_AFTER_MS,
+  rescheduleDose,
+} from '@/lib/core/domain/doses/dose';
 import { groupBy } from '@/lib/core/domain/groupBy';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
 import { addDays, type DateRange, listDates, type LocalDate } from '@/lib/core/domain/time/localDate';
@@ -51,11 +57,13 @@ interface PlanInput {
 function refreshDose(plan: DosePlan, dose: Dose, { strength, amount, instruction }: Dose, now: number): void {
   if (!isOpenAt(dose, now)) return;
   // After a clock correction, a time that preceded the medicine can be ahead again.
-  const timing = isUpcoming(dose, now) && {
-    predatesMedicine: false,
-    deadlineAt: dose.scheduledAt + MISSED_AFTER_MS,
-  };
-  plan.updatedDoses.push({ ...dose, ...timing, strength, amount, instruction });
+  const isAheadAgain = dose.predatesMedicine && isUpcoming(dose, now);
+  plan.updatedDoses.push({
+    ...(isAheadAgain ? rescheduleDose(dose, dose.scheduledAt) : dose),
+    strength,
+    amount,
+    instruction,
+  });
 }
 
 function planUnpairedTime(

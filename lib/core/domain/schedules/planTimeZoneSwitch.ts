@@ -1,4 +1,4 @@
-import { type Dose, isUpcoming, MISSED_AFTER_MS } from '@/lib/core/domain/doses/dose';
+import { type Dose, isUpcoming, rescheduleDose } from '@/lib/core/domain/doses/dose';
 import { type TimeZone, toInstant } from '@/lib/core/domain/time/wallTime';
 
 import { createEmptyChangeSet, createExclusion, type DoseChangeSet } from './doseChangeSet';
@@ -45,15 +45,7 @@ export function planTimeZoneSwitch(
       scheduledAt = dose.scheduledAt;
       plan.keptDose = dose;
     }
-    const deadlineAt = scheduledAt + MISSED_AFTER_MS;
-    plan.updatedDoses.push({
-      ...dose,
-      timeZone,
-      scheduledAt,
-      deadlineAt,
-      state: 'pending',
-      snoozeUntil: null,
-    });
+    plan.updatedDoses.push({ ...rescheduleDose(dose, scheduledAt), timeZone });
   }
   return plan;
 }

@@ -173,6 +173,14 @@ describe('a wrong clock', () => {
     expect(medicine.listDoses()).toEqual(expectedDoses);
   });
 
+  test('a snoozed first-day dose that is ahead again after a correction is due at its time', async () => {
+    const app = await createTestApp({ now: '2026-06-10 23:00' });
+    const medicine = addMedicine(app, { times: ['09:00'] });
+    medicine.applyAction('snooze', '09:00');
+    openAppAt(app, '2026-06-10 08:00');
+    expect(medicine.getDose('09:00')).toMatchObject({ state: 'pending', predatesMedicine: false });
+  });
+
   test('reset to the year 2000 and corrected, it leaves history unchanged', async () => {
     const app = await createTestApp();
     const medicine = addMedicine(app);
