@@ -6,7 +6,7 @@ import { useReadModel } from '@/lib/hooks/useReadModel';
 import { SPACING } from '@/lib/theme/layout';
 
 import { DoseList } from './DoseList';
-import { useFrozenValue, useTakenCount } from './doubleTapGuard';
+import { useFrozenValue } from './doubleTapGuard';
 import { StableHeightView } from './StableHeightView';
 import { TodayBanners } from './TodayBanners';
 import { TodaySummary } from './TodaySummary';
@@ -16,7 +16,6 @@ import { useScrollToCurrentGroup } from './useScrollToCurrentGroup';
 export function TodayContent({ scrollViewRef }: { scrollViewRef: RefObject<ScrollView | null> }): ReactNode {
   const model = useReadModel(readToday);
   const frozenModel = useFrozenValue(model);
-  const takenCount = useTakenCount(frozenModel);
   const { contentRef, summaryRef, currentGroupRef } = useScrollToCurrentGroup(scrollViewRef, frozenModel);
 
   return (
@@ -25,7 +24,7 @@ export function TodayContent({ scrollViewRef }: { scrollViewRef: RefObject<Scrol
         <TodayBanners />
         {(model.regimenStatus === 'active' || model.groups.length > 0) && (
           <View ref={summaryRef}>
-            <TodaySummary model={model} takenCount={takenCount} />
+            <TodaySummary model={model} frozenModel={frozenModel} />
             <KeptTimeZoneLine />
           </View>
         )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StreakLine } from '@/components/progress/StreakLine';
@@ -11,24 +11,29 @@ import { SPACING } from '@/lib/theme/layout';
 import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { formatDoseTime } from './doseText';
+import { useTakenCount } from './doubleTapGuard';
 import { ProgressRing } from './ProgressRing';
 
 interface TodaySummaryProps {
   model: TodayModel;
-  /** Changes with the paint of an action, one frame before `model`. */
-  takenCount: number;
+  frozenModel: TodayModel;
 }
 
-export function TodaySummary({
-  model: { summary, nextReminderAt, display },
-  takenCount,
-}: TodaySummaryProps): ReactNode {
+/** The only part of the summary that renders before the paint of an action, one frame ahead of `model`. */
+function TakenDosesRing({ model, frozenModel }: TodaySummaryProps): ReactNode {
+  return (
+    <ProgressRing takenCount={useTakenCount(frozenModel)} scheduledCount={model.summary.scheduledCount} />
+  );
+}
+
+export const TodaySummary = memo(function TodaySummary(props: TodaySummaryProps): ReactNode {
+  const { summary, nextReminderAt, display } = props.model;
   const { context } = useRuntime();
   const canRemind = useReminderStatus().reminderStatus.notifications === 'allowed';
   const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.summary}>
-      <ProgressRing takenCount={takenCount} scheduledCount={summary.scheduledCount} />
+      <TakenDosesRing {...props} />
       <View style={[styles.text, isNarrow && styles.fullWidth]}>
         <AppText variant="heading">
           {translateText(`today.status.${summary.status}`, { count: summary.statusCount })}
@@ -44,7 +49,7 @@ export function TodaySummary({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {
