@@ -51,6 +51,9 @@ export function selectDoseCountsByMedicine(
     .all();
 }
 
+/** SQLite sorts by one text key much faster than by two columns. */
+const scheduledTimeKey = sql`${doses.localTime} || ${doses.medicineId}`;
+
 const getCountsByScheduledTimeQuery = definePreparedQuery((database) => {
   const now = sql.placeholder('now');
   return database
@@ -65,7 +68,7 @@ const getCountsByScheduledTimeQuery = definePreparedQuery((database) => {
     })
     .from(doses)
     .where(isInDateRange)
-    .groupBy(unindexedMedicineId, doses.localTime);
+    .groupBy(scheduledTimeKey);
 });
 
 export function selectDoseCountsByScheduledTime(
