@@ -1,4 +1,5 @@
-import { and, eq, gt, gte, inArray, lte, max, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lte, max, not, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Dose } from '@/lib/core/domain/doses/dose';
 import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
@@ -7,15 +8,29 @@ import { DAY_MS } from '@/lib/core/domain/time/durations';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { doses } from './schema/doses';
 import { medicines } from './schema/medicines';
 
 export const isUnlogged = inArray(doses.state, ['pending', 'snoozed']);
 
-/** Binds the ids as one parameter, so their count is not subject to SQLite's parameter limit. */
-function hasIdIn(doseIds: string[]): SQL {
-  return sql`${doses.id} in (select value from json_each(${JSON.stringify(doseIds)}))`;
+/** `idsJson` is one parameter, so the number of ids is not subject to SQLite's parameter limit. */
+function isInJsonArray(column: SQLiteColumn, idsJson: string | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${idsJson}))`;
 }
+
+const getDosesByIdsQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(doses)
+    .where(isInJsonArray(doses.id, sql.placeholder('idsJson'))),
+);
+const getMedicinesByIdsQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(medicines)
+    .where(isInJsonArray(medicines.id, sql.placeholder('idsJson'))),
+);
 
 function selectDosesWhere(database: Database, condition: SQL | undefined): Dose[] {
   return database.select().from(doses).where(condition).orderBy(doses.scheduledAt, doses.localTime).all();
@@ -24,7 +39,7 @@ function selectDosesWhere(database: Database, condition: SQL | undefined): Dose[
 /** Reads each medicine once, which is faster than a join that repeats it for every dose. */
 function attachMedicines(database: Database, selectedDoses: Dose[]): MedicineDose[] {
   const medicineIds = [...new Set(selectedDoses.map(({ medicineId }) => medicineId))];
-  const medicineRows = database.select().from(medicines).where(inArray(medicines.id, medicineIds)).all();
+  const medicineRows = getMedicinesByIdsQuery(database).all({ idsJson: JSON.stringify(medicineIds) });
   const medicineById = new Map(medicineRows.map((medicine) => [medicine.id, medicine]));
   return selectedDoses.flatMap((dose) => {
     const medicine = medicineById.get(dose.medicineId);
@@ -33,7 +48,7 @@ function attachMedicines(database: Database, selectedDoses: Dose[]): MedicineDos
 }
 
 export function selectDosesByIds(database: Database, doseIds: string[]): MedicineDose[] {
-  return attachMedicines(database, selectDosesWhere(database, hasIdIn(doseIds)));
+  return attachMedicines(database, getDosesByIdsQuery(database).all({ idsJson: JSON.stringify(doseIds) }));
 }
 
 /** Returns the doses dated from `startDate` through `endDate` in chronological order, expired ones included. */
@@ -123,17 +138,41 @@ export function hasLoggedDatesAfter(database: Database, date: LocalDate, minDate
   return loggedDates.length === minDateCount;
 }
 
-export function updateDose(
-  database: Database,
-  { id, medicineId, localDate, localTime, ...values }: Dose,
-): void {
-  database.update(doses).set(values).where(eq(doses.id, id)).run();
+const getStateUpdateQuery = definePreparedQuery((database) => {
+  const columnKeys = [
+    'state',
+    'actedAt',
+    'takenAt',
+    'snoozeUntil',
+    'source',
+    'isLoggedLater',
+    'isUnconfirmedAfterRestore',
+  ] satisfies (keyof Dose)[];
+  const values = Object.fromEntries(columnKeys.map((key) => [key, sql.placeholder(key)]));
+  return database
+    .update(doses)
+    .set(values)
+    .where(eq(doses.id, sql.placeholder('id')));
+});
+
+/** Stores the state of `dose`. Its times and dosage change only through `applyDoseChangeSet`. */
+export function updateDoseState(database: Database, dose: Dose): void {
+  getStateUpdateQuery(database).run({ ...dose });
+}
+
+/** An `actedAt` from a clock that was ahead would, once it has passed, supersede the real actions before it. */
+export function clampFutureActionTimes(database: Database, now: number): void {
+  database
+    .update(doses)
+    .set({ actedAt: now })
+    .where(and(gt(doses.deadlineAt, now), gt(doses.actedAt, now), isUnlogged))
+    .run();
 }
 
 export function deleteDoses(database: Database, deletedDoses: Dose[]): void {
   if (deletedDoses.length > 0)
     database
       .delete(doses)
-      .where(hasIdIn(deletedDoses.map(({ id }) => id)))
+      .where(isInJsonArray(doses.id, JSON.stringify(deletedDoses.map(({ id }) => id))))
       .run();
 }

@@ -1,4 +1,4 @@
-import { selectUnloggedDosesByDeadline, updateDose } from '@/lib/core/db/doses';
+import { selectUnloggedDosesByDeadline, updateDoseState } from '@/lib/core/db/doses';
 import { MISSED_AFTER_MS } from '@/lib/core/domain/doses/dose';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
@@ -15,7 +15,7 @@ export function adjustRestoredDoses(context: UseCaseContext, backupCreatedAt: nu
     generateDoses(database, time);
     excludeDoses(database, selectUnloggedDosesByDeadline(database, backupCreatedAt, now), today);
     for (const dueDose of selectUnloggedDosesByDeadline(database, now, now + MISSED_AFTER_MS)) {
-      updateDose(database, { ...dueDose, isUnconfirmedAfterRestore: true });
+      updateDoseState(database, { ...dueDose, isUnconfirmedAfterRestore: true });
     }
   });
 }

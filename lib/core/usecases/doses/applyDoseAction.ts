@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { selectDosesByIds, updateDose } from '@/lib/core/db/doses';
+import { selectDosesByIds, updateDoseState } from '@/lib/core/db/doses';
 import { selectRequiredMedicine } from '@/lib/core/db/medicines';
 import { isLogged, isOpenAt, isUpcoming } from '@/lib/core/domain/doses/dose';
 import type { DoseActionType } from '@/lib/core/domain/doses/doseAction';
@@ -25,7 +25,7 @@ export function applyDoseAction(context: UseCaseContext, action: DoseAction): st
     for (const { dose, medicine } of targets) {
       const changedDose = transitionDose(dose, action, { ...time, snoozeMinutes });
       if (!changedDose || isEqual(changedDose, dose)) continue;
-      updateDose(database, changedDose);
+      updateDoseState(database, changedDose);
       changedDoseIds.push(dose.id);
 
       // While it was logged, the dose was exempt from pauses and edits.

@@ -159,6 +159,16 @@ describe('from the native queue', () => {
     expect(medicine.getDose('08:00').state).toBe('taken');
   });
 
+  test('an actedAt that was in the future does not block an action that is processed after it', () => {
+    app.clock.setTime('2026-06-10 15:00');
+    medicine.applyAction('snooze', '08:00');
+    app.clock.setTime('2026-06-10 08:00');
+    reconcileDoses(app.context, []);
+    app.clock.setTime('2026-06-10 16:00');
+    reconcileDoses(app.context, [createQueuedAction('take', '2026-06-10 08:05')]);
+    expect(medicine.getDose('08:00').state).toBe('taken');
+  });
+
   test('an action for a deleted dose does not block later actions', () => {
     reconcileDoses(app.context, [
       createQueuedAction('snooze', MORNING_DOSE, 'deleted'),
