@@ -161,10 +161,10 @@ export function updateDoseState(database: Database, dose: Dose): void {
 }
 
 /** An `actedAt` from a clock that was ahead would, once it has passed, supersede the real actions before it. */
-export function clampFutureActionTimes(database: Database, now: number): void {
+export function clearFutureActionTimes(database: Database, now: number): void {
   database
     .update(doses)
-    .set({ actedAt: now })
+    .set({ actedAt: null })
     .where(and(gt(doses.deadlineAt, now), gt(doses.actedAt, now), isUnlogged))
     .run();
 }

@@ -1,4 +1,4 @@
-import { clampFutureActionTimes, selectExpiredDoses } from '@/lib/core/db/doses';
+import { clearFutureActionTimes, selectExpiredDoses } from '@/lib/core/db/doses';
 import type { QueuedDoseAction } from '@/lib/core/domain/doses/doseAction';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
@@ -19,7 +19,7 @@ export function reconcileDoses(context: UseCaseContext, queuedActions: readonly 
 
     const time = readScheduleTime(context);
     excludeDoses(database, selectExpiredDoses(database, time.now), time.today);
-    clampFutureActionTimes(database, time.now);
+    clearFutureActionTimes(database, time.now);
     replanAfterClockCorrection(database, time);
     generateDoses(database, time);
     removeLapsedDoses(database, time);
