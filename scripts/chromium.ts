@@ -15,6 +15,13 @@ function findChromium(): string {
 }
 
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
-  // Without hinting, text has the same widths as on a phone.
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] };
+  // Without hinting, text has the same widths as on a phone. Only localhost resolves.
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+    ],
+  };
 }

@@ -10,9 +10,10 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
       if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
     });
     context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error().stack}`));
-    await context.route(/^https?:\/\/(?!localhost[:/])/, (route) => {
-      violations.push(`Request beyond localhost: ${route.request().url()}`);
-      return route.abort();
+    // context.route would turn off the HTTP cache, and with it Chromium's cache of compiled code.
+    context.on('request', (request) => {
+      if (/^https?:\/\/(?!localhost[:/])/.test(request.url()))
+        violations.push(`Request beyond localhost: ${request.url()}`);
     });
 
     await provideFixture(context);
