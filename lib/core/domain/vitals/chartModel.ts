@@ -1,5 +1,6 @@
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 
+import { downsampleReadings } from './downsampleReadings';
 import { isValueOutsideTarget, type Vital } from './resolveVital';
 import { toDisplayValue } from './units';
 import {
@@ -58,12 +59,13 @@ function calculateTicks(
   return { tickValues: Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step), step };
 }
 
-/** `readings` must not be empty and must be ordered oldest first. */
+/** `allReadings` must not be empty and must be ordered oldest first. */
 export function buildChartModel(
   { unit, targets, allowedRanges }: Vital,
-  readings: readonly ChartReading[],
+  allReadings: readonly ChartReading[],
   formatter: DisplayFormatter,
 ): ChartModel {
+  const readings = downsampleReadings(allReadings);
   const bounds = targets.flatMap(({ min, max }) => [min, max]).filter((bound) => bound !== null);
   const displayValues = [...readings.flatMap(listValues), ...bounds].map((value) =>
     toDisplayValue(value, unit),

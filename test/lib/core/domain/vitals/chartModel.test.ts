@@ -64,3 +64,16 @@ test('every point and a one-sided band lie inside an axis with few, distinct lab
     }),
   );
 });
+
+test('a dense series is drawn with at most 480 points, which include its single outliers', () => {
+  const values = Array.from(
+    { length: 8_000 },
+    (_, index) => ({ 1_234: 700, 5_678: 300 })[index] ?? 450 + (index % 90),
+  );
+  const [{ points }] = buildModel(values, { targetMin: 400, targetMax: 600 }).series;
+  expect(points.length).toBeLessThanOrEqual(480);
+  expect(points.filter((point) => point.isOutsideTarget).map((point) => point.takenAt)).toEqual([
+    1_234, 5_678,
+  ]);
+  expect(buildModel(values.slice(0, 480)).series[0].points).toHaveLength(480);
+});
