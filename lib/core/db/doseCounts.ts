@@ -1,4 +1,4 @@
-import { and, between, eq, gt, lte, min, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, eq, gt, isNull, lte, min, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { type DoseCounts, ON_TIME_TOLERANCE_MS } from '@/lib/core/domain/adherence/adherence';
 import type { ScheduledTimeCounts } from '@/lib/core/domain/adherence/breakdown';
@@ -14,9 +14,12 @@ export interface MedicineDoseCounts extends DoseCounts {
   medicineId: string;
 }
 
+/** Most doses are taken, and a null check rules them out faster than comparing `state`. */
+const isNotTaken = isNull(doses.takenAt);
+
 /** The SQL counterpart of `isExpired` and `getDoseState`. */
 function isMissed(now: number | Placeholder): SQL | undefined {
-  return and(isUnlogged, lte(doses.deadlineAt, now), eq(doses.predatesMedicine, false));
+  return and(isNotTaken, isUnlogged, lte(doses.deadlineAt, now), eq(doses.predatesMedicine, false));
 }
 
 function countWhere(condition: SQL | undefined): SQL<number> {
@@ -25,8 +28,8 @@ function countWhere(condition: SQL | undefined): SQL<number> {
 
 function buildCountColumns(now: number | Placeholder): Record<keyof DoseCounts, SQL<number>> {
   return {
-    takenCount: countWhere(eq(doses.state, 'taken')),
-    skippedCount: countWhere(eq(doses.state, 'skipped')),
+    takenCount: count(doses.takenAt),
+    skippedCount: countWhere(and(isNotTaken, eq(doses.state, 'skipped'))),
     missedCount: countWhere(isMissed(now)),
   };
 }
@@ -91,7 +94,7 @@ function defineCountsByDateQuery(
       .select({
         localDate: doses.localDate,
         ...buildCountColumns(now),
-        openCount: countWhere(and(isUnlogged, gt(doses.deadlineAt, now))),
+        openCount: countWhere(and(gt(doses.deadlineAt, now), isUnlogged)),
       })
       .from(doses)
       .where(and(medicineCondition, isInDateRange))
