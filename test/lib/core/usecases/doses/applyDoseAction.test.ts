@@ -142,6 +142,13 @@ describe('from the native queue', () => {
     expect(medicine.getDose('08:00').state).toBe('pending');
   });
 
+  test('a skip that is processed late does not override a newer snooze', () => {
+    app.clock.setTime('2026-06-10 08:05');
+    medicine.applyAction('snooze', '08:00');
+    reconcileDoses(app.context, [createQueuedAction('skip', '2026-06-10 08:01')]);
+    expect(medicine.getDose('08:00').state).toBe('snoozed');
+  });
+
   test('actions apply in the order of their taps', () => {
     app.clock.setTime('2026-06-10 09:00');
     reconcileDoses(app.context, [
@@ -190,6 +197,20 @@ describe('correctDose', () => {
       state: 'missed',
       takenAt: null,
       isLoggedLater: false,
+    });
+  });
+
+  test('changes the takenAt and the state of a dose that was logged on time', () => {
+    const doseId = medicine.getDoseId(MORNING_DOSE);
+    const takenAt = parseWallTime('2026-06-10 07:40');
+    reconcileDoses(app.context, [createQueuedAction('take', MORNING_DOSE)]);
+    correctDose(app.context, doseId, { state: 'taken', takenAt });
+    expect(medicine.getDose(MORNING_DOSE)).toMatchObject({ state: 'taken', takenAt, isLoggedLater: true });
+    correctDose(app.context, doseId, { state: 'skipped' });
+    expect(medicine.getDose(MORNING_DOSE)).toMatchObject({
+      state: 'skipped',
+      takenAt: null,
+      isLoggedLater: true,
     });
   });
 

@@ -4,6 +4,7 @@ import { correctDose } from '@/lib/core/usecases/doses/correctDose';
 import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
 import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { readStreak } from '@/lib/core/usecases/progress/readStreak';
+import { switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 import { parseWallTime } from '@/test/fakes/clock';
 import { addMedicine } from '@/test/support/medicines';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
@@ -38,6 +39,15 @@ test('a missed day resets the streak, and correcting it restores the streak', as
   expect(readFigures(app)).toEqual({ current: 4, best: 4, percentage: 100 });
 });
 
+test.each(['08:00', '19:59'])(
+  'three full days and a missed one give 0 and 75%% at %s on day five',
+  async (time) => {
+    const { app } = await createStreak(3);
+    await app.relaunch(`2026-06-14 ${time}`);
+    expect(readFigures(app)).toEqual({ current: 0, best: 3, percentage: 75 });
+  },
+);
+
 test('today adds to the streak once all its doses are taken, and Undo removes it', async () => {
   const { app, medicine } = await createStreak(3);
   expect(readFigures(app)).toMatchObject({ current: 3, best: 3 });
@@ -70,6 +80,34 @@ test('a paused week and as-needed doses change no figure', async () => {
   logAsNeededDose(app.context, addMedicine(app, { name: 'Salbutamol', times: [] }).id);
   expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
   expect(readPeriodDetails(app.context, 30).counts.takenCount).toBe(6);
+});
+
+test('the streak continues after a paused week', async () => {
+  const { app, medicine } = await createStreak(3, ['08:00']);
+  medicine.setStatus('paused');
+  await app.relaunch('2026-06-20 07:00');
+  medicine.setStatus('active');
+  medicine.applyAction('take', '08:00');
+  expect(readFigures(app)).toEqual({ current: 4, best: 4, percentage: 100 });
+});
+
+test.each([
+  ['Asia/Tokyo', '2026-06-12 21:00'],
+  ['America/Los_Angeles', '2026-06-13 07:00'],
+])('a switch to %s at %s changes the date but no figure', async (timeZone, wallTime) => {
+  const { app } = await createStreak(3);
+  app.clock.setTime(wallTime);
+  app.clock.setTimeZone(timeZone);
+  switchToPhoneTimeZone(app.context);
+  expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
+});
+
+test('a completed day that a westward switch repeats counts once', async () => {
+  const { app } = await createStreak(3, ['08:00']);
+  app.clock.setTimeZone('America/Los_Angeles');
+  switchToPhoneTimeZone(app.context);
+  await app.relaunch('2026-06-12 00:00');
+  expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
 });
 
 test('unlogged doses that predate their medicine are never counted', async () => {

@@ -86,6 +86,15 @@ test.each([
   expect(addReading(app, 'bloodSugar', { value1, value2 }).errors.value1).toMatch(/^Use only digits/);
 });
 
+test.each([
+  ['50', '30', []],
+  ['260', '160', []],
+  ['49', '30', ['value1']],
+  ['260', '161', ['value2']],
+])('blood pressure %s/%s has errors in %j', (value1, value2, expectedFields) => {
+  expect(Object.keys(addReading(app, 'bloodPressure', { value1, value2 }).errors)).toEqual(expectedFields);
+});
+
 test('switching units and editing only the note leave the value and time unchanged', () => {
   app.clock.setTime(app.clock.getTime() + 12_345);
   const reading = addReading(app, 'bloodSugar', { value1: '8.1' });

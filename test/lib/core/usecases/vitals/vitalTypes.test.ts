@@ -79,6 +79,15 @@ test('a target never rejects a value, but an allowed range rejects a new one', (
   expect(editReading(app, reading.id, { note: 'morning' }).errors).toEqual({});
 });
 
+test('a custom vital accepts any number until it has an allowed range, whose bounds are inclusive', () => {
+  const { id } = addCustomVital(app);
+  const values = ['-40', '0', '9', '10', '900', '901', '1000000'];
+  const listAcceptedValues = () => values.filter((value1) => !addReading(app, id, { value1 }).errors.value1);
+  expect(listAcceptedValues()).toEqual(values);
+  editVitalType(app, id, { allowedMin: '10', allowedMax: '900' });
+  expect(listAcceptedValues()).toEqual(['10', '900']);
+});
+
 test('the unit of a custom vital is locked once it has readings', () => {
   const { id } = addCustomVital(app);
   editVitalType(app, id, { unit: 'L/s' });
