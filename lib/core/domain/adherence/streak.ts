@@ -12,7 +12,7 @@ export const EMPTY_STREAK: Streak = { currentStreakDays: 0, bestStreakDays: 0 };
 export const STREAK_MILESTONES = [7, 30, 100, 365] as const;
 export type StreakMilestone = (typeof STREAK_MILESTONES)[number];
 
-/** Continues `streak` over `days`, which must be in date order and end no later than `today`. */
+/** Continues `streak` over `days`, which must be in date order. Only a day before `today` can break it. */
 export function extendStreak(streak: Streak, days: readonly DayCounts[], today: LocalDate): Streak {
   let { currentStreakDays, bestStreakDays } = streak;
   for (const day of days) {
@@ -20,7 +20,7 @@ export function extendStreak(streak: Streak, days: readonly DayCounts[], today: 
     if (status === 'allTaken') {
       currentStreakDays += 1;
       bestStreakDays = Math.max(bestStreakDays, currentStreakDays);
-    } else if ((status === 'someTaken' || status === 'noneTaken') && day.localDate !== today) {
+    } else if ((status === 'someTaken' || status === 'noneTaken') && day.localDate < today) {
       currentStreakDays = 0;
     }
   }

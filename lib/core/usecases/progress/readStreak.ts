@@ -11,6 +11,9 @@ import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import { loadUnsummarizedHistory } from './monthSummaries';
 
+/** Time zones are up to 26 hours apart. */
+const MAX_DATE_SHIFT_DAYS = 2;
+
 export interface StreakModel extends Streak {
   /** Set on the day that the streak reaches a milestone, and on the next until that day is complete. */
   milestone: StreakMilestone | null;
@@ -19,7 +22,9 @@ export interface StreakModel extends Streak {
 /** A null `medicineId` reads the streak of all medicines together. */
 export function readStreak(context: UseCaseContext, medicineId: string | null): StreakModel {
   const { now, today } = readScheduleTime(context);
-  const { initialStreak, days } = loadUnsummarizedHistory(context.database, medicineId, today, now);
+  // After a westward time zone switch, a day that is already complete can be dated after today.
+  const endDate = addDays(today, MAX_DATE_SHIFT_DAYS);
+  const { initialStreak, days } = loadUnsummarizedHistory(context.database, medicineId, endDate, now);
   const streak = extendStreak(initialStreak, days, today);
 
   const milestone = STREAK_MILESTONES.find((dayCount) => dayCount === streak.currentStreakDays);

@@ -4,17 +4,17 @@ import { getDoseState, isExpired } from '@/lib/core/domain/doses/dose';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 import type { TestApp } from '@/test/support/testApp';
 
-export function listDosesThroughToday(app: TestApp) {
-  const { now, today } = readScheduleTime(app.context);
+export function listDosesThrough(app: TestApp, endDate: string) {
+  const { now } = readScheduleTime(app.context);
   return app.context.database
     .select()
     .from(doses)
     .all()
-    .filter((dose) => dose.localDate <= today && !isExpired(dose, now))
+    .filter((dose) => dose.localDate <= endDate && !isExpired(dose, now))
     .map((dose) => ({ ...dose, state: getDoseState(dose, now) }));
 }
 
-type Doses = ReturnType<typeof listDosesThroughToday>;
+type Doses = ReturnType<typeof listDosesThrough>;
 
 export function recountStates(selectedDoses: Doses) {
   const countState = (expectedState) => selectedDoses.filter(({ state }) => state === expectedState).length;

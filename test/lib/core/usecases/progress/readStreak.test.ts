@@ -106,6 +106,7 @@ test('a completed day that a westward switch repeats counts once', async () => {
   const { app } = await createStreak(3, ['08:00']);
   app.clock.setTimeZone('America/Los_Angeles');
   switchToPhoneTimeZone(app.context);
+  expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
   await app.relaunch('2026-06-12 00:00');
   expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
 });

@@ -22,13 +22,7 @@ import { switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone
 import { addMedicine } from '@/test/support/medicines';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
-import {
-  listDosesThroughToday,
-  recountGroups,
-  recountRange,
-  recountStates,
-  recountStreak,
-} from './naiveRecount';
+import { listDosesThrough, recountGroups, recountRange, recountStates, recountStreak } from './naiveRecount';
 
 const SCHEDULES = [{}, { times: ['23:00'] }, { times: ['00:30', '08:00'], intervalDays: 3 }, { times: [] }];
 
@@ -41,7 +35,7 @@ function listMedicineIds(app: TestApp) {
 }
 
 function listPastDoses(app: TestApp) {
-  return listDosesThroughToday(app)
+  return listDosesThrough(app)
     .filter(({ scheduledAt }) => scheduledAt <= app.clock.getTime())
     .sort((first, second) => first.scheduledAt - second.scheduledAt);
 }
@@ -96,14 +90,20 @@ const OPERATIONS: Record<string, (app: TestApp, seed: number) => unknown> = {
 function expectFiguresToMatchRecount(app: TestApp, periodDays: PeriodDays) {
   const { context } = app;
   const { today } = readScheduleTime(context);
-  const allDoses = listDosesThroughToday(app);
+  const allDoses = listDosesThrough(app, today);
+  const streakDoses = listDosesThrough(app, addDays(today, 2));
   const range = getPeriodRange(today, periodDays);
   const periodDoses = allDoses.filter(({ localDate }) => localDate >= range.startDate);
 
-  expect(readStreak(context, null)).toMatchObject(recountStreak(allDoses, today));
+  expect(readStreak(context, null)).toMatchObject(recountStreak(streakDoses, today));
   for (const medicineId of listMedicineIds(app)) {
     const medicineDoses = allDoses.filter((dose) => dose.medicineId === medicineId);
-    expect(readStreak(context, medicineId)).toMatchObject(recountStreak(medicineDoses, today));
+    expect(readStreak(context, medicineId)).toMatchObject(
+      recountStreak(
+        streakDoses.filter((dose) => dose.medicineId === medicineId),
+        today,
+      ),
+    );
     expect(readAdherenceSummary(context, medicineId, periodDays).counts).toEqual(
       recountRange(medicineDoses, range),
     );
