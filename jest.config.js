@@ -7,5 +7,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   // Global lookups are slow in Jest's sandbox, and Drizzle makes many.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
+  // The default leaves one core free, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
