@@ -22,8 +22,14 @@ function formatPatternName({ kind, group }: MissedDosePattern, formatter: Displa
   return kind === 'weekday' ? formatter.formatWeekday(group.key, 'long') : group.label;
 }
 
+interface PeriodFactsProps {
+  details: PeriodDetails;
+  /** `details` is of the previously selected period, so the facts keep their height but are invisible. */
+  isStale: boolean;
+}
+
 /** The change from the period before, the pattern in missed doses and the share taken on time. */
-export function PeriodFacts({ details }: { details: PeriodDetails }): ReactNode {
+export function PeriodFacts({ details, isStale }: PeriodFactsProps): ReactNode {
   const { counts, periodDays, previousPercentage, pattern, onTimeCount } = details;
   const formatter = useFormatter();
   const percentage = calculateAdherencePercentage(counts);
@@ -32,7 +38,7 @@ export function PeriodFacts({ details }: { details: PeriodDetails }): ReactNode 
   const onTimePercentage = calculatePercentage(onTimeCount, counts.takenCount);
 
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, isStale && styles.stale]}>
       {direction && (
         <FactRow
           icon={CHANGE_ICONS[direction]}
@@ -64,4 +70,5 @@ export function PeriodFacts({ details }: { details: PeriodDetails }): ReactNode 
 
 const styles = StyleSheet.create({
   facts: { gap: SPACING.sm },
+  stale: { opacity: 0 },
 });

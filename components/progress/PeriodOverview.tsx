@@ -4,7 +4,8 @@ import { Banner } from '@/components/ui/Banner';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
-import { type PeriodDetails, readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
+import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
+import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
@@ -20,16 +21,16 @@ interface PeriodOverviewProps {
 
 export function PeriodOverview({ children }: PeriodOverviewProps): ReactNode {
   const [periodDays, setPeriodDays] = useState<PeriodDays>(30);
-  const details = useReadModel(readPeriodDetails, periodDays);
-  // The breakdown starts off screen, so it renders after the figures have painted.
-  const deferredDetails = useDeferredValue<PeriodDetails | null>(details, null);
-  const emptyReason = details.earlierDayCount > 0 ? 'noDosesInPeriod' : 'noDosesYet';
+  const summary = useReadModel(readAdherenceSummary, null, periodDays);
+  // The details take three times as long to read, so they follow with the chart, after the figures have painted.
+  const details = useReadModel(readPeriodDetails, useDeferredValue(periodDays));
+  const emptyReason = summary.earlierDayCount > 0 ? 'noDosesInPeriod' : 'noDosesYet';
   return (
     <>
       <PeriodSelector value={periodDays} onChange={setPeriodDays} />
-      <AdherenceFigures medicineId={null} adherence={details} />
-      {getCountedDoseCount(details.counts) > 0 ? (
-        <AdherenceChart series={details.series} />
+      <AdherenceFigures medicineId={null} adherence={summary} />
+      {getCountedDoseCount(summary.counts) > 0 ? (
+        <AdherenceChart series={summary.series} />
       ) : (
         <Banner
           variant="info"
@@ -37,9 +38,9 @@ export function PeriodOverview({ children }: PeriodOverviewProps): ReactNode {
           message={translateText(`progress.empty.${emptyReason}.message`)}
         />
       )}
-      <PeriodFacts details={details} />
+      <PeriodFacts details={details} isStale={details.periodDays !== periodDays} />
       {children}
-      {deferredDetails && <BreakdownSections details={deferredDetails} />}
+      <BreakdownSections details={details} />
     </>
   );
 }
