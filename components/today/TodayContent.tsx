@@ -24,7 +24,7 @@ export function TodayContent({ scrollViewRef }: { scrollViewRef: RefObject<Scrol
         <TodayBanners />
         {(model.regimenStatus === 'active' || model.groups.length > 0) && (
           <View ref={summaryRef}>
-            <TodaySummary model={model} frozenModel={frozenModel} />
+            <TodaySummary model={model} />
             <KeptTimeZoneLine />
           </View>
         )}

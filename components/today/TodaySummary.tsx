@@ -11,29 +11,16 @@ import { SPACING } from '@/lib/theme/layout';
 import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { formatDoseTime } from './doseText';
-import { useTakenCount } from './doubleTapGuard';
 import { ProgressRing } from './ProgressRing';
 
-interface TodaySummaryProps {
-  model: TodayModel;
-  frozenModel: TodayModel;
-}
-
-/** The only part of the summary that renders before the paint of an action, one frame ahead of `model`. */
-function TakenDosesRing({ model, frozenModel }: TodaySummaryProps): ReactNode {
-  return (
-    <ProgressRing takenCount={useTakenCount(frozenModel)} scheduledCount={model.summary.scheduledCount} />
-  );
-}
-
-export const TodaySummary = memo(function TodaySummary(props: TodaySummaryProps): ReactNode {
-  const { summary, nextReminderAt, display } = props.model;
+export const TodaySummary = memo(function TodaySummary({ model }: { model: TodayModel }): ReactNode {
+  const { summary, nextReminderAt, display } = model;
   const { context } = useRuntime();
   const canRemind = useReminderStatus().reminderStatus.notifications === 'allowed';
   const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.summary}>
-      <TakenDosesRing {...props} />
+      <ProgressRing takenCount={summary.takenCount} scheduledCount={summary.scheduledCount} />
       <View style={[styles.text, isNarrow && styles.fullWidth]}>
         <AppText variant="heading">
           {translateText(`today.status.${summary.status}`, { count: summary.statusCount })}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { create } from 'zustand';
 
 import type { DoseActionType } from '@/lib/core/domain/doses/doseAction';
-import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { areTapsBlocked, DOUBLE_TAP_WINDOW_MS } from '@/lib/hooks/tapBlocking';
 
 export type RowActionType = DoseActionType | 'undo';
@@ -38,20 +37,6 @@ export function isRowLocked(rowId: string): boolean {
 
 export function useRecentAction(rowId: string): RowActionType | undefined {
   return useGuardStore((state) => findRecentAction(state, rowId));
-}
-
-/** Returns the taken count of a frozen model, including the actions that have committed since the freeze. */
-export function useTakenCount({ groups, summary }: TodayModel): number {
-  return useGuardStore((guardState) =>
-    groups
-      .flatMap(({ doses }) => doses)
-      .reduce((takenCount, { dose, state }) => {
-        const actionType = dose.localDate === summary.localDate && findRecentAction(guardState, dose.id);
-        return actionType
-          ? takenCount + Number(actionType === 'take') - Number(state === 'taken')
-          : takenCount;
-      }, summary.takenCount),
-  );
 }
 
 export function useIsLayoutFrozen(): boolean {

@@ -36,7 +36,7 @@ async function createRuntime(services: AppServices, connection: SqlConnection): 
   tryRefreshMonthSummaries(context);
 
   const subscriptions = [
-    commitEvents.subscribe(() => tryRefreshMonthSummaries(context)),
+    revisionCounter.subscribe(() => tryRefreshMonthSummaries(context)),
     commitEvents.subscribe(revisionCounter.increment),
     // The locale can change only while the user is in the system settings.
     services.appLifecycle.subscribe((state) => {

@@ -1,7 +1,7 @@
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { refreshMonthSummaries } from '@/lib/core/usecases/progress/monthSummaries';
 
-/** Runs at launch and after each commit, before the screens read again. */
+/** Runs at launch and on each revision, before the screens read again. */
 export function tryRefreshMonthSummaries(context: UseCaseContext): void {
   try {
     refreshMonthSummaries(context);
