@@ -22,7 +22,7 @@ interface PeriodOverviewProps {
 export function PeriodOverview({ children }: PeriodOverviewProps): ReactNode {
   const [periodDays, setPeriodDays] = useState<PeriodDays>(30);
   const summary = useReadModel(readAdherenceSummary, null, periodDays);
-  // The details take three times as long to read, so they follow with the chart, after the figures have painted.
+  // The details take several times as long to read, so they follow with the chart, after the figures have painted.
   const details = useReadModel(readPeriodDetails, useDeferredValue(periodDays));
   const emptyReason = summary.earlierDayCount > 0 ? 'noDosesInPeriod' : 'noDosesYet';
   return (

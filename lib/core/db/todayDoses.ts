@@ -1,6 +1,6 @@
 import { and, between, eq, gt, gte, lt, not, or, type SQL, sql } from 'drizzle-orm';
 
-import { type Dose, MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
+import { type Dose, MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
 import { DAY_MS } from '@/lib/core/domain/time/durations';
 import { addDays, type LocalDate } from '@/lib/core/domain/time/localDate';
 import type { TodayWindow } from '@/lib/core/domain/today/todayWindow';
@@ -13,11 +13,7 @@ import { medicines } from './schema/medicines';
 
 /** Bounds a query by the date index. After travel, a dose of the last 24 hours can be dated on either side. */
 function isDatedNear(today: LocalDate): SQL {
-  return between(
-    doses.localDate,
-    addDays(today, -MAX_OPEN_DOSE_AGE_DAYS),
-    addDays(today, MAX_OPEN_DOSE_AGE_DAYS),
-  );
+  return between(doses.localDate, addDays(today, -MAX_DATE_SHIFT_DAYS), addDays(today, MAX_DATE_SHIFT_DAYS));
 }
 
 /** Returns the doses dated today, and those of other dates that are open or were logged today. */

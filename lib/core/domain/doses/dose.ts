@@ -14,8 +14,8 @@ export type DoseSource = (typeof DOSE_SOURCES)[number];
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
 
-/** An open dose is dated at most this long before today: 12 hours, plus a time zone switch of up to 26. */
-export const MAX_OPEN_DOSE_AGE_DAYS = 2;
+/** A due dose is dated at most this far from today: 12 hours, plus a time zone switch of up to 26. */
+export const MAX_DATE_SHIFT_DAYS = 2;
 
 export interface Dose {
   id: string;

@@ -3,7 +3,7 @@ import type { Database } from '@/lib/core/db/database';
 import { selectExclusionsFrom } from '@/lib/core/db/doseExclusions';
 import { selectMedicineDosesFrom } from '@/lib/core/db/doses';
 import { selectMedicine, updateGenerationState } from '@/lib/core/db/medicines';
-import { type Dose, isOpenAt, isUpcoming, MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
+import { type Dose, isOpenAt, isUpcoming, MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
 import { createEmptyChangeSet } from '@/lib/core/domain/schedules/doseChangeSet';
 import { type DosePlan, planDoses, type PlanReason } from '@/lib/core/domain/schedules/planDoses';
 import { getMinimumIntervalDays } from '@/lib/core/domain/schedules/recurrence';
@@ -27,11 +27,11 @@ export function computeReplan(
   reason: PlanReason,
   { now, timeZone, today }: ScheduleTime,
 ): Replan {
-  const doses = selectMedicineDosesFrom(database, medicine.id, addDays(today, -MAX_OPEN_DOSE_AGE_DAYS));
+  const doses = selectMedicineDosesFrom(database, medicine.id, addDays(today, -MAX_DATE_SHIFT_DAYS));
   const openDoses = doses.filter((dose) => isOpenAt(dose, now));
   const isClockSetBack =
     Math.max(generation.replannedAt, medicine.createdAt) > now ||
-    generation.effectiveDate > addDays(today, MAX_OPEN_DOSE_AGE_DAYS);
+    generation.effectiveDate > addDays(today, MAX_DATE_SHIFT_DAYS);
   const effectiveDate = isClockSetBack ? today : getLatestDate(today, generation.effectiveDate);
   if (medicine.status !== 'active') {
     const plan = { ...createEmptyChangeSet(), deletedDoses: openDoses, outcomes: [] };

@@ -3,7 +3,7 @@ import { selectLastAsNeededDose } from '@/lib/core/db/asNeededDoses';
 import type { Database } from '@/lib/core/db/database';
 import { selectLastTakenAt } from '@/lib/core/db/doses';
 import { selectMedicines, upsertMedicine } from '@/lib/core/db/medicines';
-import { MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
+import { MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
 import { findExceededLimit, type MedicineLimit } from '@/lib/core/domain/medicines/medicineLimits';
 import {
   type ConflictResolution,
@@ -33,7 +33,7 @@ function findConflicts(
   { plan, retainedDoses }: Replan,
   { now, today }: ScheduleTime,
 ): IntervalConflict[] {
-  const lookbackDate = addDays(today, -getMinimumIntervalDays(schedule) - MAX_OPEN_DOSE_AGE_DAYS);
+  const lookbackDate = addDays(today, -getMinimumIntervalDays(schedule) - MAX_DATE_SHIFT_DAYS);
   const takenInstants = [
     selectLastTakenAt(database, medicine.id, lookbackDate, now),
     selectLastAsNeededDose(database, medicine.id, now)?.takenAt ?? null,

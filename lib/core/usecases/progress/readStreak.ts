@@ -5,14 +5,12 @@ import {
   STREAK_MILESTONES,
   type StreakMilestone,
 } from '@/lib/core/domain/adherence/streak';
+import { MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import { loadUnsummarizedHistory } from './monthSummaries';
-
-/** Time zones are up to 26 hours apart. */
-const MAX_DATE_SHIFT_DAYS = 2;
 
 export interface StreakModel extends Streak {
   /** Set on the day that the streak reaches a milestone, and on the next until that day is complete. */

@@ -1,5 +1,5 @@
 import { selectDosesByIds, selectMedicineDosesFrom } from '@/lib/core/db/doses';
-import { MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
+import { MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
 import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import { findRecentLogInstant, isEarly } from '@/lib/core/domain/today/earlyDose';
@@ -20,7 +20,7 @@ export function findEarlyDoses(context: UseCaseContext, doseIds: string[]): Earl
       const recentDoses = selectMedicineDosesFrom(
         database,
         medicine.id,
-        addDays(today, -MAX_OPEN_DOSE_AGE_DAYS),
+        addDays(today, -MAX_DATE_SHIFT_DAYS),
       );
       const lastLoggedAt = findRecentLogInstant(recentDoses, now);
       return lastLoggedAt === null ? [] : { dose, medicine, lastLoggedAt };

@@ -2,7 +2,7 @@ import { selectDosesBetween } from '@/lib/core/db/doses';
 import { selectMedicines } from '@/lib/core/db/medicines';
 import { selectSettings } from '@/lib/core/db/settings';
 import { selectNextPendingInstant } from '@/lib/core/db/todayDoses';
-import { MAX_OPEN_DOSE_AGE_DAYS } from '@/lib/core/domain/doses/dose';
+import { MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
 import { groupBy } from '@/lib/core/domain/groupBy';
 import { getRegimenStatus } from '@/lib/core/domain/medicines/regimenStatus';
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
@@ -36,7 +36,7 @@ export function readWidgetSnapshot(context: UseCaseContext): WidgetSnapshot {
   const medicines = selectMedicines(database);
   const endDate = addDays(today, countCoveredDays(medicines));
   const dosesByMedicineId = groupBy(
-    selectDosesBetween(database, addDays(today, -MAX_OPEN_DOSE_AGE_DAYS), endDate),
+    selectDosesBetween(database, addDays(today, -MAX_DATE_SHIFT_DAYS), endDate),
     ({ medicine }) => medicine.id,
   );
   // The sort is stable, so each instant keeps the name order of `medicines`.
