@@ -49,6 +49,10 @@ const PHONE_RESTRICTIONS = [
     message:
       "Unsupported on a phone: Yoga can ignore the basis of an item that grows and shrinks. Use flex, or maxWidth: '100%'.",
   },
+  {
+    selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+    message: 'Unsupported on a phone: iOS has no live regions. Use LiveRegion.',
+  },
 ];
 
 const toFileGlob = (directory) => `${directory}/**/*.{ts,tsx}`;

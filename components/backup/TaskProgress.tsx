@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
 export function TaskProgress({ title, percentage }: { title: string; percentage: number }): ReactNode {
   const colors = useColors();
-  useAnnouncement(title);
   // Back would close the screen that is running the task.
   useHardwareBackPress(() => undefined);
 
@@ -17,9 +16,11 @@ export function TaskProgress({ title, percentage }: { title: string; percentage:
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {/* It keeps turning during key derivation, which reports no progress. */}
       <ActivityIndicator aria-hidden size="large" color={colors.action} />
-      <AppText role="heading" aria-live="polite" variant="heading" align="center">
-        {title}
-      </AppText>
+      <LiveRegion message={title}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+      </LiveRegion>
       <View
         accessible
         role="progressbar"

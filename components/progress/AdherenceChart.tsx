@@ -4,7 +4,7 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { AppText } from '@/components/ui/AppText';
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
-import type { AdherenceSeries } from '@/lib/core/domain/adherence/chartBars';
+import type { AdherenceBar, AdherenceSeries } from '@/lib/core/domain/adherence/chartBars';
 import type { DateRange } from '@/lib/core/domain/time/localDate';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
@@ -31,7 +31,12 @@ export function AdherenceChart({ series }: { series: AdherenceSeries }): ReactNo
     (bar) => bar.startDate === selectedRange?.startDate && bar.endDate === selectedRange.endDate,
   );
   const selectedBar = bars[selectedIndex];
-  const isLastBarSelected = selectedIndex === bars.length - 1;
+
+  function formatBarCounts(bar: AdherenceBar): string {
+    return bar === bars.at(-1) && unit !== 'day' && getCountedDoseCount(bar) === 0
+      ? translateText('progress.noDosesYet')
+      : formatCounts(bar);
+  }
 
   function toggleSelection({ nativeEvent }: GestureResponderEvent): void {
     const barIndex = Math.floor((nativeEvent.locationX / widthRef.current) * bars.length);
@@ -75,14 +80,13 @@ export function AdherenceChart({ series }: { series: AdherenceSeries }): ReactNo
           previousLabel={translateText(`progress.chart.previous.${unit}`)}
           nextLabel={translateText(`progress.chart.next.${unit}`)}
           hasPrevious={selectedIndex > 0}
-          hasNext={!isLastBarSelected}
+          hasNext={selectedIndex < bars.length - 1}
+          valueText={`${formatBarTitle(selectedBar, unit, formatter)}. ${formatBarCounts(selectedBar)}`}
           onStep={(offset) => setSelectedRange(bars[selectedIndex + offset])}
         >
           <AppText weight="medium">{formatBarTitle(selectedBar, unit, formatter)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {isLastBarSelected && unit !== 'day' && getCountedDoseCount(selectedBar) === 0
-              ? translateText('progress.noDosesYet')
-              : formatCounts(selectedBar)}
+            {formatBarCounts(selectedBar)}
           </AppText>
         </StepperRow>
       )}

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { getWeekday, listWeekdays, WEEKDAYS } from '@/lib/core/domain/time/localDate';
 import type { CalendarDay, CalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
 import { useFormatter } from '@/lib/hooks/useAppContext';
-import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
+import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
 import { formatCounts } from './countsText';
@@ -15,6 +15,8 @@ import { DAY_COLORS, getDayShapeStyle } from './dayAppearance';
 
 const COLUMN_PERCENTAGE = Math.floor(10_000 / WEEKDAYS.length) / 100;
 const CELL_PADDING = 3;
+/** The iOS minimum for a touch target. On a 320 dp screen, the grid extends into the gutters to reach it. */
+const MIN_CELL_WIDTH = 44;
 /** Two digits at this scale fill a cell on a 320 dp screen. */
 const MAX_TEXT_SCALE = 1.5;
 
@@ -60,9 +62,11 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
     (day) => day.status === 'future' && getWeekday(day.localDate) === weekdays[0],
   );
   const visibleDays = firstFutureWeekIndex < 0 ? days : days.slice(0, firstFutureWeekIndex);
+  const contentWidth = useWindowDimensions().width - 2 * GUTTER;
+  const overhang = Math.max(CELL_PADDING, (WEEKDAYS.length * MIN_CELL_WIDTH - contentWidth) / 2);
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { marginHorizontal: -overhang }]}>
       {weekdays.map((weekday) => (
         <WeekdayLabel key={weekday} text={formatter.formatWeekday(weekday, 'narrow')} />
       ))}
@@ -90,7 +94,7 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: `${COLUMN_PERCENTAGE}%`, paddingBottom: SPACING.xs },
   cell: { width: `${COLUMN_PERCENTAGE}%`, minWidth: 0, height: MIN_TOUCH_SIZE, padding: CELL_PADDING },
   shape: {

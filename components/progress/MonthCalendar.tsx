@@ -37,6 +37,7 @@ export function MonthCalendar(): ReactNode {
         nextLabel={translateText('progress.calendar.nextMonth')}
         hasPrevious={month > firstMonth}
         hasNext={month < lastMonth}
+        valueText={title}
         onStep={(offset) => selectMonth(addMonths(month, offset))}
       >
         <PressableSurface

@@ -30,6 +30,7 @@ export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPicker
         nextLabel={translateText('progress.calendar.nextYear')}
         hasPrevious={year > getYear(firstMonth)}
         hasNext={year < getYear(lastMonth)}
+        valueText={String(year)}
         onStep={(offset) => setYear(year + offset)}
       >
         <AppText variant="heading">{year}</AppText>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { SPACING } from '@/lib/theme/layout';
 
 interface StepperRowProps {
@@ -10,6 +11,8 @@ interface StepperRowProps {
   hasPrevious: boolean;
   hasNext: boolean;
   onStep: (offset: -1 | 1) => void;
+  /** The text of `children`, which is announced after a step. */
+  valueText: string;
   /** The current value, shown before the two buttons. */
   children: ReactNode;
 }
@@ -20,13 +23,14 @@ export function StepperRow({
   hasPrevious,
   hasNext,
   onStep,
+  valueText,
   children,
 }: StepperRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.value}>
+      <LiveRegion message={valueText} isInitiallySilent style={styles.value}>
         {children}
-      </View>
+      </LiveRegion>
       <IconButton
         icon="chevron-back"
         color={hasPrevious ? 'action' : 'textSecondary'}

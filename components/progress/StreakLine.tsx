@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { readStreak } from '@/lib/core/usecases/progress/readStreak';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
@@ -12,6 +13,7 @@ import { SPACING } from '@/lib/theme/layout';
 export const StreakLine = memo(function StreakLine(): ReactNode {
   const { currentStreakDays, milestone } = useReadModel(readStreak, null);
   if (currentStreakDays === 0) return null;
+  const milestoneText = milestone && translateText(`progress.streak.milestone.days${milestone}`);
   return (
     <>
       <View style={styles.line}>
@@ -25,10 +27,12 @@ export const StreakLine = memo(function StreakLine(): ReactNode {
           {translateText('progress.streak.line', { count: currentStreakDays })}
         </AppText>
       </View>
-      {milestone && (
-        <AppText variant="caption" color="success" aria-live="polite">
-          {translateText(`progress.streak.milestone.days${milestone}`)}
-        </AppText>
+      {milestoneText && (
+        <LiveRegion message={milestoneText}>
+          <AppText variant="caption" color="success">
+            {milestoneText}
+          </AppText>
+        </LiveRegion>
       )}
     </>
   );

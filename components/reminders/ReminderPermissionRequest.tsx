@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
@@ -22,6 +23,7 @@ export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): R
   const supportsAlarms = useReminderStatus().reminderStatus.systemAlarms !== 'unsupported';
   // Android has no prompt for exact alarms, so they are a second step that leads to the system settings.
   const [needsExactAlarms, setNeedsExactAlarms] = useState(false);
+  const alarmsHint = translateText('reminders.permission.alarmsHint');
 
   async function advanceStep(): Promise<void> {
     if ((await reminders.getStatus()).exactAlarms === 'blocked') setNeedsExactAlarms(true);
@@ -59,9 +61,9 @@ export function ReminderPermissionRequest({ onDone }: { onDone: () => void }): R
       </View>
       <View style={styles.actions}>
         {needsExactAlarms && (
-          <AppText role="status" aria-live="polite" align="center">
-            {translateText('reminders.permission.alarmsHint')}
-          </AppText>
+          <LiveRegion role="status" message={alarmsHint}>
+            <AppText align="center">{alarmsHint}</AppText>
+          </LiveRegion>
         )}
         <Button
           label={translateText(

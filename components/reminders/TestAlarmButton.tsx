@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { canRingAlarms } from '@/lib/core/domain/reminders/reminderStatus';
 import { SECOND_MS } from '@/lib/core/domain/time/durations';
 import { scheduleTestAlarm, TEST_ALARM_DELAY_SECONDS } from '@/lib/core/usecases/reminders/reminderCheck';
 import { showMessage } from '@/lib/hooks/prompts';
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useReminderStatus } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
@@ -42,7 +42,7 @@ export function TestAlarmButton(): ReactNode {
     );
   }
 
-  useAnnouncement(isScheduled ? getHint() : null);
+  const hint = getHint();
 
   return (
     <View style={styles.container}>
@@ -53,9 +53,11 @@ export function TestAlarmButton(): ReactNode {
         isDisabled={isScheduled || !canNotify}
         onPress={startTest}
       />
-      <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
-        {getHint()}
-      </AppText>
+      <LiveRegion message={hint} isInitiallySilent>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {hint}
+        </AppText>
+      </LiveRegion>
     </View>
   );
 }

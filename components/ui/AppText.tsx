@@ -22,11 +22,8 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const colors = useColors();
   const definition = TEXT_VARIANTS[variant];
-  const liveRegion = textProps['aria-live'];
   return (
     <Text
-      // Unlike `View`, React Native's `Text` does not map `aria-live` to its native prop.
-      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={definition.maxScale}
       style={[
         textVariantStyles[variant],

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 
 const VARIANTS = {
   warning: { background: 'warningContainer', accent: 'warning', icon: 'alert-circle' },
@@ -24,11 +24,10 @@ interface BannerProps {
 
 export function Banner({ variant = 'warning', title, message, children }: BannerProps): ReactNode {
   const { background, accent, icon } = VARIANTS[variant];
-  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
-    <View
+    <LiveRegion
       role="status"
-      aria-live="polite"
+      message={message ? `${title}. ${message}` : title}
       style={[styles.banner, { backgroundColor: useColors()[background] }]}
     >
       <View style={styles.titleRow}>
@@ -39,7 +38,7 @@ export function Banner({ variant = 'warning', title, message, children }: Banner
       </View>
       {message ? <AppText>{message}</AppText> : null}
       {children}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { BORDER_RADIUS, INPUT_HEIGHT, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
 import { AppText } from './AppText';
+import { LiveRegion } from './LiveRegion';
 
 export interface FieldProps {
   label: string;
@@ -39,11 +39,12 @@ export function FieldContainer({
 }
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
-  useAnnouncement(message);
   return message ? (
-    <AppText role="alert" aria-live="polite" variant="caption" weight="medium" color="destructive">
-      {message}
-    </AppText>
+    <LiveRegion role="alert" message={message}>
+      <AppText variant="caption" weight="medium" color="destructive">
+        {message}
+      </AppText>
+    </LiveRegion>
   ) : null;
 }
 

@@ -7,6 +7,7 @@ import { formatCounts } from '@/components/progress/countsText';
 import { ScheduledDoseSections } from '@/components/progress/ScheduledDoseSections';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { readDayDoses } from '@/lib/core/usecases/progress/readDayDoses';
@@ -25,9 +26,9 @@ export default function DayDosesScreen(): ReactNode {
     <ScreenContainer title={formatter.formatLongDate(date, today)}>
       {counts && (
         <View>
-          <AppText weight="medium" aria-live="polite">
-            {formatCounts(counts)}
-          </AppText>
+          <LiveRegion message={formatCounts(counts)} isInitiallySilent>
+            <AppText weight="medium">{formatCounts(counts)}</AppText>
+          </LiveRegion>
           {records.some((record) => !record.isUpcoming) && (
             <AppText variant="caption" color="textSecondary">
               {translateText('progress.day.correctionHint')}

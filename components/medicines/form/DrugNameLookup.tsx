@@ -5,13 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import type { DrugName } from '@/lib/core/services/drugNames';
 import {
   type DrugNameSearchResult,
   MIN_SEARCH_LENGTH,
   searchDrugNames,
 } from '@/lib/core/usecases/drugNames/searchDrugNames';
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -28,9 +28,9 @@ export function DrugNameLookup({ typedName, onSelect }: DrugNameLookupProps): Re
   if (search && search.text !== typedName) setSearch(null);
   const result = search?.result;
   const failure = result && 'failure' in result ? result.failure : null;
-  const failureText =
-    failure && translateText(`drugNames.failure.${failure}`, { minLength: MIN_SEARCH_LENGTH });
-  useAnnouncement(failureText);
+  const statusText = failure
+    ? translateText(`drugNames.failure.${failure}`, { minLength: MIN_SEARCH_LENGTH })
+    : translateText('drugNames.hint');
 
   async function lookUpName(): Promise<void> {
     const outcome = await runSearch(typedName);
@@ -51,14 +51,11 @@ export function DrugNameLookup({ typedName, onSelect }: DrugNameLookupProps): Re
         label={translateText('drugNames.lookUp')}
         onPress={lookUpName}
       />
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color={failure ? 'warning' : 'textSecondary'}
-        style={styles.status}
-      >
-        {failureText ?? translateText('drugNames.hint')}
-      </AppText>
+      <LiveRegion message={statusText} isInitiallySilent style={styles.status}>
+        <AppText variant="caption" color={failure ? 'warning' : 'textSecondary'}>
+          {statusText}
+        </AppText>
+      </LiveRegion>
       {result && 'matches' in result && (
         <Dialog title={translateText('drugNames.matches')} onDismiss={() => setSearch(null)}>
           <View>

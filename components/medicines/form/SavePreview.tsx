@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { describeMedicineSave } from '@/lib/core/usecases/medicines/describeMedicineChange';
 import type { MedicineEditor } from '@/lib/core/usecases/medicines/readMedicineEditor';
 import { useRuntime } from '@/lib/hooks/useAppContext';
@@ -26,21 +27,22 @@ export const SavePreview = memo(function SavePreview({
   return (
     <ScrollView
       role="status"
-      aria-live="polite"
       tabIndex={0}
       persistentScrollbar
       style={[styles.preview, { borderTopColor: colors.divider }]}
     >
-      {lines.map((line, lineIndex) => (
-        <AppText
-          key={line}
-          variant="caption"
-          color={lineIndex === lines.length - 1 ? 'textSecondary' : 'textPrimary'}
-          align="center"
-        >
-          {line}
-        </AppText>
-      ))}
+      <LiveRegion message={lines.join(' ')} isInitiallySilent={editor.medicineId !== null}>
+        {lines.map((line, lineIndex) => (
+          <AppText
+            key={line}
+            variant="caption"
+            color={lineIndex === lines.length - 1 ? 'textSecondary' : 'textPrimary'}
+            align="center"
+          >
+            {line}
+          </AppText>
+        ))}
+      </LiveRegion>
     </ScrollView>
   );
 });

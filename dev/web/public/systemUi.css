@@ -1,6 +1,7 @@
-#system-ui {
+/* One em is 17 sp: it follows the phone's text size. */
+.system-layer {
   font:
-    17px/24px GolosText_400Regular,
+    calc(17px * var(--textScale)) / 1.3 GolosText_400Regular,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -35,6 +36,7 @@
 
 .system-actions {
   display: flex;
+  overflow-wrap: normal;
 }
 
 .system-actions button {
@@ -59,6 +61,7 @@
 }
 
 .system-card .system-actions {
+  flex-wrap: wrap;
   border-top: 1px solid var(--divider);
 }
 
@@ -103,10 +106,6 @@
   overflow-y: auto;
 }
 
-.alarm-title {
-  font-size: 15px;
-}
-
 .alarm-time {
   margin-bottom: min(28px, 2vh);
   color: var(--textPrimary);
@@ -125,15 +124,14 @@
 }
 
 .alarm strong {
-  font-size: 20px;
-  line-height: 26px;
+  font-size: 1.18em;
 }
 
 .alarm-take {
   min-height: 76px;
   background: var(--action);
   color: var(--onAction);
-  font-size: 22px;
+  font-size: 1.3em;
 }
 
 .alarm-take::before {
@@ -152,6 +150,6 @@
   background: var(--surface);
   color: var(--textPrimary);
   font:
-    19px GolosText_500Medium,
+    1.18em GolosText_500Medium,
     sans-serif;
 }

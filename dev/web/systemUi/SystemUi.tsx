@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { findRingingNotification } from '@/dev/fakes/reminders/alarmSystem';
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
+import { useTextScaleStore } from '@/dev/web/textScale';
 import type { AppServices } from '@/lib/core/services/appServices';
 import { synchronizeInBackground } from '@/lib/runtime/synchronizeInBackground';
 import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
@@ -26,12 +27,13 @@ const COLOR_VARIABLES: CSSProperties = Object.fromEntries(
 function SystemUi(): ReactNode {
   const state = useStore(store);
   const { isVisible } = useSystemUiStore();
+  const { textScale } = useTextScaleStore();
   const { plan, displayedNotifications, openedSetting } = state;
   const alarm = findRingingNotification(state);
   const visiblePlan = isVisible ? plan : null;
 
   return (
-    <div style={COLOR_VARIABLES}>
+    <div className="system-layer" style={{ ...COLOR_VARIABLES, '--textScale': textScale } as CSSProperties}>
       {visiblePlan && alarm ? (
         <AlarmScreen key={alarm.id} notification={alarm} plan={visiblePlan} />
       ) : (
