@@ -7,8 +7,7 @@ import { RootStack } from '@/components/shell/RootStack';
 import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { PromptHost } from '@/components/ui/PromptHost';
-import { TapGuardView } from '@/components/ui/TapGuardView';
-import { TapPositionGuard } from '@/components/ui/TapPositionGuard';
+import { TapGuardProvider } from '@/components/ui/TapGuardProvider';
 import { useColors } from '@/lib/theme/useColors';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/shell/RenderErrorScreen';
@@ -20,18 +19,16 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView role="main" style={{ flex: 1, backgroundColor: useColors().background }}>
       <StatusBar style="auto" />
-      <RuntimeProvider>
-        <AppLockGate>
-          <TapPositionGuard>
+      <TapGuardProvider>
+        <RuntimeProvider>
+          <AppLockGate>
             <OverlayHost>
-              <TapGuardView scope="screen" style={{ flex: 1 }}>
-                <RootStack />
-              </TapGuardView>
+              <RootStack />
               <PromptHost />
             </OverlayHost>
-          </TapPositionGuard>
-        </AppLockGate>
-      </RuntimeProvider>
+          </AppLockGate>
+        </RuntimeProvider>
+      </TapGuardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
@@ -12,15 +12,12 @@ import { Button } from '@/components/ui/Button';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import { readPaywall } from '@/lib/core/usecases/subscription/readSubscriptionNotices';
-import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
 export default function PaywallScreen(): ReactNode {
   const { reason, reminderNotice } = useReadModel(readPaywall);
   const openStoreSettings = useOpenStoreSettings();
-  // A tap meant for the previous screen must not start a purchase.
-  useLayoutEffect(() => blockScreenTaps(), []);
   return (
     <ScreenContainer isRoot title={translateText(`subscription.heading.${reason}.title`)}>
       <PaywallIntroduction reason={reason} />

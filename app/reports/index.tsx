@@ -13,7 +13,6 @@ import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
 import { MAX_REPORT_NAME_LENGTH } from '@/lib/core/usecases/reports/buildReport';
 import { readReportContent } from '@/lib/core/usecases/reports/readReportContent';
-import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
@@ -44,7 +43,6 @@ export default function ReportsScreen(): ReactNode {
 
   function openPreview(): void {
     useReportStore.setState({ options: { periodDays, includedIds, name } });
-    blockScreenTaps();
     router.navigate('/reports/preview');
   }
 

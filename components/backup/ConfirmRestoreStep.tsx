@@ -4,7 +4,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StepHeading } from '@/components/ui/StepHeading';
-import { TapGuardView } from '@/components/ui/TapGuardView';
 import type { Database } from '@/lib/core/db/database';
 import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { Backup } from '@/lib/core/usecases/backup/openBackup';
@@ -88,9 +87,7 @@ export function ConfirmRestoreStep({
       />
       <LostRecordsNotice lostCounts={preview.lostCounts} />
       <AppText>{translateText('restore.preview.replaces')}</AppText>
-      <TapGuardView>
-        <Button label={translateText('restore.preview.action')} onPress={restoreBackup} />
-      </TapGuardView>
+      <Button label={translateText('restore.preview.action')} onPress={restoreBackup} />
       {overlay}
     </>
   );

@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { type BackupFile, recordBackup } from '@/lib/core/usecases/backup/createBackup';
 import { navigateBack } from '@/lib/hooks/navigateBack';
 import { showWriteFailure } from '@/lib/hooks/showWriteFailure';
-import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
+import { TapGuardContext } from '@/lib/hooks/tapGuardContext';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
@@ -13,13 +13,14 @@ import { translateText } from '@/lib/i18n';
 export function ShareBackupStep({ backupFile }: { backupFile: BackupFile }): ReactNode {
   const { fileSharing } = useServices();
   const runRecordBackup = useCommand(recordBackup);
+  const { blockLastArea } = use(TapGuardContext);
   const [stage, setStage] = useState<'ready' | 'shared'>('ready');
 
   async function shareBackup(): Promise<void> {
     try {
       await fileSharing.shareFile(backupFile);
       // "Yes, it’s saved" appears where the share button was.
-      blockScreenTaps();
+      blockLastArea();
       setStage('shared');
     } catch (error) {
       await showWriteFailure(error, translateText('backup.failed', { returnObjects: true }));

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 
 import { PasscodeForm } from '@/components/passcode/PasscodeForm';
 import { Button } from '@/components/ui/Button';
@@ -9,7 +9,7 @@ import type { Database } from '@/lib/core/db/database';
 import type { Bytes } from '@/lib/core/domain/bytes';
 import { openBackup } from '@/lib/core/usecases/backup/openBackup';
 import { previewRestore } from '@/lib/core/usecases/backup/previewRestore';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
+import { TapGuardContext } from '@/lib/hooks/tapGuardContext';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 
@@ -31,6 +31,7 @@ export function UnlockBackupStep({
   onInvalidFile,
 }: UnlockBackupStepProps): ReactNode {
   const { crypto } = useServices();
+  const { blockLastArea } = use(TapGuardContext);
   const [kind, setKind] = useState<PasscodeKind>('passcode');
   const { overlay, runWithProgress } = useProgressOverlay(translateText('restore.unlock.progress'));
 
@@ -41,7 +42,7 @@ export function UnlockBackupStep({
         return { backup, preview: await previewRestore(database, backup) };
       });
       // "Replace and restore" appears where "Open backup" was.
-      blockTaps();
+      blockLastArea();
       onOpened(openedBackup);
     } catch (error) {
       if (error instanceof ContainerError) {

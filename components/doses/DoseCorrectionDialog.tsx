@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +10,6 @@ import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
 import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import { correctDose } from '@/lib/core/usecases/doses/correctDose';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
@@ -43,8 +42,6 @@ export function DoseCorrectionDialog({
     toLocalDate(now, dose.timeZone),
     context,
   );
-  // Taken is preselected, so a double tap that reached Save would log the dose.
-  useLayoutEffect(() => blockTaps(), []);
 
   async function saveCorrection(): Promise<void> {
     const takenAt = state === 'taken' ? takenAtInput.validateInstant() : null;

@@ -1,10 +1,9 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
-import { blockScreenTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -36,8 +35,6 @@ export function OnboardingStep({
       {translateText('onboarding.progress', { stepNumber, stepCount: STEP_COUNT })}
     </AppText>
   );
-  // A double tap on the previous step must not answer this one.
-  useLayoutEffect(() => blockScreenTaps(), []);
   return (
     <ScreenContainer isRoot={isRoot} headerAction={progress} footer={footer}>
       <View style={[styles.iconCircle, { backgroundColor: colors.actionContainer }]}>

@@ -36,6 +36,7 @@ export function StepperRow({
         color={hasPrevious ? 'action' : 'textSecondary'}
         accessibilityLabel={previousLabel}
         isDisabled={!hasPrevious}
+        allowsRepeatedTaps
         onPress={() => onStep(-1)}
       />
       <IconButton
@@ -43,6 +44,7 @@ export function StepperRow({
         color={hasNext ? 'action' : 'textSecondary'}
         accessibilityLabel={nextLabel}
         isDisabled={!hasNext}
+        allowsRepeatedTaps
         onPress={() => onStep(1)}
       />
     </View>

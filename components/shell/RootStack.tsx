@@ -1,9 +1,9 @@
 import { Stack, useSitemap } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 
 import { type AccessLevel, readAccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
 import { dismissScreenPrompts } from '@/lib/hooks/prompts';
-import { blockLastTapPosition } from '@/lib/hooks/tapBlocking';
+import { TapGuardContext } from '@/lib/hooks/tapGuardContext';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -29,6 +29,7 @@ export function RootStack(): ReactNode {
   const routeNames = (useSitemap()?.children ?? []).map(({ filename }) =>
     filename.replace(/(\/_layout)?\.tsx$/, ''),
   );
+  const { blockLastArea } = use(TapGuardContext);
   const accessLevel = useReadModel(readAccessLevel);
   const allowedRouteNames = listAllowedRoutes(accessLevel, routeNames);
   // The store can change `accessLevel`, and with it the screen, while a prompt is open.
@@ -36,7 +37,7 @@ export function RootStack(): ReactNode {
 
   return (
     <Stack
-      screenListeners={{ focus: blockLastTapPosition }}
+      screenListeners={{ focus: blockLastArea }}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}
     >
       {allowedRouteNames.map(renderScreen)}

@@ -3,7 +3,6 @@ import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { TapGuardView } from '@/components/ui/TapGuardView';
 import {
   countDueDosesBefore,
   findCurrentGroup,
@@ -11,7 +10,6 @@ import {
   isLongDay,
 } from '@/lib/core/domain/today/doseGroup';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -55,14 +53,8 @@ export const DoseList = memo(function DoseList({
     </Section>
   );
 
-  function scrollToTop(): void {
-    // The scroll can put a dose button under the finger.
-    blockTaps();
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }
-
   return (
-    <TapGuardView style={styles.list}>
+    <View style={styles.list}>
       {isAsNeededFirst && asNeededSection}
       {groups.map((group) => (
         <View key={group.scheduledAt} ref={group === currentGroup ? currentGroupRef : undefined}>
@@ -71,7 +63,7 @@ export const DoseList = memo(function DoseList({
               variant="secondary"
               icon="arrow-up"
               label={translateText('today.status.unlogged', { count: earlierDueCount })}
-              onPress={scrollToTop}
+              onPress={() => scrollViewRef.current?.scrollTo({ y: 0, animated: false })}
               style={styles.earlierDosesButton}
             />
           )}
@@ -80,7 +72,7 @@ export const DoseList = memo(function DoseList({
       ))}
       {!isAsNeededFirst && asNeededSection}
       {dialog}
-    </TapGuardView>
+    </View>
   );
 });
 

@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { blockTaps } from '@/lib/hooks/tapBlocking';
-import { MIN_TOUCH_SIZE } from '@/lib/theme/layout';
-
 import { useFrozenValue, useIsLayoutFrozen } from './doubleTapGuard';
 
 /** Keeps its height while the layout is frozen, so that its content can change without moving the rows below. */
@@ -19,10 +16,7 @@ export function StableHeightView({
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const isScreenHidden = layout.width === 0;
-    if (isScreenHidden) return;
-    // A dismissed banner moves the rows under the finger that dismissed it.
-    if (contentHeight !== undefined && contentHeight - layout.height >= MIN_TOUCH_SIZE) blockTaps();
-    setContentHeight(layout.height);
+    if (!isScreenHidden) setContentHeight(layout.height);
   }
 
   return (

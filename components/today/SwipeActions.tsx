@@ -5,10 +5,11 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { ANIMATION_DURATION_MS, BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
+
+import { lockAllRows } from './doubleTapGuard';
 
 /** Both distances are long enough that an unsteady tap or scroll does not count as a swipe. */
 const ACTIVATION_DISTANCE = 24;
@@ -35,7 +36,7 @@ export function SwipeActions({ onSwipe, children }: SwipeActionsProps): ReactNod
       if (isCompleted && Math.abs(translationX) >= COMMIT_DISTANCE)
         scheduleOnRN(onSwipe, translationX > 0 ? 'take' : 'skip');
       // The buttons moved with the finger, and must not take its release for a tap.
-      else scheduleOnRN(blockTaps);
+      else scheduleOnRN(lockAllRows);
       const timing = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
       offset.set(withTiming(0, timing, () => scheduleOnRN(setIsSwiping, false)));
     });

@@ -22,7 +22,7 @@ const MAX_UNCOLLAPSED_GROUP_COUNT = 3;
 interface TravelChoicesProps {
   scheduleCity: string;
   /** Called once the choice is saved. */
-  onAnswer: () => void;
+  onAnswer?: () => void;
 }
 
 /** Both choices look alike, because the app recommends neither. */
@@ -39,7 +39,7 @@ export function TravelChoices({ scheduleCity: city, onAnswer }: TravelChoicesPro
     .flatMap((group) => group.medicineLabels).length;
 
   async function saveChoice(choice: TravelChoice): Promise<void> {
-    if ((await commands[choice]()).isSuccess) onAnswer();
+    if ((await commands[choice]()).isSuccess) onAnswer?.();
   }
 
   const switchNotes = (['keptDoses', 'excludedDoses'] as const).flatMap((kind) =>

@@ -8,7 +8,6 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { formatTimeZoneName } from '@/lib/core/domain/time/timeZoneName';
 import { readTravelStatus, type TravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -35,7 +34,7 @@ export function TravelBanner(): ReactNode {
   const { city, title, message } = getPromptText(status);
   return (
     <Banner variant="info" title={title} message={message}>
-      <TravelChoices scheduleCity={city} onAnswer={blockTaps} />
+      <TravelChoices scheduleCity={city} />
     </Banner>
   );
 }
@@ -46,11 +45,7 @@ export const KeptTimeZoneLine = memo(function KeptTimeZoneLine(): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (!status?.isSwitchDeclined) return null;
 
-  function toggleDialog(): void {
-    blockTaps();
-    setIsDialogOpen(!isDialogOpen);
-  }
-
+  const closeDialog = (): void => setIsDialogOpen(false);
   const { city, title, message } = getPromptText(status);
   return (
     <View style={styles.line}>
@@ -62,12 +57,12 @@ export const KeptTimeZoneLine = memo(function KeptTimeZoneLine(): ReactNode {
         variant="text"
         label={translateText('travel.change')}
         accessibilityLabel={translateText('travel.changeLabel')}
-        onPress={toggleDialog}
+        onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <Dialog title={title} onDismiss={toggleDialog}>
+        <Dialog title={title} onDismiss={closeDialog}>
           <AppText>{message}</AppText>
-          <TravelChoices scheduleCity={city} onAnswer={toggleDialog} />
+          <TravelChoices scheduleCity={city} onAnswer={closeDialog} />
         </Dialog>
       )}
     </View>

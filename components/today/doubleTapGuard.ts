@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { create } from 'zustand';
 
 import type { DoseActionType } from '@/lib/core/domain/doses/doseAction';
-import { areTapsBlocked, DOUBLE_TAP_WINDOW_MS } from '@/lib/hooks/tapBlocking';
+import { DOUBLE_TAP_WINDOW_MS } from '@/lib/hooks/tapGuardContext';
 
 export type RowActionType = DoseActionType | 'undo';
 
@@ -19,6 +19,7 @@ interface GuardState {
 
 const useGuardStore = create<GuardState>(() => ({ recentActions: [] }));
 let unfreezeTimer: ReturnType<typeof setTimeout> | undefined;
+let allRowsLockCount = 0;
 
 function findRecentAction({ recentActions }: GuardState, rowId: string): RowActionType | undefined {
   return recentActions.find(({ rowIds }) => rowIds.includes(rowId))?.actionType;
@@ -31,8 +32,14 @@ export function freezeLayout(action: RowAction): void {
   unfreezeTimer = setTimeout(() => useGuardStore.setState({ recentActions: [] }), DOUBLE_TAP_WINDOW_MS);
 }
 
+/** Every row ignores actions for the double-tap window. */
+export function lockAllRows(): void {
+  allRowsLockCount += 1;
+  setTimeout(() => (allRowsLockCount -= 1), DOUBLE_TAP_WINDOW_MS);
+}
+
 export function isRowLocked(rowId: string): boolean {
-  return areTapsBlocked() || findRecentAction(useGuardStore.getState(), rowId) !== undefined;
+  return allRowsLockCount > 0 || findRecentAction(useGuardStore.getState(), rowId) !== undefined;
 }
 
 export function useRecentAction(rowId: string): RowActionType | undefined {

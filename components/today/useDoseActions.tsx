@@ -3,7 +3,6 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { DoseCorrectionDialog } from '@/components/doses/DoseCorrectionDialog';
 import type { TodayDose } from '@/lib/core/domain/today/todayDose';
 import { findEarlyDoses } from '@/lib/core/usecases/today/findEarlyDoses';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 
 import { isRowLocked, type RowActionType } from './doubleTapGuard';
@@ -31,7 +30,6 @@ export function useDoseActions(): { handleAction: DoseActionHandler; dialog: Rea
       if (firstTarget.isEarly && (actionType === 'take' || actionType === 'skip')) {
         const earlyDoses = findEarlyDoses(context, doseIds);
         if (earlyDoses.length > 0) {
-          blockTaps();
           return setEarlyAction({
             actionType,
             doseIds,
@@ -46,7 +44,6 @@ export function useDoseActions(): { handleAction: DoseActionHandler; dialog: Rea
   );
 
   function closeDialog(): void {
-    blockTaps();
     setEarlyAction(undefined);
     setCorrectedDose(undefined);
   }

@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { blockLastTapPosition } from '@/lib/hooks/tapBlocking';
 import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { translateText } from '@/lib/i18n';
 import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
@@ -11,7 +10,7 @@ import { useColors } from '@/lib/theme/useColors';
 import { FocusedHeading } from './FocusedHeading';
 import { IconButton } from './IconButton';
 import { OverlayPortal } from './Overlay';
-import { TapGuardView } from './TapGuardView';
+import { PressableSurface } from './PressableSurface';
 
 interface DialogProps {
   title: string;
@@ -21,16 +20,9 @@ interface DialogProps {
 
 /** A modal sheet at the bottom of the screen. It is open while it is mounted. */
 export function Dialog(props: DialogProps): ReactNode {
-  useLayoutEffect(() => {
-    blockLastTapPosition();
-    return blockLastTapPosition;
-  }, []);
-
   return (
     <OverlayPortal>
-      <TapGuardView style={StyleSheet.absoluteFill}>
-        <DialogSheet {...props} />
-      </TapGuardView>
+      <DialogSheet {...props} />
     </OverlayPortal>
   );
 }
@@ -46,7 +38,12 @@ function DialogSheet({ title, onDismiss, children }: DialogProps): ReactNode {
       behavior="padding"
       style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xl }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+      <PressableSurface
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onDismiss()}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="dialog"
         aria-modal

@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
+  allowsRepeatedTaps?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,12 +22,14 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  allowsRepeatedTaps,
   style,
 }: IconButtonProps): ReactNode {
   return (
     <PressableSurface
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      allowsRepeatedTaps={allowsRepeatedTaps}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

@@ -2,8 +2,6 @@ import { create } from 'zustand';
 
 import { translateText } from '@/lib/i18n';
 
-import { blockTaps } from './tapBlocking';
-
 export interface PromptChoice<Value extends string> {
   value: Value;
   label: string;
@@ -32,8 +30,6 @@ export const usePromptStore = create<{ prompts: PendingPrompt[] }>(() => ({ prom
 
 /** Resolves with the chosen value, or null when the prompt is dismissed. */
 export function requestChoice<Value extends string>(prompt: Prompt<Value>): Promise<Value | null> {
-  // The second tap of a double tap must not answer the prompt that the first one opened.
-  if (prompt.choices.length > 0) blockTaps();
   return new Promise((resolve) => {
     const pendingPrompt: PendingPrompt = {
       isScreenScoped: prompt.choices.length > 0,

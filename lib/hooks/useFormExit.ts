@@ -4,7 +4,6 @@ import { useRef } from 'react';
 
 import { navigateBack } from './navigateBack';
 import { confirmDiscard } from './prompts';
-import { blockScreenTaps } from './tapBlocking';
 
 interface FormExit {
   /** Closes the form without confirmation, at most once. `navigate` defaults to `navigateBack`. */
@@ -26,7 +25,6 @@ export function useFormExit(isDirty: boolean): FormExit {
     exitForm(navigate = navigateBack) {
       if (hasExitedRef.current) return;
       hasExitedRef.current = true;
-      blockScreenTaps();
       navigate();
     },
     hasExited: () => hasExitedRef.current,

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { describeAlarm } from '@/components/medicines/describeAlarm';
 import { TonePicker } from '@/components/reminders/TonePicker';
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldContainer } from '@/components/ui/FieldContainer';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +13,6 @@ import { SNOOZE_MINUTES_OPTIONS } from '@/lib/core/domain/medicines/medicine';
 import { useCanRingAlarms } from '@/lib/hooks/useReminderStatus';
 import { translateText } from '@/lib/i18n';
 
-import { DoneButton } from './DoneButton';
 import type { MedicineFieldProps } from './fieldProps';
 
 export function AlarmFields({ control }: MedicineFieldProps): ReactNode {
@@ -57,7 +57,7 @@ export function AlarmFields({ control }: MedicineFieldProps): ReactNode {
               onChange={snoozeMinutes.onChange}
             />
           </FieldContainer>
-          <DoneButton onPress={closeDialog} />
+          <Button label={translateText('common.done')} onPress={closeDialog} />
         </Dialog>
       )}
     </>

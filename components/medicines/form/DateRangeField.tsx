@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldError } from '@/components/ui/FieldContainer';
@@ -13,7 +14,6 @@ import { useRuntime } from '@/lib/hooks/useAppContext';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
-import { DoneButton } from './DoneButton';
 import { FieldAnchor } from './FieldAnchor';
 import type { MedicineFieldProps } from './fieldProps';
 
@@ -66,7 +66,7 @@ export function DateRangeField({ control }: MedicineFieldProps): ReactNode {
               onChange={changeEndDate}
             />
           )}
-          <DoneButton onPress={closeDialog} />
+          <Button label={translateText('common.done')} onPress={closeDialog} />
         </Dialog>
       )}
     </FieldAnchor>

@@ -8,7 +8,6 @@ import { useMedicineChange } from '@/components/medicines/useMedicineChange';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
-import { TapGuardView } from '@/components/ui/TapGuardView';
 import type { MedicineDraft } from '@/lib/core/domain/medicines/medicineDraft';
 import { createMedicineFormValues, createMedicineSchema } from '@/lib/core/domain/medicines/medicineForm';
 import type { MedicineEditor } from '@/lib/core/usecases/medicines/readMedicineEditor';
@@ -58,9 +57,7 @@ export function MedicineForm({ editor }: { editor: MedicineEditor }): ReactNode 
       footer={
         <>
           <SavePreview control={control} editor={editor} />
-          <TapGuardView>
-            <Button label={translateText('common.save')} onPress={() => handleSubmit(saveAndExit)()} />
-          </TapGuardView>
+          <Button label={translateText('common.save')} onPress={() => handleSubmit(saveAndExit)()} />
         </>
       }
     >

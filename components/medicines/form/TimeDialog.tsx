@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Dialog } from '@/components/ui/Dialog';
 import { FieldContainer } from '@/components/ui/FieldContainer';
@@ -13,8 +14,6 @@ import type { LocalTime } from '@/lib/core/domain/time/localTime';
 import { confirmDiscard } from '@/lib/hooks/prompts';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
-
-import { DoneButton } from './DoneButton';
 
 interface TimeDialogProps {
   title: string;
@@ -90,7 +89,7 @@ export function TimeDialog({
           returnKeyType="done"
         />
       ))}
-      <DoneButton onPress={submitForm} />
+      <Button label={translateText('common.done')} onPress={submitForm} />
     </Dialog>
   );
 }

@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldContainer, FieldError } from '@/components/ui/FieldContainer';
-import { TapGuardView } from '@/components/ui/TapGuardView';
 import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { ScheduledTime } from '@/lib/core/domain/schedules/schedule';
 import { sortScheduledTimes } from '@/lib/core/domain/schedules/scheduleForm';
 import { listPresetTimes, TIME_PRESETS, suggestNextTime } from '@/lib/core/domain/schedules/suggestTimes';
 import type { LocalTime } from '@/lib/core/domain/time/localTime';
-import { blockTaps } from '@/lib/hooks/tapBlocking';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
 
@@ -36,10 +34,8 @@ export function TimesField({
   const omitTime = (omittedIndex: number): ScheduledTime[] =>
     scheduledTimes.filter((_, index) => index !== omittedIndex);
 
-  /** Another row's Remove button can move under the finger, so a double tap must not reach it. */
   function replaceTimes(newTimes: ScheduledTime[]): void {
     Keyboard.dismiss();
-    blockTaps();
     onChange(newTimes);
   }
 
@@ -58,7 +54,7 @@ export function TimesField({
   }
 
   return (
-    <TapGuardView>
+    <View>
       {scheduledTimes.length === 0 && (
         <FieldContainer label={translateText('medicines.times.presetsLabel')}>
           <WrappingRow>
@@ -92,7 +88,7 @@ export function TimesField({
         <FieldError message={fieldState.error?.message} />
       </FieldAnchor>
       {editedIndex !== null && renderDialog(editedIndex)}
-    </TapGuardView>
+    </View>
   );
 }
 
