@@ -59,7 +59,7 @@ export const DoseGroupSection = memo(function DoseGroupSection({
             />
           )}
         </View>
-        {targets.length > 1 && (
+        {targets.length > 1 && !(isCollapsed && actionType === 'take') && (
           <Button
             // A press that began on Take all must not end on Undo all.
             key={actionType}

@@ -9,7 +9,7 @@ import { SPACING } from '@/lib/theme/layout';
 
 import { StatusLine } from './StatusLine';
 
-const FINISHED_STATES = ['missed', 'taken', 'skipped'] as const;
+const COUNTED_STATES = ['pending', 'missed', 'taken', 'skipped'] as const;
 
 interface GroupToggleProps {
   doses: TodayDose[];
@@ -19,9 +19,9 @@ interface GroupToggleProps {
   onPress: () => void;
 }
 
-/** Summarizes a finished group, and shows or hides its rows. */
+/** Summarizes a collapsible group, and shows or hides its rows. */
 export function GroupToggle({ doses, time, isExpanded, onPress }: GroupToggleProps): ReactNode {
-  const stateCounts = FINISHED_STATES.map((state) => ({
+  const stateCounts = COUNTED_STATES.map((state) => ({
     state,
     count: doses.filter((dose) => dose.state === state).length,
   })).filter(({ count }) => count > 0);

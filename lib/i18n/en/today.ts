@@ -23,6 +23,7 @@ export const today = {
     takeAll: 'Take all {{count}}',
     undoAll: 'Undo all {{count}}',
     actionLabel: '{{action}}, {{time}}',
+    pending: '{{count}} not logged',
     taken: '{{count}} taken',
     skipped: '{{count}} skipped',
     missed: '{{count}} missed',

@@ -68,6 +68,16 @@ export function isExpired(dose: DoseTiming, now: number): boolean {
   return dose.predatesMedicine && !isLogged(dose.state) && dose.deadlineAt <= now;
 }
 
+/** A dose that predates its medicine may have been taken already, so it rings only after a snooze. */
+export function hasReminder(dose: DoseTiming): boolean {
+  return !dose.predatesMedicine || dose.state === 'snoozed';
+}
+
+/** No reminder rings from this instant. It is before `deadlineAt` only if `predatesMedicine`. */
+export function getReminderDeadline({ scheduledAt }: Dose): number {
+  return scheduledAt + MISSED_AFTER_MS;
+}
+
 export function getDoseState(dose: DoseTiming, now: number): DoseState {
   if (isLogged(dose.state)) return dose.state;
   if (dose.deadlineAt <= now) return 'missed';

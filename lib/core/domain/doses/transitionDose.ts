@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/lib/core/domain/time/durations';
 import { type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
 
-import { type Dose, type DoseSource, isLogged, isOpenAt, isUpcoming } from './dose';
+import { type Dose, type DoseSource, getReminderDeadline, isLogged, isOpenAt, isUpcoming } from './dose';
 import type { DoseActionType } from './doseAction';
 
 /** `pending` clears the record, which makes the dose missed if its deadline has passed. */
@@ -20,7 +20,7 @@ interface TransitionOptions {
 
 export function canSnooze(dose: Dose, snoozeMinutes: number, now: number): boolean {
   const snoozeUntil = now + snoozeMinutes * MINUTE_MS;
-  return !isLogged(dose.state) && snoozeUntil > dose.scheduledAt && snoozeUntil < dose.deadlineAt;
+  return !isLogged(dose.state) && snoozeUntil > dose.scheduledAt && snoozeUntil < getReminderDeadline(dose);
 }
 
 export function canUndo({ state, actedAt }: Dose, timeZone: TimeZone, now: number): boolean {

@@ -1,4 +1,4 @@
-import { type Dose, formatDoseDetail } from '@/lib/core/domain/doses/dose';
+import { type Dose, formatDoseDetail, getReminderDeadline, hasReminder } from '@/lib/core/domain/doses/dose';
 import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
 import { groupBy } from '@/lib/core/domain/groupBy';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
@@ -71,7 +71,7 @@ function toPlannedDose({ dose, medicine }: MedicineDose, now: number): PlannedDo
     id: dose.id,
     scheduledAt: dose.scheduledAt,
     remindAt: getRemindAt(dose),
-    deadlineAt: dose.deadlineAt,
+    deadlineAt: getReminderDeadline(dose),
     // An action recorded while the clock was set forward must not suppress the dose's rings.
     actedAt: dose.actedAt !== null && dose.actedAt <= now ? dose.actedAt : null,
     alarmTone: medicine.alarmEnabled ? medicine.alarmTone : null,
@@ -88,7 +88,7 @@ function toDoseText({ dose, medicine }: MedicineDose): DoseText {
 
 export function buildReminderPlan(openDoses: MedicineDose[], options: ReminderOptions): ReminderPlan {
   const { now, repeatsEnabled, hideMedicineNames, translateText } = options;
-  const remindedDoses = openDoses.filter(({ dose }) => !dose.predatesMedicine || dose.state === 'snoozed');
+  const remindedDoses = openDoses.filter(({ dose }) => hasReminder(dose));
   const cutoff = findCutoff(remindedDoses, options);
   const doses = sortByName(remindedDoses.filter(({ dose }) => !cutoff || getRemindAt(dose) < cutoff.fireAt));
   const namedDoses = hideMedicineNames ? [] : doses;

@@ -1,6 +1,7 @@
-import { isOpen } from '@/lib/core/domain/doses/dose';
+import { hasReminder, isOpen } from '@/lib/core/domain/doses/dose';
 import { groupBy } from '@/lib/core/domain/groupBy';
-import type { TimeZone } from '@/lib/core/domain/time/wallTime';
+import type { LocalDate } from '@/lib/core/domain/time/localDate';
+import { type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
 
 import type { TodayDose } from './todayDose';
 
@@ -15,7 +16,7 @@ export interface DoseGroup {
   doses: TodayDose[];
   /** `scheduledAt` has passed. */
   hasStarted: boolean;
-  /** The group is finished, and the day has more than `MAX_EXPANDED_DOSE_COUNT` doses. */
+  /** The group is finished on a long day, or is from an earlier day and predates its medicines. */
   isCollapsible: boolean;
 }
 
@@ -27,14 +28,22 @@ export function listOpenDoses(doses: TodayDose[]): TodayDose[] {
   return doses.filter(({ state }) => isOpen(state));
 }
 
+/** Such a row precedes today's rows, where its Take would be mistaken for that of today's first dose. */
+function isEarlierPredatingDose({ dose }: TodayDose, today: LocalDate): boolean {
+  return !hasReminder(dose) && dose.localDate < today;
+}
+
 /** `doses` must be in chronological order. */
 export function groupDoses(doses: TodayDose[], scheduleTimeZone: TimeZone, now: number): DoseGroup[] {
+  const today = toLocalDate(now, scheduleTimeZone);
   return [...groupBy(doses, ({ dose }) => dose.scheduledAt)].map(([scheduledAt, members]) => ({
     scheduledAt,
     timeZone: members[0]?.dose.timeZone ?? scheduleTimeZone,
     doses: members,
     hasStarted: scheduledAt <= now,
-    isCollapsible: isLongDay(doses) && members.length > 1 && listOpenDoses(members).length === 0,
+    isCollapsible:
+      (isLongDay(doses) && members.length > 1 && listOpenDoses(members).length === 0) ||
+      members.every((member) => isEarlierPredatingDose(member, today)),
   }));
 }
 
@@ -47,11 +56,11 @@ export function listUndoableBatch(doses: TodayDose[]): TodayDose[] {
   return batches.at(-1)?.[1] ?? [];
 }
 
-/** Returns the group at which Today opens: the latest that is due, or else the first that is open. */
+/** Returns the group at which Today opens: the latest that is due, or else the first that has a reminder ahead. */
 export function findCurrentGroup(groups: DoseGroup[]): DoseGroup | undefined {
   return (
     groups.filter(({ doses }) => doses.some(({ isDue }) => isDue)).at(-1) ??
-    groups.find(({ doses }) => listOpenDoses(doses).length > 0)
+    groups.find(({ doses }) => listOpenDoses(doses).some(({ dose }) => hasReminder(dose)))
   );
 }
 

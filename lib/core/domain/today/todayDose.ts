@@ -1,4 +1,4 @@
-import { isLogged, isOpen } from '@/lib/core/domain/doses/dose';
+import { hasReminder, isLogged, isOpen } from '@/lib/core/domain/doses/dose';
 import { createDoseRecord, type DoseRecord } from '@/lib/core/domain/doses/doseRecord';
 import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
 import { canSnooze, canUndo } from '@/lib/core/domain/doses/transitionDose';
@@ -23,14 +23,12 @@ export function createTodayDose(
   now: number,
 ): TodayDose {
   const { state, isUpcoming } = createDoseRecord(dose, now);
-  // A dose that predates its medicine may have been taken already, so it is due only after a snooze.
-  const hasReminder = !dose.predatesMedicine || dose.state === 'snoozed';
   return {
     dose,
     medicine,
     state,
     isUpcoming,
-    isDue: state === 'pending' && !isUpcoming && hasReminder,
+    isDue: state === 'pending' && !isUpcoming && hasReminder(dose),
     isEarly: !isLogged(state) && isEarly(dose, now),
     canSnooze: canSnooze(dose, medicine.snoozeMinutes, now),
     canUndo: canUndo(dose, scheduleTimeZone, now),

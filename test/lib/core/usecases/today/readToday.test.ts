@@ -111,6 +111,12 @@ describe('open rows', () => {
     expect(listRows(wallTime).map(({ canSnooze }) => canSnooze)).toEqual(expected);
   });
 
+  test('limits Snooze to 12 hours after the time of a dose that predates its medicine', () => {
+    app.clock.setTime('2026-06-10 21:00');
+    addMedicine(app);
+    expect(listRows().map(({ canSnooze }) => canSnooze)).toEqual([false, true]);
+  });
+
   test('shows when the medicine was last taken for 24 hours', () => {
     const medicine = addMedicine(app, { times: ['08:00'] });
     app.clock.setTime('2026-06-10 08:02');
@@ -202,6 +208,19 @@ describe('groups', () => {
     expect(findCurrentGroup(readTodayAt('2026-06-10 18:05').groups)?.scheduledAt).toBe(
       parseWallTime('2026-06-10 18:00'),
     );
+  });
+
+  test("collapses yesterday's doses that predate their medicine, and opens at today's first dose", () => {
+    app.clock.setTime('2026-06-10 21:00');
+    const medicine = addMedicine(app);
+    const listCollapsibleFlags = (wallTime?: string) =>
+      readTodayAt(wallTime).groups.map(({ isCollapsible }) => isCollapsible);
+    expect(listCollapsibleFlags()).toEqual([false, false]);
+    expect(listCollapsibleFlags('2026-06-11 07:00')).toEqual([true, true, false, false]);
+    expect(findCurrentGroup(readTodayAt().groups)?.scheduledAt).toBe(parseWallTime('2026-06-11 08:00'));
+
+    medicine.applyAction('snooze', '2026-06-10 20:00');
+    expect(listCollapsibleFlags('2026-06-11 07:15')).toEqual([true, false, false, false]);
   });
 
   test('Undo all covers only the doses that were logged together', () => {
