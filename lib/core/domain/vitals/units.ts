@@ -43,9 +43,15 @@ export function fromCanonicalValue(canonicalValue: number, { factor, offset }: V
   return Number((canonicalValue / factor + offset).toPrecision(14));
 }
 
-/** Converts to `unit` and rounds to the precision that is displayed. */
+function isExactAtScale(value: number, scale: number): boolean {
+  return Math.round(value * scale) / scale === value;
+}
+
+/** Converts to `unit` and rounds, except a value that was typed in `unit` with one more decimal, as 5.17 mmol/L. */
 export function toDisplayValue(canonicalValue: number, unit: VitalUnit): number {
   const scale = 10 ** unit.maxDecimalCount;
-  // 36.65 * 10 is slightly below 366.5 in binary; `toPrecision` restores the tie before it is rounded.
-  return Math.round(Number((fromCanonicalValue(canonicalValue, unit) * scale).toPrecision(14))) / scale;
+  const value = fromCanonicalValue(canonicalValue, unit);
+  // The second condition excludes an exact conversion, such as 36.6 °C to 97.88 °F.
+  const isTypedValue = isExactAtScale(value, 10 * scale) && !isExactAtScale(canonicalValue, scale);
+  return isTypedValue ? value : Math.round(value * scale) / scale;
 }
