@@ -9,13 +9,15 @@ import {
   listValues,
   mapRange,
   type ReadingValues,
+  type ValueRange,
   type VitalReading,
 } from './vital';
 
 export type ChartReading = ReadingValues & Pick<VitalReading, 'takenAt'>;
 
 export interface ChartSeries {
-  band: { minY: number; maxY: number } | null;
+  /** `boundYs` lists the edges that are bounds of the target. */
+  band: { minY: number; maxY: number; boundYs: number[] } | null;
   points: { takenAt: number; y: number; isOutsideTarget: boolean }[];
 }
 
@@ -59,6 +61,27 @@ function calculateTicks(
   return { tickValues: Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step), step };
 }
 
+/**
+ * An open end of a band reaches the edge of the chart or, towards another series, half the way to that series.
+ * Otherwise the band of "systolic up to 130" would cover a diastolic 95 and hide the diastolic band.
+ */
+function addBands(series: { target: ValueRange; points: ChartSeries['points'] }[]): ChartSeries[] {
+  const extents = series.map(({ target, points }) =>
+    calculateExtent([...listBounds(target), ...points.map(({ y }) => y)]),
+  );
+  return series.map(({ target, points }, index) => {
+    const [upper, own, lower] = [extents[index - 1], extents[index], extents[index + 1]];
+    if (!own || !hasBound(target)) return { band: null, points };
+    const minY = target.min ?? (lower ? Math.min(own.min, (own.min + lower.max) / 2) : 0);
+    const maxY = target.max ?? (upper ? Math.max(own.max, (own.max + upper.min) / 2) : 1);
+    return { band: { minY, maxY, boundYs: listBounds(target) }, points };
+  });
+}
+
+function listBounds({ min, max }: ValueRange): number[] {
+  return [min, max].filter((bound) => bound !== null);
+}
+
 /** `allReadings` must not be empty and must be ordered oldest first. */
 export function buildChartModel(
   { unit, targets, allowedRanges }: Vital,
@@ -66,7 +89,7 @@ export function buildChartModel(
   formatter: DisplayFormatter,
 ): ChartModel {
   const readings = downsampleReadings(allReadings);
-  const bounds = targets.flatMap(({ min, max }) => [min, max]).filter((bound) => bound !== null);
+  const bounds = targets.flatMap(listBounds);
   const displayValues = [...readings.flatMap(listValues), ...bounds].map((value) =>
     toDisplayValue(value, unit),
   );
@@ -82,17 +105,16 @@ export function buildChartModel(
       y: tickIndex / intervalCount,
       label: formatter.formatNumber(value, labelDecimalCount),
     })),
-    series: targets.map((target, valueIndex) => {
-      const { min, max } = mapRange(target, toY);
-      return {
-        band: hasBound(target) ? { minY: min ?? 0, maxY: max ?? 1 } : null,
+    series: addBands(
+      targets.map((target, valueIndex) => ({
+        target: mapRange(target, toY),
         points: readings.map((reading) => {
           const value = listValues(reading)[valueIndex] ?? reading.value1;
           const isOutsideTarget = isValueOutsideTarget(value, target, unit);
           return { takenAt: reading.takenAt, y: toY(value), isOutsideTarget };
         }),
-      };
-    }),
+      })),
+    ),
     markerScale: Math.max(
       MIN_MARKER_SCALE,
       Math.min(1, Math.sqrt(MAX_FULL_SIZE_MARKER_COUNT / readings.length)),

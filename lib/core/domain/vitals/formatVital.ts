@@ -32,16 +32,10 @@ export function formatReading(reading: ReadingValues, unit: VitalUnit, formatter
   return appendUnit(formatReadingValues(reading, unit, formatter), unit);
 }
 
-/** Returns text such as "400–600", "at least 95" or "up to 7.0", or null when `range` has no bound. */
-function formatRange(
-  range: ValueRange,
-  unit: VitalUnit,
-  formatter: DisplayFormatter,
-  translateText: TranslateText,
-): string | null {
-  const [min, max] = [range.min, range.max].map((bound) =>
-    bound === null ? null : formatValue(bound, unit, formatter),
-  );
+type BoundTexts = Record<keyof ValueRange, string | null>;
+
+/** Returns text such as "400–600", "at least 95" or "up to 7.0", or null without a bound. */
+function formatRange({ min, max }: BoundTexts, translateText: TranslateText): string | null {
   if (min && min === max) return min;
   if (min && max)
     return translateText(`vitals.range.${min.startsWith('-') ? 'signed' : 'closed'}`, { min, max });
@@ -49,18 +43,39 @@ function formatRange(
   return max ? translateText('vitals.range.atMost', { max }) : null;
 }
 
-/** Takes one range per value. Returns text such as "110–135 over 65–85 mmHg", or null without any bound. */
+/** Returns text such as "up to 130/80", "110–135 over 65–85" or "systolic up to 130, diastolic 65–85". */
+function formatPressureRanges(
+  systolic: BoundTexts,
+  diastolic: BoundTexts,
+  translateText: TranslateText,
+): string | null {
+  const min = systolic.min && diastolic.min && `${systolic.min}/${diastolic.min}`;
+  const max = systolic.max && diastolic.max && `${systolic.max}/${diastolic.max}`;
+  const isOneSided = [systolic, diastolic].every((bounds) => !bounds.min || !bounds.max);
+  if ((min || max) && (isOneSided || min === max)) return formatRange({ min, max }, translateText);
+
+  const [first, second] = [systolic, diastolic].map((bounds) => formatRange(bounds, translateText));
+  if (first && second)
+    return translateText(`vitals.range.${min && max ? 'pair' : 'namedPair'}`, { first, second });
+  if (first) return translateText('vitals.range.systolicOnly', { range: first });
+  return second ? translateText('vitals.range.diastolicOnly', { range: second }) : null;
+}
+
+/** Takes one range per value. Returns text such as "400–600 L/min", or null without any bound. */
 export function formatRanges(
   ranges: ValueRange[],
   unit: VitalUnit,
   formatter: DisplayFormatter,
   translateText: TranslateText,
 ): string | null {
-  const [first, second] = ranges.map((range) => formatRange(range, unit, formatter, translateText));
-  if (ranges.length === 1) return first ? appendUnit(first, unit) : null;
-  if (first && second) return appendUnit(translateText('vitals.range.pair', { first, second }), unit);
-  if (first) return appendUnit(translateText('vitals.range.systolicOnly', { range: first }), unit);
-  return second ? appendUnit(translateText('vitals.range.diastolicOnly', { range: second }), unit) : null;
+  const formatBound = (bound: number | null): string | null =>
+    bound === null ? null : formatValue(bound, unit, formatter);
+  const [first, second] = ranges.map(({ min, max }) => ({ min: formatBound(min), max: formatBound(max) }));
+  if (!first) return null;
+  const text = second
+    ? formatPressureRanges(first, second, translateText)
+    : formatRange(first, translateText);
+  return text && appendUnit(text, unit);
 }
 
 /** Returns the count, the extremes and the count outside the target. `readings` must not be empty. */

@@ -58,7 +58,9 @@ export function renderChartSvg(
   const bands = series.map(({ band }) => {
     if (!band) return null;
     const height = Math.max(MIN_BAND_HEIGHT, roundCoordinate(scaleY(band.minY) - scaleY(band.maxY)));
-    return markup`<rect x="${left}" y="${scaleY(band.maxY)}" width="${plotWidth}" height="${height}" fill="#e6e6e6" stroke="#666" stroke-width="0.7" stroke-dasharray="4 3"/>`;
+    const boundLines = band.boundYs.map((y) => `M${left} ${scaleY(y)}h${plotWidth}`).join('');
+    return markup`<rect x="${left}" y="${scaleY(band.maxY)}" width="${plotWidth}" height="${height}" fill="#e6e6e6"/>
+      <path d="${boundLines}" stroke="#666" stroke-width="0.7" stroke-dasharray="4 3"/>`;
   });
   const valueTicks = ticks.map(
     ({ y, label }) => markup`<path d="M${left} ${scaleY(y)}h${plotWidth}" stroke="#bbb" stroke-width="0.5"/>

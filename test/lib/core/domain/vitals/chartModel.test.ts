@@ -25,13 +25,25 @@ test('a reading below the target is drawn below the band and is marked', () => {
   expect(ticks.map(({ label }) => label)).toEqual(['300', '400', '500', '600', '700']);
   expect(series).toEqual([
     {
-      band: { minY: 0.25, maxY: 0.75 },
+      band: { minY: 0.25, maxY: 0.75, boundYs: [0.25, 0.75] },
       points: [
         { takenAt: 0, y: 0.125, isOutsideTarget: true },
         { takenAt: 1, y: 0.25, isOutsideTarget: false },
       ],
     },
   ]);
+});
+
+test('the open ends of blood pressure bands stop halfway between the two series', () => {
+  const buildBands = (targets) => {
+    const type = { ...createBlankVitalType('id'), builtInKey: 'bloodPressure', ...targets };
+    const vital = resolveVital(type, CANONICAL_UNITS, translateText);
+    const { series } = buildChartModel(vital, [{ value1: 125, value2: 95, takenAt: 0 }], formatter);
+    // The axis runs from 60 to 140.
+    return series.map(({ band }) => [band.minY, band.maxY].map((y) => 60 + 80 * y).join('–'));
+  };
+  expect(buildBands({ targetMax: 130, target2Max: 80 })).toEqual(['110–130', '60–80']);
+  expect(buildBands({ targetMin: 105, target2Min: 70 })).toEqual(['105–140', '70–100']);
 });
 
 test.each([

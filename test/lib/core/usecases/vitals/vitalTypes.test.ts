@@ -59,6 +59,17 @@ test('blood pressure has one target per value', () => {
   expect([isOutside(135, 65), isOutside(136, 70), isOutside(120, 86)]).toEqual([false, true, true]);
 });
 
+test.each([
+  [{ targetMax: '130', target2Max: '80' }, 'up to 130/80 mmHg'],
+  [{ targetMin: '90', target2Min: '60' }, 'at least 90/60 mmHg'],
+  [{ targetMin: '120', targetMax: '120', target2Min: '80', target2Max: '80' }, '120/80 mmHg'],
+  [{ targetMax: '130', target2Min: '60' }, 'systolic up to 130, diastolic at least 60 mmHg'],
+  [{ targetMax: '130', target2Min: '60', target2Max: '80' }, 'systolic up to 130, diastolic 60–80 mmHg'],
+])('the blood pressure target %j reads "%s"', (formValues, expectedText) => {
+  editVitalType(app, 'bloodPressure', formValues);
+  expect(describeTarget('bloodPressure')).toBe(expectedText);
+});
+
 test('a target is typed in the current unit, and saving it unchanged in another does not round it', () => {
   expect(editVitalType(app, 'bloodSugar', { targetMax: '126' }).errors).toEqual({
     targetMax: 'Enter a value from 1.2 to 33.3 mmol/L.',
