@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
@@ -28,6 +29,7 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
   });
   const vital = selectableVitals.find(({ id }) => id === selection.typeId) ?? editor.vital;
   const unit = vital.units.find(({ symbol }) => symbol === selection.unitSymbol) ?? vital.unit;
+  const isOtherUnit = unit.symbol !== vital.unit.symbol;
   // A new key focuses the first field again. It is deferred because the screen is inert until the dialog closes.
   const valueFieldsKey = useDeferredValue(vital.id);
 
@@ -36,7 +38,7 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
     resolver: zodResolver(createReadingSchema({ draft, vital, unit, getTime, formatter, translateText })),
   });
   useRevalidation(form, vital.id + unit.symbol);
-  const { exitForm } = useFormExit(form.formState.isDirty || (!isNew && unit.symbol !== vital.unit.symbol));
+  const { exitForm } = useFormExit(form.formState.isDirty || (!isNew && isOtherUnit));
   const runSaveReading = useCommand(saveReading);
   const runRemoveReading = useCommand(removeReading);
   const submitForm = form.handleSubmit(async (reading) => {
@@ -80,6 +82,11 @@ export function ReadingForm({ editor }: { editor: ReadingEditor }): ReactNode {
           value={unit.symbol}
           onChange={(unitSymbol) => setSelection({ typeId: vital.id, unitSymbol })}
         />
+      )}
+      {isOtherUnit && (
+        <AppText variant="caption" color="textSecondary">
+          {translateText('vitals.reading.otherUnitHint', { unit: vital.unit.symbol })}
+        </AppText>
       )}
       <ReadingTimeFields control={form.control} />
       <FormTextField

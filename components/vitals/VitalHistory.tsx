@@ -34,6 +34,7 @@ export function VitalHistory({
   onShowEarlier,
 }: VitalHistoryProps): ReactNode {
   const today = dateRange.endDate;
+  const hasTarget = vital.targets.some(hasBound);
 
   const header = (
     <View style={styles.header}>
@@ -47,13 +48,11 @@ export function VitalHistory({
         timeZone={timeZone}
         today={today}
       />
-      {!vital.targets.some(hasBound) && (
-        <Button
-          variant="secondary"
-          label={translateText('vitals.detail.setTarget')}
-          onPress={() => router.navigate(`/vitals/types/${vital.id}`)}
-        />
-      )}
+      <Button
+        variant={hasTarget ? 'text' : 'secondary'}
+        label={translateText(hasTarget ? 'vitals.detail.changeTarget' : 'vitals.detail.setTarget')}
+        onPress={() => router.navigate(`/vitals/types/${vital.id}`)}
+      />
       {listedReadings.length > 0 && <Section title={translateText('vitals.detail.readings')} />}
     </View>
   );

@@ -65,9 +65,7 @@ test('acceptance check 8: a custom reading is charted outside its target band', 
   }).toPass({ timeout: 10_000 });
   await expect(app.getButton(/^350 L\/min Today, .* Outside target$/)).toBeVisible();
 
-  await app.pressButton('Back');
-  await app.pressButton('Manage vitals');
-  await app.pressButton('Edit Peak flow');
+  await app.pressButton('Change the target');
   await expect(app.getField('Unit (optional)')).not.toBeEditable();
   await app.pressButton('Delete vital');
   await expect(app.getText(/^Its reading will be deleted too/)).toBeVisible();
@@ -82,6 +80,9 @@ test('a reading follows the unit setting, and can be edited and deleted', async 
   await app.pressButton(/^Vital/);
   await app.screen.getByRole('radio', { name: 'Weight' }).click();
   await expect(app.getField('Weight (kg)')).toBeFocused();
+  await app.screen.getByRole('radio', { name: 'lb' }).click();
+  await expect(app.getText(/^Once saved, it is shown in kg\./)).toBeVisible();
+  await app.screen.getByRole('radio', { name: 'kg' }).click();
   await app.getField('Weight (kg)').fill('71,2');
   await app.pressButton('Save');
 
