@@ -25,7 +25,7 @@ export async function receiveSharedFile(app: PreviewApp, buttonName: string) {
 export async function drawPhoto(app: PreviewApp, metadataText: string) {
   const dataUri = await app.page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 2000, height: 1500 });
-    const context = canvas.getContext('2d');
+    const context = canvas.getContext('2d') as CanvasRenderingContext2D;
     context.fillStyle = '#7a5c44';
     context.fillRect(0, 0, 2000, 1500);
     context.fillStyle = '#f6d9df';
@@ -33,7 +33,7 @@ export async function drawPhoto(app: PreviewApp, metadataText: string) {
     context.fill();
     return canvas.toDataURL('image/jpeg');
   });
-  const jpeg = Buffer.from(dataUri.split(',')[1], 'base64');
+  const jpeg = Buffer.from(dataUri.split(',')[1] ?? '', 'base64');
   const segmentHeader = Buffer.of(0xff, 0xfe, 0, metadataText.length + 2);
   return Buffer.concat([jpeg.subarray(0, 2), segmentHeader, Buffer.from(metadataText), jpeg.subarray(2)]);
 }
@@ -41,14 +41,15 @@ export async function drawPhoto(app: PreviewApp, metadataText: string) {
 /** Returns every key and value in localStorage, sessionStorage and IndexedDB as text. */
 export function readBrowserStorage(app: PreviewApp) {
   return app.page.evaluate(async () => {
-    const awaitResult = (request) =>
+    const awaitResult = (request: IDBRequest) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const contents = [{ ...localStorage }, { ...sessionStorage }];
-    for (const { name } of await indexedDB.databases()) {
-      const store = (await awaitResult(indexedDB.open(name))).transaction('values').objectStore('values');
+    const contents: unknown[] = [{ ...localStorage }, { ...sessionStorage }];
+    for (const { name = '' } of await indexedDB.databases()) {
+      const database = (await awaitResult(indexedDB.open(name))) as IDBDatabase;
+      const store = database.transaction('values').objectStore('values');
       contents.push(await Promise.all([store.getAllKeys(), store.getAll()].map(awaitResult)));
     }
-    const isBinary = (value) => value instanceof ArrayBuffer || ArrayBuffer.isView(value);
+    const isBinary = (value: unknown) => value instanceof ArrayBuffer || ArrayBuffer.isView(value);
     return JSON.stringify(contents, (_, value) =>
       isBinary(value) ? new TextDecoder('latin1').decode(value) : value,
     );
