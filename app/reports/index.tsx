@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { SelectionSection } from '@/components/reports/SelectionSection';
 import { useReportStore } from '@/components/reports/useReportStore';
@@ -13,6 +13,7 @@ import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
 import { MAX_REPORT_NAME_LENGTH } from '@/lib/core/usecases/reports/buildReport';
 import { readReportContent } from '@/lib/core/usecases/reports/readReportContent';
+import { useFormExit } from '@/lib/hooks/useFormExit';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
@@ -22,6 +23,10 @@ export default function ReportsScreen(): ReactNode {
   // Exclusions are stored, so that an item that appears with a longer period starts selected.
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const { medicines, vitals } = useReadModel(readReportContent, periodDays);
+  const previewedName = useReportStore(({ options }) => options?.name);
+  useFormExit(name !== '' && name !== previewedName);
+  // The name must not outlive this screen, or a link to the preview would show it after Delete all data.
+  useEffect(() => () => useReportStore.setState({ options: null }), []);
 
   const medicineItems = medicines.map(({ medicine }) => ({
     id: medicine.id,

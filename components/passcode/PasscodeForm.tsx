@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { createPasscodeSchema, type PasscodeKind } from '@/lib/core/crypto/passcodeForm';
 import { useExclusiveHandler } from '@/lib/hooks/useExclusiveHandler';
+import { useFormExit } from '@/lib/hooks/useFormExit';
 import { translateText } from '@/lib/i18n';
 
 interface PasscodeFormProps extends Pick<ButtonProps, 'showsProgress'> {
@@ -18,7 +19,7 @@ interface PasscodeFormProps extends Pick<ButtonProps, 'showsProgress'> {
 
 export function PasscodeForm({ kind, submitLabel, showsProgress, onSubmit }: PasscodeFormProps): ReactNode {
   const [isRevealed, setIsRevealed] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { passcode: '' },
     resolver: zodResolver(createPasscodeSchema(kind, translateText)),
   });
@@ -26,6 +27,7 @@ export function PasscodeForm({ kind, submitLabel, showsProgress, onSubmit }: Pas
     handleSubmit(({ passcode }) => onSubmit(passcode, (message) => setError('passcode', { message }))),
   );
   const isPassphrase = kind === 'passphrase';
+  useFormExit(isPassphrase && formState.isDirty);
 
   return (
     <>

@@ -1,11 +1,12 @@
 import { Stack, useSitemap } from 'expo-router';
 import { type ReactNode, use, useEffect } from 'react';
 
-import { type AccessLevel, readAccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
+import type { AccessLevel } from '@/lib/core/usecases/subscription/readAccessLevel';
 import { dismissScreenPrompts } from '@/lib/hooks/prompts';
 import { TapGuardContext } from '@/lib/hooks/tapGuardContext';
-import { useReadModel } from '@/lib/hooks/useReadModel';
 import { useColors } from '@/lib/theme/useColors';
+
+import { useAccessLevel } from './useAccessLevel';
 
 /** The only routes that exist below full access. Any other link opens the first route of the level. */
 const ROUTES_BY_LEVEL = {
@@ -30,14 +31,20 @@ export function RootStack(): ReactNode {
     filename.replace(/(\/_layout)?\.tsx$/, ''),
   );
   const { blockLastArea } = use(TapGuardContext);
-  const accessLevel = useReadModel(readAccessLevel);
+  const accessLevel = useAccessLevel();
   const allowedRouteNames = listAllowedRoutes(accessLevel, routeNames);
   // The store can change `accessLevel`, and with it the screen, while a prompt is open.
   useEffect(() => dismissScreenPrompts, [accessLevel]);
 
+  function handleScreenChange(): void {
+    blockLastArea();
+    // A link can close the screen that opened a prompt.
+    dismissScreenPrompts();
+  }
+
   return (
     <Stack
-      screenListeners={{ focus: blockLastArea }}
+      screenListeners={{ focus: handleScreenChange }}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().background } }}
     >
       {allowedRouteNames.map(renderScreen)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,8 @@ interface DialogProps {
 
 /** A modal sheet at the bottom of the screen. It is open while it is mounted. */
 export function Dialog(props: DialogProps): ReactNode {
+  // A link can show another screen while the dialog's own stays mounted.
+  if (!useIsFocused()) return null;
   return (
     <OverlayPortal>
       <DialogSheet {...props} />

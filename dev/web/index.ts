@@ -6,6 +6,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerApp } from '@/lib/runtime/registerApp';
 
 import { applyLaunchOptions } from './applyLaunchOptions';
+import { guardBrowserNavigation } from './browserNavigation';
 import { mountDevPanel } from './panel/DevPanel';
 import { createBrowserServices } from './services/createBrowserServices';
 import { mountSystemUi } from './systemUi/SystemUi';
@@ -27,6 +28,7 @@ async function loadSkia(): Promise<void> {
 async function startPreview(): Promise<void> {
   const services = createBrowserServices();
   await Promise.all([loadSkia(), applyLaunchOptions(services)]);
+  guardBrowserNavigation();
   registerApp(services, browserPlatformViews);
   mountSystemUi(services);
   mountDevPanel(services);

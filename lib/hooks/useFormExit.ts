@@ -3,7 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
 import { navigateBack } from './navigateBack';
-import { confirmDiscard } from './prompts';
+import { confirmDiscard, dismissScreenPrompts } from './prompts';
+import { useHasUnsavedChanges, useUnsavedChanges } from './useUnsavedChanges';
 
 interface FormExit {
   /** Closes the form without confirmation, at most once. `navigate` defaults to `navigateBack`. */
@@ -12,12 +13,15 @@ interface FormExit {
   hasExited: () => boolean;
 }
 
-/** While `isDirty`, asks for confirmation before anything but `exitForm` closes the screen. */
+/** While the form or one of its dialogs is dirty, asks for confirmation before anything but `exitForm` closes the screen. */
 export function useFormExit(isDirty: boolean): FormExit {
   const navigation = useNavigation();
   const hasExitedRef = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  useUnsavedChanges(isDirty);
+  usePreventRemove(useHasUnsavedChanges(), async ({ data }) => {
+    // A link can arrive while a prompt is open.
+    dismissScreenPrompts();
     if (hasExitedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 

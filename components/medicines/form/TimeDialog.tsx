@@ -13,6 +13,7 @@ import { createScheduledTimeSchema } from '@/lib/core/domain/schedules/scheduleF
 import type { LocalTime } from '@/lib/core/domain/time/localTime';
 import { confirmDiscard } from '@/lib/hooks/prompts';
 import { useFormatter } from '@/lib/hooks/useAppContext';
+import { useUnsavedChanges } from '@/lib/hooks/useUnsavedChanges';
 import { translateText } from '@/lib/i18n';
 
 interface TimeDialogProps {
@@ -48,6 +49,7 @@ export function TimeDialog({
     },
     resolver: zodResolver(createScheduledTimeSchema(siblingTimes, translateText)),
   });
+  useUnsavedChanges(isDirty);
   const { field: time, fieldState: timeState } = useController({ control, name: 'time' });
   const offeredTimes = timesInUse.filter((timeInUse) => !siblingTimes.includes(timeInUse));
   const submitForm = handleSubmit((scheduledTime) => {

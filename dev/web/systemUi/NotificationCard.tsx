@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { redirectSystemPath } from '@/app/+native-intent';
 import { formatCountLabel } from '@/dev/fakes/reminders/reminderText';
 import type { SystemNotification } from '@/dev/fakes/reminders/systemNotification';
 import { browserAlarmSystem } from '@/dev/web/services/alarmSystem';
@@ -17,7 +17,7 @@ export interface NotificationProps {
 export function openToday(): void {
   stopRinging();
   useLifecycleStore.setState({ state: 'active' });
-  router.navigate('/');
+  redirectSystemPath({ path: 'dosewren:///', initial: false });
 }
 
 export function NotificationCard({ notification, plan }: NotificationProps): ReactNode {

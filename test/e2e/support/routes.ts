@@ -6,7 +6,7 @@ import { readdirSync } from 'node:fs';
  */
 export function listRoutePaths(resolveParameter = (_name: string, _pattern: string) => 'unknown-id') {
   return readdirSync('app', { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
+    .filter((filePath) => filePath.endsWith('.tsx') && !/_layout|\+native-intent/.test(filePath))
     .map((filePath) => filePath.slice(0, -'.tsx'.length).split(/[\\/]/))
     .map((segments) => `/${segments.filter((name) => name !== 'index' && !name.startsWith('(')).join('/')}`)
     .sort()
