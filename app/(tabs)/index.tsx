@@ -8,13 +8,12 @@ import { readDisplayContext } from '@/lib/core/usecases/today/displayContext';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
-import { TEXT_VARIANTS } from '@/lib/theme/typography';
 
 export default function TodayScreen(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const { today } = useReadModel(readDisplayContext);
   const dateText = (
-    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}>
+    <AppText variant="compactCaption" color="textSecondary">
       {useFormatter().formatDate(today, 'long')}
     </AppText>
   );

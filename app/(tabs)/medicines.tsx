@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MedicineList } from '@/components/medicines/MedicineList';
+import { AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -31,13 +32,7 @@ export default function MedicinesScreen(): ReactNode {
       />
     ) : null;
   const addButton = (
-    <Button
-      variant="tonal"
-      icon="add"
-      label={translateText('common.add')}
-      accessibilityLabel={translateText('medicines.add')}
-      onPress={openNewMedicine}
-    />
+    <AddButton accessibilityLabel={translateText('medicines.add')} onPress={openNewMedicine} />
   );
 
   return (

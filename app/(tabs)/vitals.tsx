@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
@@ -14,10 +15,7 @@ export default function VitalsScreen(): ReactNode {
   const { rows, today } = useReadModel(readVitalsOverview);
   const hasVitals = rows.length > 0;
   const addButton = (
-    <Button
-      variant="tonal"
-      icon="add"
-      label={translateText('common.add')}
+    <AddButton
       accessibilityLabel={translateText('vitals.addReading')}
       onPress={() => router.navigate('/vitals/readings/new')}
     />

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { listContentStyle } from '@/components/ui/ScreenContainer';
 import { Section } from '@/components/ui/Section';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
-import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import type { MedicineSummary } from '@/lib/core/usecases/medicines/readMedicineList';
 import { SPACING } from '@/lib/theme/layout';
 import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
@@ -22,7 +21,7 @@ function MedicineRow({ medicine, scheduleText }: MedicineSummary): ReactNode {
   return (
     <ListRow
       leading={!isNarrow && <MedicinePicture medicine={medicine} isEnlargeable={false} />}
-      title={preventUnitWrap(formatMedicineLabel(medicine))}
+      title={formatMedicineLabel(medicine)}
       subtitle={scheduleText}
       onPress={() => router.navigate(`/medicine/${medicine.id}`)}
     />

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
@@ -35,7 +34,7 @@ export const BreakdownSections = memo(function BreakdownSections({
   if (getCountedDoseCount(counts) === 0) return null;
   // The period selector has scrolled out of view by the time these sections are read.
   const periodLabel = (
-    <AppText variant="caption" color="textSecondary" align="right" style={styles.periodLabel}>
+    <AppText variant="caption" color="textSecondary">
       {translateText('progress.lastDays', { count: periodDays })}
     </AppText>
   );
@@ -64,8 +63,4 @@ export const BreakdownSections = memo(function BreakdownSections({
       </Section>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  periodLabel: { maxWidth: '40%' },
 });

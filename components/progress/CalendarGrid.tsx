@@ -17,18 +17,15 @@ const COLUMN_PERCENTAGE = Math.floor(10_000 / WEEKDAYS.length) / 100;
 const CELL_PADDING = 3;
 /** The iOS minimum for a touch target. On a 320 dp screen, the grid extends into the gutters to reach it. */
 const MIN_CELL_WIDTH = 44;
-/** Two digits at this scale fill a cell on a 320 dp screen. */
-const MAX_TEXT_SCALE = 1.5;
 
 const WeekdayLabel = memo(function WeekdayLabel({ text }: { text: string }): ReactNode {
   return (
     <AppText
       aria-hidden
-      variant="caption"
+      variant="compactCaption"
       weight="medium"
       color="textSecondary"
       align="center"
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={styles.weekday}
     >
       {text}
@@ -44,10 +41,9 @@ const DayShape = memo(function DayShape({
   return (
     <View style={[styles.shape, getDayShapeStyle(status, useColors())]}>
       <AppText
-        variant="caption"
+        variant="compactCaption"
         weight={status === 'future' ? 'regular' : 'medium'}
         color={DAY_COLORS[status].text}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >
         {dayNumber}
       </AppText>

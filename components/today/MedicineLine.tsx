@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { MedicinePicture } from '@/components/medicines/MedicinePicture';
 import { AppText } from '@/components/ui/AppText';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
-import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import { SPACING } from '@/lib/theme/layout';
 import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
@@ -32,7 +31,7 @@ export function MedicineLine({
       <View style={[styles.identity, isNarrow && styles.fullWidth]}>
         <MedicinePicture medicine={medicine} />
         <View accessible style={isNarrow ? styles.fullWidth : styles.text}>
-          <AppText weight="semiBold">{preventUnitWrap(label)}</AppText>
+          <AppText weight="semiBold">{label}</AppText>
           {captions.filter(Boolean).map((caption, captionIndex) => (
             <AppText key={captionIndex} variant="caption" color="textSecondary">
               {caption}

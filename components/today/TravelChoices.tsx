@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
-import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import { readTravelChoices, type TravelChoice } from '@/lib/core/usecases/today/readTravelChoices';
 import { keepScheduleTimeZone, switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 import { useRuntime } from '@/lib/hooks/useAppContext';
@@ -13,6 +12,7 @@ import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { TravelGroupPreview } from './TravelGroupPreview';
 
@@ -32,8 +32,8 @@ export function TravelChoices({ scheduleCity: city, onAnswer }: TravelChoicesPro
   const { display, groups, ...affectedDoses } = useReadModel(readTravelChoices);
   const commands = { switch: useCommand(switchToPhoneTimeZone), keep: useCommand(keepScheduleTimeZone) };
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleGroups =
-    isExpanded || groups.length <= MAX_UNCOLLAPSED_GROUP_COUNT ? groups : groups.slice(0, 1);
+  const isCollapsible = useIsNarrowLayout() || groups.length > MAX_UNCOLLAPSED_GROUP_COUNT;
+  const visibleGroups = isCollapsible && !isExpanded ? groups.slice(0, 1) : groups;
   const hiddenMedicineCount = groups
     .slice(visibleGroups.length)
     .flatMap((group) => group.medicineLabels).length;
@@ -50,7 +50,7 @@ export function TravelChoices({ scheduleCity: city, onAnswer }: TravelChoicesPro
             time: formatRelativeInstant(scheduledAt, display.timeZone, display.today, context, 'inline'),
           })}
         </AppText>
-        <AppText variant="caption">{preventUnitWrap(medicineLabels.join(', '))}</AppText>
+        <AppText variant="caption">{medicineLabels.join(', ')}</AppText>
       </View>
     )),
   );

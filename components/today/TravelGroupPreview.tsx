@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { formatRelativeInstant } from '@/lib/core/domain/text/formatRelativeInstant';
-import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import type { DisplayContext } from '@/lib/core/usecases/today/displayContext';
 import type { NextDose } from '@/lib/core/usecases/today/readTravelChoices';
 import { useRuntime } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme/layout';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 interface TravelGroupPreviewProps {
   medicineLabels: string[];
@@ -44,9 +45,9 @@ export function TravelGroupPreview({
   }
 
   return (
-    <View accessible>
+    <View accessible style={useIsNarrowLayout() && { gap: SPACING.sm }}>
       <AppText variant="caption" weight="medium">
-        {preventUnitWrap(medicineLabels.join(', '))}
+        {medicineLabels.join(', ')}
       </AppText>
       {nextDoses.map((nextDose, doseIndex) => (
         <AppText key={doseIndex} variant="caption" color="textSecondary">

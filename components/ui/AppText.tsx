@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
+import { preventUnitWrap } from '@/lib/core/domain/text/preventUnitWrap';
 import type { ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
@@ -18,6 +19,7 @@ export function AppText({
   color = 'textPrimary',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
@@ -31,7 +33,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? preventUnitWrap(children) : children}
+    </Text>
   );
 }
 
@@ -46,5 +50,6 @@ const textVariantStyles = StyleSheet.create({
   heading: createVariantStyle('heading', { letterSpacing: -0.2 }),
   body: createVariantStyle('body'),
   caption: createVariantStyle('caption'),
+  compactCaption: createVariantStyle('compactCaption'),
   tabLabel: createVariantStyle('tabLabel'),
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -24,15 +25,16 @@ interface BannerProps {
 
 export function Banner({ variant = 'warning', title, message, children }: BannerProps): ReactNode {
   const { background, accent, icon } = VARIANTS[variant];
+  const isNarrow = useIsNarrowLayout();
   return (
     <LiveRegion
       role="status"
       message={message ? `${title}. ${message}` : title}
       style={[styles.banner, { backgroundColor: useColors()[background] }]}
     >
-      <View style={styles.titleRow}>
+      <View style={!isNarrow && styles.titleRow}>
         <Icon name={icon} color={accent} />
-        <AppText weight="semiBold" color={accent} style={styles.title}>
+        <AppText weight="semiBold" color={accent} style={!isNarrow && styles.title}>
           {title}
         </AppText>
       </View>

@@ -60,14 +60,16 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={content} size={20} />
       )}
-      <AppText
-        weight={variant === 'secondary' ? 'medium' : 'semiBold'}
-        color={content}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {label !== '' && (
+        <AppText
+          weight={variant === 'secondary' ? 'medium' : 'semiBold'}
+          color={content}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </PressableSurface>
   );
 }

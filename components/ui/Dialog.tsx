@@ -78,11 +78,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 2 * BORDER_RADIUS,
   },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    marginRight: -SPACING.md,
-  },
-  title: { flex: 1, minWidth: 0 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
+  title: { flex: 1, justifyContent: 'center', minWidth: 0, minHeight: MIN_TOUCH_SIZE },
 });

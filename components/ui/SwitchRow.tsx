@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -35,7 +36,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  track: { width: 52, padding: 3, borderRadius: 16 },
+  track: { width: 52, marginVertical: SPACING.sm, padding: 3, borderRadius: 16 },
   checkedTrack: { alignItems: 'flex-end' },
   thumb: { width: 26, height: 26, borderRadius: 13 },
 });

@@ -20,7 +20,6 @@ const VitalPlot = lazy(() => import('./VitalPlot'));
 
 const CHART_HEIGHT = 224;
 const TICK_LABEL_HEIGHT = 28;
-const TICK_LABEL_MAX_SCALE = 1.4;
 
 interface VitalChartProps {
   vital: Vital;
@@ -65,11 +64,7 @@ export function VitalChart({ vital, readings, dateRange, timeZone, today }: Vita
             >
               {model.ticks.map(({ y, label }) => (
                 <View key={y} style={styles.tick}>
-                  <AppText
-                    variant="caption"
-                    color="textSecondary"
-                    maxFontSizeMultiplier={TICK_LABEL_MAX_SCALE}
-                  >
+                  <AppText variant="compactCaption" color="textSecondary">
                     {label}
                   </AppText>
                 </View>

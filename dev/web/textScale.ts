@@ -18,12 +18,16 @@ export function applyTextScale(): void {
   const appRules =
     document.querySelector<HTMLStyleElement>('#react-native-stylesheet')?.sheet?.cssRules ?? [];
   const overrides = (Array.from(appRules) as Partial<CSSStyleRule>[]).flatMap(({ selectorText, style }) => {
-    const variant = Object.values(TEXT_VARIANTS).find(({ fontSize }) => style?.fontSize === `${fontSize}px`);
+    // Each variant has its own line height.
+    const variant = Object.values(TEXT_VARIANTS).find(
+      ({ lineHeight }) => style?.lineHeight === `${lineHeight}px`,
+    );
     if (!variant || textScale === 1) return [];
     const scale = Math.min(textScale, variant.maxScale);
     return `#phone ${selectorText} { font-size: ${variant.fontSize * scale}px; line-height: ${variant.lineHeight * scale}px }`;
   });
-  overrideSheet.replaceSync(overrides.join('\n'));
+  const inputOverride = `#root :is(input, textarea) { font-size: ${TEXT_VARIANTS.body.fontSize * textScale}px }`;
+  overrideSheet.replaceSync([...overrides, inputOverride].join('\n'));
 }
 
 PixelRatio.getFontScale = () => useTextScaleStore.getState().textScale;

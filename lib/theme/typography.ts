@@ -20,6 +20,8 @@ export const TEXT_VARIANTS = {
   heading: { fontSize: 20, lineHeight: 26, weight: 'semiBold', maxScale: 1.8 },
   body: { fontSize: 17, lineHeight: 24, weight: 'regular', maxScale: 2 },
   caption: { fontSize: 15, lineHeight: 20, weight: 'regular', maxScale: 2 },
+  /** For text whose space cannot grow: a fixed header or footer, a calendar cell, a chart axis. */
+  compactCaption: { fontSize: 15, lineHeight: 19, weight: 'regular', maxScale: 1.4 },
   tabLabel: { fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 1 },
 } as const satisfies Record<string, TextVariantDefinition>;
 

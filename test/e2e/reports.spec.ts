@@ -23,7 +23,7 @@ async function printReport(app: PreviewApp) {
 async function countSelectedReadings(app: PreviewApp) {
   const labels = await app.screen
     .getByRole('checkbox', { checked: true })
-    .getByText(/^\d+ readings?$/)
+    .getByText(/^\d+\sreadings?$/)
     .allTextContents();
   return labels.reduce((total, label) => total + Number.parseInt(label), 0);
 }

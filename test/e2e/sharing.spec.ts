@@ -53,7 +53,7 @@ test('acceptance check 11: the follower of a weight-only profile sees weight and
 
   await expect(follower.getText('As of yesterday at 12:00')).toBeVisible();
   await expect(follower.screen.getByRole('heading')).toHaveText(['Mum', 'Vitals']);
-  await expect(follower.getButton(/ · /)).toHaveText([/^Weight[\d.]+ kg/]);
+  await expect(follower.getButton(/ · /)).toHaveText([/^Weight[\d.]+\skg/]);
   await expect(follower.screen).not.toContainText(/Metformin|Blood|taken/i);
   await follower.pressButton(/^Weight/);
   await expect(follower.screen.getByRole('img', { name: /^Weight/ })).toBeVisible();

@@ -35,7 +35,7 @@ export const SavePreview = memo(function SavePreview({
         {lines.map((line, lineIndex) => (
           <AppText
             key={line}
-            variant="caption"
+            variant="compactCaption"
             color={lineIndex === lines.length - 1 ? 'textSecondary' : 'textPrimary'}
             align="center"
           >

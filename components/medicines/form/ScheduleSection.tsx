@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { TimeZoneNote } from '@/components/medicines/TimeZoneNote';
+import { FieldContainer } from '@/components/ui/FieldContainer';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl, type SelectOption } from '@/components/ui/SegmentedControl';
@@ -38,12 +39,14 @@ export function ScheduleSection({
         onChange={changeKind}
       />
       {kind === otherKind && (
-        <SegmentedControl
-          label={translateText('medicines.fields.otherKinds')}
-          options={[createKindOption('interval'), createKindOption('asNeeded')]}
-          value={kind}
-          onChange={changeKind}
-        />
+        <FieldContainer label={translateText('medicines.fields.otherKinds')}>
+          <SegmentedControl
+            label={translateText('medicines.fields.otherKinds')}
+            options={[createKindOption('interval'), createKindOption('asNeeded')]}
+            value={kind}
+            onChange={changeKind}
+          />
+        </FieldContainer>
       )}
       {/* Always mounted, because a failed submit focuses the first invalid field in order of mounting. */}
       <WeekdaysField control={control} isVisible={kind === 'weekdays'} />

@@ -52,8 +52,11 @@ export class PreviewApp {
     await this.screen.locator('[role=heading]').first().waitFor({ state: 'attached', timeout: 60_000 });
   }
 
+  /** A space also matches a no-break space, which Playwright provides only for a string. */
   getText(text: string | RegExp) {
-    return this.screen.getByText(text, { exact: true }).filter({ visible: true });
+    const pattern =
+      text instanceof RegExp ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text;
+    return this.screen.getByText(pattern, { exact: true }).filter({ visible: true });
   }
 
   getButton(name: string | RegExp) {
