@@ -4,6 +4,7 @@ import { FlexWidget, ListWidget } from 'react-native-android-widget';
 import { DoseRow } from './DoseRow';
 import { ProgressBar } from './ProgressBar';
 import { SummaryPanel, type WidgetProps } from './SummaryPanel';
+import type { TakenOverlaysByRow } from './takenOverlays';
 import { getRootStyle, HEADER_HEIGHT, OPEN_TODAY_ACTION, WIDGET_PADDING } from './widgetStyle';
 import { WidgetText } from './WidgetText';
 
@@ -15,7 +16,8 @@ export function DoseListPanel({
   content,
   theme,
   rowHeight,
-}: WidgetProps & { rowHeight: number }): ReactElement {
+  takenOverlaysByRow,
+}: WidgetProps & { rowHeight: number; takenOverlaysByRow: TakenOverlaysByRow }): ReactElement {
   if (!content?.page.length) {
     // The library deletes the images of the previous rows, which show names, only when it draws a list.
     return (
@@ -55,6 +57,7 @@ export function DoseListPanel({
             labels={labels}
             height={rowHeight}
             hasDivider={rowIndex > 0}
+            takenOverlays={takenOverlaysByRow[row.sortIndex] ?? []}
             theme={theme}
           />
         ))}

@@ -3,7 +3,14 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import type { WidgetLabels, WidgetRow } from '@/lib/core/domain/widgets/widgetSnapshot';
 
-import { OPEN_TODAY_ACTION, WIDGET_PADDING, type WidgetTheme } from './widgetStyle';
+import type { TakenOverlay } from './takenOverlays';
+import {
+  formatTakenLabel,
+  getTakeButtonSize,
+  OPEN_TODAY_ACTION,
+  WIDGET_PADDING,
+  type WidgetTheme,
+} from './widgetStyle';
 import { WidgetText } from './WidgetText';
 
 /** DoseWidgetProvider.kt handles this click, without JavaScript. */
@@ -16,23 +23,36 @@ interface DoseRowProps {
   labels: WidgetLabels;
   height: number;
   hasDivider: boolean;
+  takenOverlays: TakenOverlay[];
   theme: WidgetTheme;
 }
 
-function TakeButton({ row, theme }: Pick<DoseRowProps, 'row' | 'theme'>): ReactElement {
+function TakeButton({
+  row,
+  takenOverlays,
+  theme,
+}: Pick<DoseRowProps, 'row' | 'takenOverlays' | 'theme'>): ReactElement {
   const isDue = row.state === 'due';
   return (
     <FlexWidget
       clickAction={TAKE_CLICK_ACTION}
-      clickActionData={{ doseIdsJson: JSON.stringify(row.doseIds) }}
+      clickActionData={{
+        doseIdsJson: JSON.stringify(row.doseIds),
+        takenOverlaysJson: JSON.stringify(takenOverlays),
+      }}
       accessibilityLabel={row.takeAccessibilityLabel}
-      style={{ height: 48, justifyContent: 'center', borderRadius: 12 }}
+      style={{
+        ...getTakeButtonSize(row.takeLabel, theme.textScale),
+        justifyContent: 'center',
+        borderRadius: 12,
+      }}
     >
       <FlexWidget
         style={{
+          width: 'match_parent',
           height: 42,
           justifyContent: 'center',
-          paddingHorizontal: 18,
+          alignItems: 'center',
           borderRadius: 12,
           backgroundColor: isDue ? theme.colors.action : theme.colors.surface,
         }}
@@ -48,7 +68,14 @@ function TakeButton({ row, theme }: Pick<DoseRowProps, 'row' | 'theme'>): ReactE
   );
 }
 
-export function DoseRow({ row, labels, height, hasDivider, theme }: DoseRowProps): ReactElement {
+export function DoseRow({
+  row,
+  labels,
+  height,
+  hasDivider,
+  takenOverlays,
+  theme,
+}: DoseRowProps): ReactElement {
   const { state } = row;
   const isOpen = state === 'due' || state === 'open';
   const detail = isOpen ? row.openDetail : row.closedDetail;
@@ -69,13 +96,13 @@ export function DoseRow({ row, labels, height, hasDivider, theme }: DoseRowProps
           <WidgetText theme={theme} variant="caption" text={detail} />
         </FlexWidget>
         {isOpen ? (
-          <TakeButton row={row} theme={theme} />
+          <TakeButton row={row} takenOverlays={takenOverlays} theme={theme} />
         ) : (
           <WidgetText
             theme={theme}
             variant="label"
             color={STATE_COLORS[state]}
-            text={state === 'taken' ? `✓ ${labels.taken}` : labels[state]}
+            text={state === 'taken' ? formatTakenLabel(labels) : labels[state]}
           />
         )}
       </FlexWidget>

@@ -2,21 +2,12 @@ import type { ReactElement } from 'react';
 import { TextWidget, type TextWidgetProps } from 'react-native-android-widget';
 
 import type { ColorName } from '@/lib/theme/colors';
-import { FONT_FAMILIES } from '@/lib/theme/typography';
 
-import type { WidgetTheme } from './widgetStyle';
-
-/** A widget cannot grow or scroll, so `maxScale` is lower than in the app. */
-const VARIANTS = {
-  figure: { fontSize: 28, fontFamily: FONT_FAMILIES.semiBold, maxScale: 1 },
-  heading: { fontSize: 17, fontFamily: FONT_FAMILIES.semiBold, maxScale: 1.1 },
-  label: { fontSize: 15, fontFamily: FONT_FAMILIES.semiBold, maxScale: 1.25 },
-  caption: { fontSize: 14, fontFamily: FONT_FAMILIES.regular, maxScale: 1.2 },
-};
+import { getFontSize, TEXT_VARIANTS, type TextVariant, type WidgetTheme } from './widgetStyle';
 
 interface WidgetTextProps extends Pick<TextWidgetProps, 'text' | 'maxLines' | 'truncate'> {
   theme: WidgetTheme;
-  variant: keyof typeof VARIANTS;
+  variant: TextVariant;
   color?: ColorName;
 }
 
@@ -26,7 +17,6 @@ export function WidgetText({
   color = variant === 'caption' ? 'textSecondary' : 'textPrimary',
   ...textProps
 }: WidgetTextProps): ReactElement {
-  const { fontSize, fontFamily, maxScale } = VARIANTS[variant];
   return (
     <TextWidget
       maxLines={1}
@@ -34,8 +24,8 @@ export function WidgetText({
       {...textProps}
       allowFontScaling={false}
       style={{
-        fontFamily,
-        fontSize: fontSize * Math.min(theme.textScale, maxScale),
+        fontFamily: TEXT_VARIANTS[variant].fontFamily,
+        fontSize: getFontSize(variant, theme.textScale),
         color: theme.colors[color],
       }}
     />

@@ -25,10 +25,9 @@ export function redrawAndroidWidgets(
     doseActionQueue,
     doseAlarms: loadDoseAlarmsModule(),
     listWidgets: async () => (await Promise.all(Object.values(WIDGET_NAMES).map(getWidgetInfo))).flat(),
-    renderWidget: (widgetInfo, source, now) =>
+    renderWidget: (widgetInfo, options) =>
       renderWidget(widgetInfo, {
-        source,
-        now,
+        ...options,
         timeZone: clock.getTimeZone(),
         textScale: PixelRatio.getFontScale(),
       }),

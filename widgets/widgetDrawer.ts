@@ -16,8 +16,7 @@ interface DrawerOptions extends WidgetServices {
   listWidgets: () => Promise<AndroidWidget.WidgetInfo[]>;
   renderWidget: (
     widgetInfo: AndroidWidget.WidgetInfo,
-    source: WidgetSource | null,
-    now: number,
+    options: { placedWidgets: AndroidWidget.WidgetInfo[]; source: WidgetSource | null; now: number },
   ) => Record<'light' | 'dark', ReactElement>;
   requestWidgetUpdateById: typeof AndroidWidget.requestWidgetUpdateById;
 }
@@ -34,7 +33,7 @@ export function createWidgetDrawer(options: DrawerOptions): WidgetDrawer {
   const drawnInputsByWidgetId = new Map<number, unknown>();
   let latestAction = { actedAt: 0, latencyMs: 0 };
 
-  /** After a cold start, "Taken" appears seconds after the tap. The page delay counts from that draw. */
+  /** The page delay counts from the first draw after an action, so that a cold start never replaces the page. */
   function extendPageDelay({ snapshot, actions }: WidgetSource): WidgetSource {
     const actedAt = Math.max(0, ...[...snapshot.rows, ...actions].map((item) => item.actedAt));
     if (actedAt !== latestAction.actedAt) {
@@ -53,17 +52,17 @@ export function createWidgetDrawer(options: DrawerOptions): WidgetDrawer {
   }
 
   async function drawChangedWidgets(): Promise<void> {
-    const widgets = await options.listWidgets();
-    if (widgets.length === 0) return;
+    const placedWidgets = await options.listWidgets();
+    if (placedWidgets.length === 0) return;
     // After a read failure, the widgets show no doses instead of outdated ones.
     const source = await readSource().catch(() => null);
     const now = clock.getTime();
     const [redrawAt] = source ? listRedrawInstants(source, now) : [];
     if (redrawAt !== undefined) doseAlarms.scheduleWidgetRedraw(redrawAt);
 
-    for (const widgetInfo of widgets) {
+    for (const widgetInfo of placedWidgets) {
       const { widgetId, widgetName } = widgetInfo;
-      const elements = options.renderWidget(widgetInfo, source, now);
+      const elements = options.renderWidget(widgetInfo, { placedWidgets, source, now });
       // Each draw rewrites the widget's images and reloads its list, which flickers.
       const inputs = [widgetInfo, elements.light.props];
       if (isEqual(inputs, drawnInputsByWidgetId.get(widgetId))) continue;

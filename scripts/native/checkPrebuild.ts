@@ -6,6 +6,7 @@ import { assertIosAlarms } from './assertions/iosAlarms';
 import { assertAndroidPermissions, assertIosPermissions } from './assertions/permissions';
 import { assertReleaseAssets } from './assertions/releaseAssets';
 import { assertAndroidStorage, assertIosStorage } from './assertions/storage';
+import { assertTakenOverlay } from './assertions/takenOverlay';
 import { assertTones } from './assertions/tones';
 import { assertAndroidWidgets, assertIosWidgets } from './assertions/widgets';
 import { readNativeProject } from './nativeProject';
@@ -22,6 +23,7 @@ const ASSERTIONS = [
   assertTones,
   assertReleaseAssets,
   assertAndroidWidgets,
+  assertTakenOverlay,
   assertIosWidgets,
 ];
 
