@@ -1,5 +1,8 @@
 import { createEventEmitter, type Unsubscribe } from '@/lib/core/domain/eventEmitter';
 
+/** Frames pause in the background. This ends before Today's rows unfreeze, so they never show the old state. */
+const MAX_DEFERRAL_MS = 250;
+
 /** Increments whenever a read model may have a new result: after a commit or a clock tick. */
 export interface RevisionCounter {
   getRevision: () => number;
@@ -20,13 +23,23 @@ export function createRevisionCounter(): RevisionCounter {
     emit();
   }
 
+  function incrementAfterPaint(): void {
+    const fallbackTimer = setTimeout(increment, MAX_DEFERRAL_MS);
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        clearTimeout(fallbackTimer);
+        increment();
+      }),
+    );
+  }
+
   function deferIncrement(write: () => void): void {
     isDeferring = true;
     try {
       write();
     } finally {
       isDeferring = false;
-      requestAnimationFrame(() => setTimeout(increment));
+      incrementAfterPaint();
     }
   }
 

@@ -7,6 +7,6 @@ export function tryRefreshMonthSummaries(context: UseCaseContext): void {
     refreshMonthSummaries(context);
   } catch {
     // The user's write has committed and must not be reported as failed. Reads recount what is not
-    // summarized, and the next commit tries again.
+    // summarized, and the next revision tries again.
   }
 }
