@@ -6,6 +6,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { TodayModel } from '@/lib/core/usecases/today/readToday';
 import { translateText } from '@/lib/i18n';
 
+const STATUS_ICONS = {
+  ended: 'medkit-outline',
+  paused: 'pause-outline',
+  active: 'calendar-clear-outline',
+} as const;
+
 /** Shown when Today has no rows. */
 export function TodayEmptyState({ regimenStatus }: Pick<TodayModel, 'regimenStatus'>): ReactNode {
   const text = translateText(`today.emptyState.${regimenStatus}`, { returnObjects: true });
@@ -26,7 +32,7 @@ export function TodayEmptyState({ regimenStatus }: Pick<TodayModel, 'regimenStat
     );
   }
   return (
-    <EmptyState icon={regimenStatus === 'paused' ? 'pause-outline' : 'calendar-clear-outline'} {...text}>
+    <EmptyState icon={STATUS_ICONS[regimenStatus]} {...text}>
       <Button
         variant="tonal"
         label={translateText('today.openMedicines')}

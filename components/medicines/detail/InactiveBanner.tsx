@@ -1,19 +1,21 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useMedicineChange } from '@/components/medicines/useMedicineChange';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import type { Medicine } from '@/lib/core/domain/medicines/medicine';
+import type { MedicineDetail } from '@/lib/core/usecases/medicines/readMedicineDetail';
 import { translateText } from '@/lib/i18n';
 
-export function InactiveBanner({ medicine }: { medicine: Medicine }): ReactNode {
+export function InactiveBanner({ detail: { medicine, status } }: { detail: MedicineDetail }): ReactNode {
   const { activateMedicine } = useMedicineChange();
-  if (medicine.status === 'active') return null;
+  if (status === 'active') return null;
 
-  const { action, ...text } = translateText(`medicines.detail.${medicine.status}`, { returnObjects: true });
+  const { action, ...text } = translateText(`medicines.detail.${status}`, { returnObjects: true });
+  const openEditor = (): void => router.navigate(`/medicine/${medicine.id}/edit`);
   return (
     <Banner variant="info" {...text}>
-      <Button label={action} onPress={() => activateMedicine(medicine)} />
+      <Button label={action} onPress={status === 'ended' ? openEditor : () => activateMedicine(medicine)} />
     </Banner>
   );
 }

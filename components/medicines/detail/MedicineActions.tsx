@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { WrappingRow } from '@/components/ui/WrappingRow';
-import type { Medicine } from '@/lib/core/domain/medicines/medicine';
 import { changeMedicineStatus } from '@/lib/core/usecases/medicines/changeMedicineStatus';
 import { deleteMedicine } from '@/lib/core/usecases/medicines/deleteMedicine';
+import type { MedicineDetail } from '@/lib/core/usecases/medicines/readMedicineDetail';
 import { requestChoice, requestConfirmation } from '@/lib/hooks/prompts';
 import { useCommand } from '@/lib/hooks/useCommand';
 import { translateText } from '@/lib/i18n';
 
 interface MedicineActionsProps {
-  medicine: Medicine;
+  detail: MedicineDetail;
   /** Called after the medicine was archived or deleted. */
   onRemoved: () => void;
 }
@@ -35,10 +35,8 @@ function confirmDeletion(name: string): Promise<boolean> {
   });
 }
 
-export function MedicineActions({
-  medicine: { id, name, status },
-  onRemoved,
-}: MedicineActionsProps): ReactNode {
+export function MedicineActions({ detail, onRemoved }: MedicineActionsProps): ReactNode {
+  const { id, name } = detail.medicine;
   const runChangeStatus = useCommand(changeMedicineStatus);
   const runDeleteMedicine = useCommand(deleteMedicine);
 
@@ -52,7 +50,7 @@ export function MedicineActions({
   }
 
   async function removeMedicine(): Promise<void> {
-    const removalKind = status === 'archived' ? 'delete' : await requestRemovalKind(name);
+    const removalKind = detail.status === 'archived' ? 'delete' : await requestRemovalKind(name);
     if (removalKind === null || (removalKind === 'delete' && !(await confirmDeletion(name)))) return;
     const result = await (removalKind === 'archive'
       ? runChangeStatus(id, 'archived')
@@ -62,7 +60,7 @@ export function MedicineActions({
 
   return (
     <WrappingRow>
-      {status === 'active' && (
+      {detail.status === 'active' && (
         <Button variant="secondary" label={translateText('medicines.pause.action')} onPress={pauseMedicine} />
       )}
       <Button variant="secondary" label={translateText('common.delete')} onPress={removeMedicine} />

@@ -25,11 +25,11 @@ export function MedicineOverview({ detail, onRemoved }: MedicineOverviewProps): 
   return (
     <View style={styles.overview}>
       <MedicineHeader medicine={medicine} />
-      <InactiveBanner medicine={medicine} />
+      <InactiveBanner detail={detail} />
       {isScheduled && <MedicineAdherence medicineId={medicine.id} />}
       {isScheduled && <TimeZoneNote />}
       <MedicineFacts detail={detail} />
-      <MedicineActions medicine={medicine} onRemoved={onRemoved} />
+      <MedicineActions detail={detail} onRemoved={onRemoved} />
       <Section title={translateText('medicines.detail.history')} />
     </View>
   );

@@ -161,6 +161,11 @@ export const medicines = {
       message: 'You get no reminders, and no dose counts as missed.',
       action: 'Resume',
     },
+    ended: {
+      title: 'Finished',
+      message: 'You get no more reminders. To take it again, change its last day.',
+      action: 'Edit medicine',
+    },
     archived: {
       title: 'Archived',
       message: 'Its history is kept. Restore it to get reminders again.',
@@ -170,7 +175,7 @@ export const medicines = {
   pause: {
     action: 'Pause',
     title: 'Pause {{name}}?',
-    message: 'Until you resume it, you get no reminders for it and Today lists no dose of it to take.',
+    message: 'Its doses and reminders stop until you resume it. Its history is kept.',
     confirm: 'Pause medicine',
   },
   removal: {

@@ -55,6 +55,10 @@ export const today = {
       title: 'No medicines yet',
       message: 'Add a medicine and its times. Dosewren will remind you, and one tap logs each dose.',
     },
+    ended: {
+      title: 'No current medicines',
+      message: 'Your medicines are finished or archived. Their history is kept.',
+    },
     paused: { title: 'Your medicines are paused', message: 'There are no reminders until you resume one.' },
     active: { title: 'A day without doses', message: 'Your medicines appear here on the days they are due.' },
   },

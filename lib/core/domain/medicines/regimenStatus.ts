@@ -1,9 +1,24 @@
+import { hasEnded } from '@/lib/core/domain/schedules/recurrence';
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
+import type { LocalDate } from '@/lib/core/domain/time/localDate';
 
-/** A regimen of only archived medicines is `empty`. */
-export type RegimenStatus = 'empty' | 'paused' | 'active';
+import type { MedicineStatus } from './medicine';
 
-export function getRegimenStatus(medicines: ScheduledMedicine[]): RegimenStatus {
-  const statuses = medicines.map(({ medicine }) => medicine.status);
-  return (['active', 'paused'] as const).find((status) => statuses.includes(status)) ?? 'empty';
+/** An `ended` medicine is stored as active, but is past its end date. */
+export type EffectiveStatus = MedicineStatus | 'ended';
+
+/** In an `ended` regimen, every medicine has ended or is archived. */
+export type RegimenStatus = 'empty' | 'ended' | 'paused' | 'active';
+
+export function getEffectiveStatus(
+  { medicine, schedule }: ScheduledMedicine,
+  date: LocalDate,
+): EffectiveStatus {
+  return medicine.status === 'active' && hasEnded(schedule, date) ? 'ended' : medicine.status;
+}
+
+export function getRegimenStatus(medicines: ScheduledMedicine[], date: LocalDate): RegimenStatus {
+  if (medicines.length === 0) return 'empty';
+  const statuses = medicines.map((medicine) => getEffectiveStatus(medicine, date));
+  return (['active', 'paused'] as const).find((status) => statuses.includes(status)) ?? 'ended';
 }

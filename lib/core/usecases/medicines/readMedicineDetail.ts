@@ -1,6 +1,7 @@
 import { selectNextDoseAt } from '@/lib/core/db/doseHistory';
 import { selectMedicine } from '@/lib/core/db/medicines';
 import type { Medicine } from '@/lib/core/domain/medicines/medicine';
+import { type EffectiveStatus, getEffectiveStatus } from '@/lib/core/domain/medicines/regimenStatus';
 import type { Schedule } from '@/lib/core/domain/schedules/schedule';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
@@ -11,6 +12,7 @@ import { describeDoseInstant } from './describeMedicineChange';
 export interface MedicineDetail {
   medicine: Medicine;
   schedule: Schedule;
+  status: EffectiveStatus;
   today: LocalDate;
   /** Such as "tomorrow at 08:00". Null without an upcoming dose. */
   nextDoseText: string | null;
@@ -24,5 +26,5 @@ export function readMedicineDetail(context: UseCaseContext, medicineId: string):
   const { now, today } = readScheduleTime(context);
   const nextDoseAt = selectNextDoseAt(context.database, medicineId, now);
   const nextDoseText = nextDoseAt === null ? null : describeDoseInstant(context, nextDoseAt);
-  return { medicine, schedule, today, nextDoseText };
+  return { medicine, schedule, status: getEffectiveStatus(scheduledMedicine, today), today, nextDoseText };
 }

@@ -1,14 +1,11 @@
 import { selectMedicines } from '@/lib/core/db/medicines';
-import type { Medicine, MedicineStatus } from '@/lib/core/domain/medicines/medicine';
+import type { Medicine } from '@/lib/core/domain/medicines/medicine';
+import { type EffectiveStatus, getEffectiveStatus } from '@/lib/core/domain/medicines/regimenStatus';
 import { describeEnd, describeFrequency, describeStart } from '@/lib/core/domain/schedules/describeSchedule';
-import { hasEnded } from '@/lib/core/domain/schedules/recurrence';
 import type { Schedule } from '@/lib/core/domain/schedules/schedule';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
-
-/** An `ended` medicine is active but past its end date. */
-export type MedicineGroup = MedicineStatus | 'ended';
 
 export interface MedicineSummary {
   medicine: Medicine;
@@ -28,17 +25,18 @@ function summarizeSchedule(schedule: Schedule, today: LocalDate, context: UseCas
 }
 
 /** Each group is ordered by name. */
-export function readMedicineList(context: UseCaseContext): Record<MedicineGroup, MedicineSummary[]> {
+export function readMedicineList(context: UseCaseContext): Record<EffectiveStatus, MedicineSummary[]> {
   const { today } = readScheduleTime(context);
-  const groups: Record<MedicineGroup, MedicineSummary[]> = {
+  const groups: Record<EffectiveStatus, MedicineSummary[]> = {
     active: [],
     paused: [],
     ended: [],
     archived: [],
   };
-  for (const { medicine, schedule } of selectMedicines(context.database)) {
-    const group = medicine.status === 'active' && hasEnded(schedule, today) ? 'ended' : medicine.status;
-    groups[group].push({ medicine, scheduleText: summarizeSchedule(schedule, today, context) });
+  for (const scheduledMedicine of selectMedicines(context.database)) {
+    const { medicine, schedule } = scheduledMedicine;
+    const status = getEffectiveStatus(scheduledMedicine, today);
+    groups[status].push({ medicine, scheduleText: summarizeSchedule(schedule, today, context) });
   }
   return groups;
 }

@@ -86,7 +86,7 @@ export function readToday(context: UseCaseContext): TodayModel {
 
   return {
     display,
-    regimenStatus: getRegimenStatus(medicines),
+    regimenStatus: getRegimenStatus(medicines, today),
     summary: summarizeDay(doses, today, getStartOfDay(addDays(display.today, 1), display.timeZone)),
     nextReminderAt: findNextReminderAt(context, doses, now),
     groups: groupDoses(doses, timeZone, now),

@@ -34,9 +34,10 @@ export function readWidgetSnapshot(context: UseCaseContext): WidgetSnapshot {
   const { now, timeZone, today } = readScheduleTime(context);
   const { kind } = readSubscriptionStatus(context);
   const medicines = selectMedicines(database);
+  const startDate = addDays(today, -MAX_DATE_SHIFT_DAYS);
   const endDate = addDays(today, countCoveredDays(medicines));
   const dosesByMedicineId = groupBy(
-    selectDosesBetween(database, addDays(today, -MAX_DATE_SHIFT_DAYS), endDate),
+    selectDosesBetween(database, startDate, endDate),
     ({ medicine }) => medicine.id,
   );
   // The sort is stable, so each instant keeps the name order of `medicines`.
@@ -45,7 +46,7 @@ export function readWidgetSnapshot(context: UseCaseContext): WidgetSnapshot {
     .sort((first, second) => first.dose.scheduledAt - second.dose.scheduledAt);
 
   return buildWidgetSnapshot({
-    status: kind === 'lapsed' || kind === 'unknown' ? 'unsubscribed' : getRegimenStatus(medicines),
+    status: kind === 'lapsed' || kind === 'unknown' ? 'unsubscribed' : getRegimenStatus(medicines, startDate),
     doses,
     laterDoseAt: selectNextPendingInstant(database, Math.max(now, doses.at(-1)?.dose.scheduledAt ?? now)),
     now,

@@ -170,7 +170,7 @@ describe('summary', () => {
     expectSummary('complete', '2026-06-11 08:00');
   });
 
-  test('distinguishes no medicines, a day without doses and a pause', () => {
+  test('distinguishes no medicines, a day without doses, a pause and an archived medicine', () => {
     expect(readTodayAt().regimenStatus).toBe('empty');
     const medicine = addMedicine(app, { intervalDays: 28 });
     expect(readTodayAt('2026-06-12 07:00')).toMatchObject({
@@ -181,7 +181,14 @@ describe('summary', () => {
     medicine.setStatus('paused');
     expect(readTodayAt()).toMatchObject({ regimenStatus: 'paused', nextReminderAt: null });
     medicine.setStatus('archived');
-    expect(readTodayAt().regimenStatus).toBe('empty');
+    expect(readTodayAt().regimenStatus).toBe('ended');
+  });
+
+  test('has ended after the last day, and still lists a dose of that day while it is open', () => {
+    addMedicine(app, { endDate: '2026-06-10' });
+    expect(readTodayAt('2026-06-10 23:59').regimenStatus).toBe('active');
+    expect(readTodayAt('2026-06-11 00:00').regimenStatus).toBe('ended');
+    expect(describeRows()).toEqual(['06-10 20:00 pending']);
   });
 });
 

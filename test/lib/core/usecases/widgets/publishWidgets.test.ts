@@ -40,6 +40,16 @@ test('the widgets have a message for each state without open doses', async () =>
   expect(await publishAndReadMessage(app)).toBe('Nothing scheduled today: No doses coming up');
 });
 
+test('the widgets list the last dose of a course after midnight, and later say that it is over', async () => {
+  const app = await createTestApp();
+  addMedicine(app, { times: ['23:50'], endDate: '2026-06-10' });
+  app.clock.setTime('2026-06-11 00:10');
+  await publishWidgets(app.context);
+  expect(readWidgetContent(app).nextRow).toMatchObject({ state: 'due' });
+  app.clock.setTime('2026-06-13 09:00');
+  expect(await publishAndReadMessage(app)).toBe('No current medicines: Tap to add one.');
+});
+
 test('without a subscription the snapshot has no doses, and a renewal restores them', async () => {
   const app = await createTestApp();
   addMedicine(app);
