@@ -41,8 +41,9 @@ function requestConflictResolution(
   conflicts: IntervalConflict[],
 ): Promise<ConflictResolution | null> {
   const descriptions = conflicts.map((conflict) => describeConflict(context, conflict));
+  const hasNeighbor = conflicts.some(({ neighbor }) => neighbor !== null);
   return requestChoice({
-    title: translateText('medicines.conflict.title'),
+    title: translateText(hasNeighbor ? 'medicines.conflict.title' : 'medicines.conflict.midnightTitle'),
     message: [...descriptions, translateText('medicines.conflict.question')].join('\n\n'),
     // Neither choice is emphasized, because that would be advice.
     choices: (['keepDose', 'excludeDose'] as const).map((value) => ({

@@ -9,6 +9,7 @@ import {
   assertLoggedDosesUnchanged,
   assertRemindersMatchDoses,
   assertSameHistory,
+  assertUpcomingDosesPreserved,
 } from './invariants';
 import { createSimulation, openApp, takeSnapshot } from './simulation';
 import { scheduleArbitrary, stepArbitrary, STEPS, timeZoneArbitrary } from './steps';
@@ -34,21 +35,22 @@ const startOptionsArbitrary = fc.record({
 
 async function runStep(simulation, step) {
   simulation.app.clock.advanceTime(SECOND_MS);
-  const correctedDoseId = await STEPS[step.name].run(simulation, step);
+  const result = await STEPS[step.name].run(simulation, step);
   await openApp(simulation, { publishesReminders: !simulation.isOpenedOften });
-  return correctedDoseId;
+  return result ?? {};
 }
 
 async function verifySteps(steps, simulation, oftenOpenedSimulation) {
   let before = takeSnapshot(simulation);
 
   for (const step of steps) {
-    const correctedDoseId = await runStep(simulation, step);
+    const { correctedDoseId, confirmedDoses = [] } = await runStep(simulation, step);
     await runStep(oftenOpenedSimulation, step);
 
     const after = takeSnapshot(simulation);
     assertLoggedDosesUnchanged(before, after, correctedDoseId);
-    if (step.name === 'moveTime') assertDoseCountsPreserved(before, after);
+    if (step.name === 'moveTime') assertDoseCountsPreserved(before, after, confirmedDoses);
+    if (step.name === 'pauseAndResume') assertUpcomingDosesPreserved(before, after);
     assertDosesFollowSchedules(after);
     assertRemindersMatchDoses(after);
     assertSubscriptionRules(simulation.subscriptionModel, after);

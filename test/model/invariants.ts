@@ -19,8 +19,11 @@ export function assertLoggedDosesUnchanged(before, after, correctedDoseId) {
   }
 }
 
-/** A day may lose only a dose in excess of the schedule, left over from a removed time. An exclusion counts as a dose. */
-export function assertDoseCountsPreserved(before, after) {
+/**
+ * A day may lose only a dose in excess of the schedule, left over from a removed time. An exclusion counts as a dose.
+ * A day with a night dose may gain only an evening dose that the user confirmed.
+ */
+export function assertDoseCountsPreserved(before, after, confirmedDoses) {
   // While the clock is behind, an edit also applies the changes that are dated after it.
   if (before.isClockSetBack) return;
 
@@ -32,9 +35,33 @@ export function assertDoseCountsPreserved(before, after) {
       );
       const exclusionCount = listDayDoses({ doses: before.exclusions }, medicine.id, date).length;
       const requiredCount = Math.min(oldCount, listExpectedTimes(schedule, date).length - exclusionCount);
-      const isPreserved = newCount <= oldCount && newCount >= requiredCount;
+      const gainsEveningDose =
+        listDayDoses(before, medicine.id, date).some(({ localTime }) => localTime < '04:00') &&
+        listDayDoses({ doses: confirmedDoses }, medicine.id, date).some(
+          ({ localTime }) => localTime >= '18:00',
+        );
+      const isPreserved = newCount <= oldCount + Number(gainsEveningDose) && newCount >= requiredCount;
       assert(isPreserved, `${medicine.name} went from ${oldCount} to ${newCount} doses on ${date}`);
     }
+  }
+}
+
+/** After a westward time zone switch, a due dose can also return as an upcoming one. */
+export function assertUpcomingDosesPreserved(before, after) {
+  if (before.isClockSetBack) return;
+
+  for (const { id, medicineId, localDate, scheduledAt } of before.doses.filter((dose) =>
+    isUpcoming(dose, after.now),
+  )) {
+    const dayDoses = listDayDoses(after, medicineId, localDate);
+    assert(
+      dayDoses.some((dose) => dose.scheduledAt === scheduledAt),
+      `Dose ${id} is no longer due at ${scheduledAt}`,
+    );
+    assert(
+      dayDoses.length <= listDayDoses(before, medicineId, localDate).length,
+      `The date of ${id} gained a dose`,
+    );
   }
 }
 

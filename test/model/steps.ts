@@ -93,7 +93,7 @@ function pickNearbyDose({ app, medicines }, { medicineIndex, doseIndex }) {
   );
 }
 
-/** `run` returns the id of a logged dose that the user changed on purpose, if any. */
+/** `run` can return what the user did on purpose: a `correctedDoseId`, or the `confirmedDoses` of a question. */
 export const STEPS = {
   addMedicine: {
     weight: 1,
@@ -130,10 +130,23 @@ export const STEPS = {
         TIMES.filter((time) => !times.includes(time)),
         newTimeIndex,
       );
-      medicine.saveEdit(
-        { times: times.map((time) => (time === pickItem(times, timeIndex) ? newTime : time)).sort() },
-        'keepDose',
-      );
+      const changes = {
+        times: times.map((time) => (time === pickItem(times, timeIndex) ? newTime : time)).sort(),
+      };
+      const { conflicts } = medicine.saveEdit(changes);
+      if (conflicts) medicine.saveEdit(changes, 'keepDose');
+      return { confirmedDoses: conflicts?.map(({ newDose }) => newDose) };
+    },
+  },
+  pauseAndResume: {
+    weight: 2,
+    parameters: {},
+    run({ app, medicines }) {
+      for (const medicine of medicines) {
+        if (selectMedicine(app.context.database, medicine.id).medicine.status !== 'active') continue;
+        medicine.setStatus('paused');
+        medicine.setStatus('active', 'keepDose');
+      }
     },
   },
   setStatus: {
@@ -157,7 +170,7 @@ export const STEPS = {
     run(simulation, step) {
       const dose = pickNearbyDose(simulation, step);
       if (dose) applyInAppAction(simulation.app.context, step.actionType, [dose.id]);
-      return step.actionType === 'undo' ? dose?.id : undefined;
+      return { correctedDoseId: step.actionType === 'undo' ? dose?.id : undefined };
     },
   },
   correctDose: {
@@ -175,7 +188,7 @@ export const STEPS = {
           state: step.state,
           takenAt: step.state === 'taken' ? clock.getTime() : null,
         });
-      return dose?.id;
+      return { correctedDoseId: dose?.id };
     },
   },
   replayActions: {

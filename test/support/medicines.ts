@@ -1,12 +1,18 @@
 import { createMedicineDraft, type DraftOptions } from '@/dev/fixtures/medicineDrafts';
 import { selectMedicineDosesFrom } from '@/lib/core/db/doses';
-import { createDoseId, getDoseState, isExpired } from '@/lib/core/domain/doses/dose';
+import { createDoseId, getDoseState, isExpired, isUpcoming } from '@/lib/core/domain/doses/dose';
+import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import { applyInAppAction } from '@/lib/core/usecases/doses/applyDoseAction';
 import { changeMedicineStatus } from '@/lib/core/usecases/medicines/changeMedicineStatus';
 import { previewMedicineSave, saveMedicine } from '@/lib/core/usecases/medicines/saveMedicine';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import type { TestApp } from './testApp';
+
+export function formatPhoneTime(app: TestApp, instant: number) {
+  const { localDate, localTime } = toWallTime(instant, app.clock.getTimeZone());
+  return `${localDate.slice(5)} ${localTime}`;
+}
 
 /**
  * Saves a medicine, by default Metformin daily at 08:00 and 20:00, and returns a driver for it.
@@ -39,6 +45,12 @@ export function addMedicine(app: TestApp, initialOptions: DraftOptions = {}) {
       listDoses()
         .filter(({ localDate }) => localDate === date)
         .map(({ localTime, state }) => `${localTime} ${state}`),
+    /** Returns the phone's `MM-DD HH:mm` for each of the next `count` unlogged doses. */
+    listNextTimes: (count = 2) =>
+      listDoses()
+        .filter((dose) => isUpcoming(dose, app.clock.getTime()))
+        .slice(0, count)
+        .map(({ scheduledAt }) => formatPhoneTime(app, scheduledAt)),
     applyAction: (actionType, doseKey: string) =>
       applyInAppAction(app.context, actionType, [getDoseId(doseKey)]),
     previewEdit: (changes: DraftOptions) => previewMedicineSave(app.context, medicineId, buildDraft(changes)),

@@ -122,6 +122,8 @@ export const medicines = {
     title: 'Two doses would be close together',
     taken: 'You took a dose {{neighborTime}}.\nA new dose would be due {{newTime}}.',
     open: 'One dose is due {{neighborTime}}.\nA new dose would be due {{newTime}}.',
+    midnightTitle: 'This time moves across midnight',
+    midnight: 'A new dose would be due {{newTime}}.\nThat day would have one dose more than usual.',
     question: 'Do you want to keep the new dose?',
     keepDose: 'Keep it',
     excludeDose: 'Start with the one after',

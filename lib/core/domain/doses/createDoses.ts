@@ -6,7 +6,7 @@ import { type TimeZone, toInstant } from '@/lib/core/domain/time/wallTime';
 
 import { createDoseId, type Dose, MISSED_AFTER_MS } from './dose';
 
-function createDose(
+export function createDose(
   medicine: Medicine,
   localDate: LocalDate,
   { time: localTime, amount, instruction }: ScheduledTime,

@@ -14,7 +14,8 @@ export function describeOutcome(
   { formatter, translateText }: TextContext,
 ): string {
   const times = {
-    oldTime: 'dose' in outcome ? formatter.formatTime(outcome.dose.localTime) : '',
+    oldTime:
+      'dose' in outcome ? formatter.formatInstantTime(outcome.dose.scheduledAt, outcome.dose.timeZone) : '',
     newTime: 'newTime' in outcome ? formatter.formatTime(outcome.newTime) : '',
   };
   if (outcome.kind !== 'kept' && outcome.kind !== 'deferred')

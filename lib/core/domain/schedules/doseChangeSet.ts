@@ -2,7 +2,7 @@ import type { Dose } from '@/lib/core/domain/doses/dose';
 
 /** A scheduled time that deliberately has no dose. It stops a later edit from generating one. */
 export interface DoseExclusion extends Pick<Dose, 'medicineId' | 'localDate' | 'localTime'> {
-  /** Set when the only reason is that this instant had passed; a clock correction to before it voids the exclusion. */
+  /** Set when the exclusion holds only from this instant: a resume or a clock correction before it voids the exclusion. */
   elapsedAt: number | null;
 }
 

@@ -8,24 +8,26 @@ export interface NeighborDose {
   isTaken: boolean;
 }
 
-/** A new dose that is within the minimum interval of a taken or open one. */
+/** A new dose that the user must keep or exclude. */
 export interface IntervalConflict {
   newDose: Dose;
-  neighbor: NeighborDose;
+  /** The taken or open dose within the minimum interval of `newDose`. Null for a midnight dose that has none. */
+  neighbor: NeighborDose | null;
 }
 
 export type ConflictResolution = 'keepDose' | 'excludeDose';
 
 export function findIntervalConflicts(
   newDoses: Dose[],
+  midnightDoses: Dose[],
   neighbors: NeighborDose[],
   minimumInterval: number,
 ): IntervalConflict[] {
-  return newDoses.flatMap((newDose) => {
+  return [...midnightDoses, ...newDoses].flatMap((newDose) => {
     const neighbor = neighbors.find(
       ({ instant }) => Math.abs(newDose.scheduledAt - instant) < minimumInterval,
     );
-    return neighbor ? [{ newDose, neighbor }] : [];
+    return neighbor || midnightDoses.includes(newDose) ? [{ newDose, neighbor: neighbor ?? null }] : [];
   });
 }
 

@@ -37,14 +37,20 @@ export type TimeOutcome = { localDate: LocalDate } &
     | { kind: 'deferred'; newTime: LocalTime }
   );
 
+export type PairedOutcome = Extract<TimeOutcome, { kind: 'moved' | 'kept' }>;
+
+export function isPairedOutcome(outcome: TimeOutcome): outcome is PairedOutcome {
+  return outcome.kind === 'moved' || outcome.kind === 'kept';
+}
+
 export interface DosePlan extends DoseChangeSet {
   outcomes: TimeOutcome[];
 }
 
-/** Only a save lists the times that had passed when the medicine was added; a resume starts at its instant. */
-export type PlanReason = 'save' | 'resume';
+/** Only a save lists the times that had passed when the medicine was added; the others start at their instant. */
+export type PlanReason = 'save' | 'pause' | 'resume' | 'reconcile';
 
-interface PlanInput {
+export interface PlanInput {
   reason: PlanReason;
   medicine: Medicine;
   schedule: Schedule;

@@ -8,8 +8,8 @@ import {
   toWallTime,
 } from '@/lib/core/domain/time/wallTime';
 
-const EVENING_START_TIME = '18:00';
-const NIGHT_END_TIME = '04:00';
+export const EVENING_START_TIME = '18:00';
+export const NIGHT_END_TIME = '04:00';
 
 export interface TodayWindow {
   now: number;

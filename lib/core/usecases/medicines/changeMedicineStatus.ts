@@ -17,5 +17,6 @@ export function changeMedicineStatus(
     const storedMedicine = selectRequiredMedicine(context.database, medicineId);
     return { ...storedMedicine, medicine: { ...storedMedicine.medicine, status } };
   }
-  return commitMedicineChange(context, buildMedicine, 'resume', conflictResolution);
+  const reason = status === 'active' ? 'resume' : 'pause';
+  return commitMedicineChange(context, buildMedicine, reason, conflictResolution);
 }

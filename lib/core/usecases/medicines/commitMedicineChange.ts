@@ -1,6 +1,7 @@
 import { applyDoseChangeSet } from '@/lib/core/db/applyDoseChangeSet';
 import { selectLastAsNeededDose } from '@/lib/core/db/asNeededDoses';
 import type { Database } from '@/lib/core/db/database';
+import { deleteUnelapsedExclusions } from '@/lib/core/db/doseExclusions';
 import { selectLastTakenAt } from '@/lib/core/db/doses';
 import { selectMedicines, upsertMedicine } from '@/lib/core/db/medicines';
 import { MAX_DATE_SHIFT_DAYS } from '@/lib/core/domain/doses/dose';
@@ -30,7 +31,7 @@ export type MedicineChangeResult =
 function findConflicts(
   database: Database,
   { medicine, schedule }: ScheduledMedicine,
-  { plan, retainedDoses }: Replan,
+  { plan, retainedDoses, midnightDoses }: Replan,
   { now, today }: ScheduleTime,
 ): IntervalConflict[] {
   const lookbackDate = addDays(today, -getMinimumIntervalDays(schedule) - MAX_DATE_SHIFT_DAYS);
@@ -42,7 +43,7 @@ function findConflicts(
     ...takenInstants.map((instant) => ({ instant, isTaken: true })),
     ...retainedDoses.map(({ scheduledAt }) => ({ instant: scheduledAt, isTaken: false })),
   ];
-  return findIntervalConflicts(plan.insertedDoses, neighbors, getMinimumInterval(schedule));
+  return findIntervalConflicts(plan.insertedDoses, midnightDoses, neighbors, getMinimumInterval(schedule));
 }
 
 /** Stores the medicine that `buildMedicine` returns and makes its doses follow, in one transaction. */
@@ -69,9 +70,14 @@ export function commitMedicineChange(
     if (conflicts.length > 0 && !conflictResolution) return { status: 'conflict', conflicts };
 
     upsertMedicine(database, { ...changedMedicine, generation: replan.generation });
+    if (reason === 'resume') deleteUnelapsedExclusions(database, medicineId, time.now);
+    const changeSet = {
+      ...replan.plan,
+      insertedDoses: [...replan.midnightDoses, ...replan.plan.insertedDoses],
+    };
     applyDoseChangeSet(
       database,
-      conflictResolution === 'excludeDose' ? excludeConflictingDoses(replan.plan, conflicts) : replan.plan,
+      conflictResolution === 'excludeDose' ? excludeConflictingDoses(changeSet, conflicts) : changeSet,
     );
     generateDoses(database, time);
     return { status: 'saved', medicineId };

@@ -22,9 +22,11 @@ export function describeDoseInstant(context: UseCaseContext, instant: number): s
 }
 
 export function describeConflict(context: UseCaseContext, { newDose, neighbor }: IntervalConflict): string {
+  const newTime = describeDoseInstant(context, newDose.scheduledAt);
+  if (!neighbor) return context.translateText('medicines.conflict.midnight', { newTime });
   return context.translateText(neighbor.isTaken ? 'medicines.conflict.taken' : 'medicines.conflict.open', {
     neighborTime: describeDoseInstant(context, neighbor.instant),
-    newTime: describeDoseInstant(context, newDose.scheduledAt),
+    newTime,
   });
 }
 

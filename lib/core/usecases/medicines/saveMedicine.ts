@@ -7,8 +7,9 @@ import type { TimeOutcome } from '@/lib/core/domain/schedules/planDoses';
 import { findScheduledDate } from '@/lib/core/domain/schedules/recurrence';
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 import { addDays } from '@/lib/core/domain/time/localDate';
+import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
-import { computeReplan } from '@/lib/core/usecases/doses/replanDoses';
+import { computeReplan, type Replan } from '@/lib/core/usecases/doses/replanDoses';
 import { readScheduleTime, type ScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import { commitMedicineChange, type MedicineChangeResult } from './commitMedicineChange';
@@ -50,6 +51,23 @@ export function saveMedicine(
   );
 }
 
+/** A time with a midnight dose that is due today counts as added, whichever dose it pairs with. */
+function listTodayOutcomes(
+  { plan, midnightDoses }: Replan,
+  { timeZone, today }: ScheduleTime,
+): TimeOutcome[] {
+  const addedTimes = midnightDoses
+    .filter(({ scheduledAt }) => toLocalDate(scheduledAt, timeZone) === today)
+    .map(({ localTime }) => localTime);
+  return plan.outcomes
+    .filter(({ localDate }) => localDate === today)
+    .map((outcome) =>
+      'newTime' in outcome && addedTimes.includes(outcome.newTime)
+        ? { kind: 'added', localDate: today, newTime: outcome.newTime }
+        : outcome,
+    );
+}
+
 /** Returns what `saveMedicine` would do, without writing. */
 export function previewMedicineSave(
   context: UseCaseContext,
@@ -61,14 +79,15 @@ export function previewMedicineSave(
   const { medicine, schedule } = changedMedicine;
   if (medicine.status !== 'active') return { todayOutcomes: [], nextDoseAt: null };
 
-  const { plan, generation, retainedDoses } = computeReplan(context.database, changedMedicine, 'save', time);
+  const replan = computeReplan(context.database, changedMedicine, 'save', time);
+  const { plan, generation, retainedDoses, midnightDoses } = replan;
   const laterDate = findScheduledDate(schedule, addDays(generation.generatedThroughDate, 1));
   const laterDoses = laterDate ? createDosesOn(medicine, schedule, laterDate, time.timeZone) : [];
-  const upcomingInstants = [...retainedDoses, ...plan.insertedDoses, ...laterDoses]
+  const upcomingInstants = [...retainedDoses, ...midnightDoses, ...plan.insertedDoses, ...laterDoses]
     .filter((dose) => isUpcoming(dose, time.now))
     .map(({ scheduledAt }) => scheduledAt);
   return {
-    todayOutcomes: plan.outcomes.filter(({ localDate }) => localDate === time.today),
+    todayOutcomes: listTodayOutcomes(replan, time),
     nextDoseAt: upcomingInstants.length > 0 ? Math.min(...upcomingInstants) : null,
   };
 }

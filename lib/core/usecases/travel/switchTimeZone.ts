@@ -1,7 +1,8 @@
 import { applyDoseChangeSet } from '@/lib/core/db/applyDoseChangeSet';
-import { selectActiveMedicines, updateGenerationState } from '@/lib/core/db/medicines';
+import { selectActiveMedicines, selectMedicines, updateGenerationState } from '@/lib/core/db/medicines';
 import { selectSettings, updateSettings } from '@/lib/core/db/settings';
 import { isRunning } from '@/lib/core/domain/schedules/recurrence';
+import { DAY_MS } from '@/lib/core/domain/time/durations';
 import { hasSameUtcOffset } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { computeTimeZoneSwitch } from '@/lib/core/usecases/doses/computeTimeZoneSwitch';
@@ -37,9 +38,16 @@ export function reconcileTimeZone(context: UseCaseContext): void {
   if (phoneTimeZone === scheduleTimeZone && declinedTimeZone === null) return;
 
   const { now, today } = readScheduleTime(context);
-  if (!selectActiveMedicines(database).some(({ schedule }) => isRunning(schedule, today))) {
+  if (declinedTimeZone !== null && hasSameUtcOffset(now, declinedTimeZone, phoneTimeZone)) return;
+
+  // A medicine that was just paused counts, so that a resume restores its doses at their instants.
+  const hasRunningSchedule = selectMedicines(database).some(
+    ({ medicine, schedule, generation }) =>
+      isRunning(schedule, today) && (medicine.status === 'active' || now - generation.replannedAt < DAY_MS),
+  );
+  if (!hasRunningSchedule) {
     updateSettings(database, { scheduleTimeZone: phoneTimeZone, declinedTimeZone: null });
-  } else if (declinedTimeZone !== null && !hasSameUtcOffset(now, declinedTimeZone, phoneTimeZone)) {
+  } else if (declinedTimeZone !== null) {
     updateSettings(database, { declinedTimeZone: null });
   }
 }

@@ -39,6 +39,30 @@ test.each(['2026-06-17', '2026-12-01'])('a pause until %s leaves nothing missed'
   });
 });
 
+test.each([
+  ['19:30', ['06-10 20:00', '06-10 21:00', '06-11 08:00']],
+  ['20:30', ['06-10 21:00', '06-11 08:00', '06-11 18:00']],
+])('a resume at %s restores a dose that kept its old time if it is still ahead', (time, expectedTimes) => {
+  medicine.saveEdit({ times: ['08:00', '20:00', '21:00'] });
+  app.clock.setTime('2026-06-10 19:00');
+  medicine.saveEdit({ times: ['08:00', '18:00', '21:00'] });
+  medicine.setStatus('paused');
+  expect(medicine.listNextTimes()).toEqual([]);
+
+  app.clock.setTime(`2026-06-10 ${time}`);
+  medicine.setStatus('active', 'keepDose');
+  expect(medicine.listNextTimes(3)).toEqual(expectedTimes);
+  expect(medicine.countMissedDoses()).toBe(0);
+});
+
+test('a taken dose whose time was removed does not replace another dose on resume', () => {
+  medicine.saveEdit({ times: ['08:00', '14:00', '20:00'] });
+  medicine.saveEdit({ times: ['14:00', '20:00'] });
+  medicine.setStatus('paused');
+  medicine.setStatus('active');
+  expect(medicine.describeDay()).toEqual(['08:00 taken', '14:00 pending', '20:00 pending']);
+});
+
 test('undo while paused removes the dose', () => {
   medicine.setStatus('paused');
   medicine.applyAction('undo', '08:00');

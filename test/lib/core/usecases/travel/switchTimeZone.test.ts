@@ -1,28 +1,14 @@
-import { toWallTime } from '@/lib/core/domain/time/wallTime';
 import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
 import { previewTimeZoneSwitch } from '@/lib/core/usecases/travel/previewTimeZoneSwitch';
 import { readTravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
 import { keepScheduleTimeZone, switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
-import { addMedicine } from '@/test/support/medicines';
+import { addMedicine, formatPhoneTime } from '@/test/support/medicines';
 import { createTestApp } from '@/test/support/testApp';
 
 function changePhoneTimeZone(app, timeZone, wallTime?) {
   app.clock.setTimeZone(timeZone);
   if (wallTime) app.clock.setTime(wallTime);
   reconcileDoses(app.context, []);
-}
-
-function formatPhoneTime(app, instant) {
-  const { localDate, localTime } = toWallTime(instant, app.clock.getTimeZone());
-  return `${localDate.slice(5)} ${localTime}`;
-}
-
-function listNextTimes(app, medicine) {
-  const instants = medicine.listDoses().map(({ scheduledAt }) => scheduledAt);
-  return instants
-    .filter((instant) => instant > app.clock.getTime())
-    .slice(0, 2)
-    .map((instant) => formatPhoneTime(app, instant));
 }
 
 test('doses keep their instants until the user answers', async () => {
@@ -34,7 +20,7 @@ test('doses keep their instants until the user answers', async () => {
     scheduleTimeZone: 'Europe/London',
     isSwitchDeclined: false,
   });
-  expect(listNextTimes(app, medicine)).toEqual(['06-11 00:00', '06-11 12:00']);
+  expect(medicine.listNextTimes()).toEqual(['06-11 00:00', '06-11 12:00']);
 });
 
 test('a westward switch leaves one dose that day, at its local time', async () => {
@@ -43,7 +29,7 @@ test('a westward switch leaves one dose that day, at its local time', async () =
   changePhoneTimeZone(app, 'America/Los_Angeles', '2026-06-10 11:00');
   switchToPhoneTimeZone(app.context);
 
-  expect(listNextTimes(app, medicine)).toEqual(['06-10 22:00', '06-11 22:00']);
+  expect(medicine.listNextTimes()).toEqual(['06-10 22:00', '06-11 22:00']);
   expect(readTravelStatus(app.context)).toBeNull();
 });
 
@@ -65,7 +51,7 @@ test('an eastward switch keeps the next instant and leaves out a dose that would
 
   switchToPhoneTimeZone(app.context);
   medicine.saveEdit({ times: ['08:00', '20:30'] });
-  expect(listNextTimes(app, medicine)).toEqual(['06-10 17:00', '06-11 08:00']);
+  expect(medicine.listNextTimes()).toEqual(['06-10 17:00', '06-11 08:00']);
   expect(medicine.listDoses().slice(0, 4)).toEqual(expectedHistory);
 });
 
@@ -75,7 +61,7 @@ test('a dose moves later even when the previous one was taken within the minimum
   changePhoneTimeZone(app, 'Europe/London', '2026-06-10 17:00');
   medicine.applyAction('take', '08:00');
   switchToPhoneTimeZone(app.context);
-  expect(listNextTimes(app, medicine)).toEqual(['06-10 20:00', '06-11 08:00']);
+  expect(medicine.listNextTimes()).toEqual(['06-10 20:00', '06-11 08:00']);
 });
 
 test('keeping the schedule time zone holds for one trip', async () => {
@@ -99,6 +85,21 @@ test('without a running schedule the time zone follows the phone', async () => {
   expect(readTravelStatus(app.context)).toBeNull();
 });
 
+test.each([
+  ['a short pause before an answer', false, '2026-06-10 15:00', '06-11 03:00'],
+  ['a long pause after keeping the time zone', true, '2026-06-13 15:00', '06-14 03:00'],
+  ['a long pause before an answer', false, '2026-06-13 15:00', '06-13 20:00'],
+])('the only medicine resumes abroad from %s', async (_, isDeclined, resumeTime, expectedTime) => {
+  const app = await createTestApp();
+  const medicine = addMedicine(app, { times: ['20:00'] });
+  changePhoneTimeZone(app, 'Asia/Tokyo', '2026-06-10 14:55');
+  if (isDeclined) keepScheduleTimeZone(app.context);
+  medicine.setStatus('paused');
+  app.clock.setTime(resumeTime);
+  medicine.setStatus('active');
+  expect(medicine.listNextTimes(1)).toEqual([expectedTime]);
+});
+
 test('a first-day dose that expires early after a westward switch still covers its moved time', async () => {
   const app = await createTestApp({ now: '2026-06-10 12:00', timeZone: 'Asia/Tokyo' });
   const medicine = addMedicine(app, { times: ['08:00'] });
@@ -107,4 +108,15 @@ test('a first-day dose that expires early after a westward switch still covers i
   app.clock.setTime('2026-06-10 18:00');
   medicine.saveEdit({ times: ['19:00'] });
   expect(medicine.describeDay()).toEqual([]);
+});
+
+test('a dose that kept its instant returns after a pause', async () => {
+  const app = await createTestApp({ now: '2026-06-08 07:00', timeZone: 'America/Los_Angeles' });
+  const medicine = addMedicine(app);
+  changePhoneTimeZone(app, 'Europe/Berlin', '2026-06-10 10:00');
+  switchToPhoneTimeZone(app.context);
+
+  medicine.setStatus('paused');
+  medicine.setStatus('active');
+  expect(medicine.listNextTimes()).toEqual(['06-10 17:00', '06-11 08:00']);
 });
