@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
@@ -20,6 +21,9 @@ export function BackupScreen(): ReactNode {
 
   // The key makes each step start scrolled to the top.
   const stepName = backupFile ? 'share' : chosenPasscode === null ? 'choose' : 'retype';
+  const clearChosenPasscode = (): void => setChosenPasscode(null);
+  // Reopening the screen would generate another passcode than the one that the user has written down.
+  usePreventRemove(stepName === 'retype', clearChosenPasscode);
 
   return (
     <ScreenContainer key={stepName} title={translateText('backup.title')}>
@@ -36,7 +40,7 @@ export function BackupScreen(): ReactNode {
         <RetypePasscodeStep
           kind={kind}
           expectedPasscode={chosenPasscode}
-          onBack={() => setChosenPasscode(null)}
+          onBack={clearChosenPasscode}
           onCreated={setBackupFile}
         />
       )}

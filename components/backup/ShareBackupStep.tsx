@@ -3,11 +3,12 @@ import { type ReactNode, use, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { type BackupFile, recordBackup } from '@/lib/core/usecases/backup/createBackup';
-import { navigateBack } from '@/lib/hooks/navigateBack';
+import { requestConfirmation } from '@/lib/hooks/prompts';
 import { showWriteFailure } from '@/lib/hooks/showWriteFailure';
 import { TapGuardContext } from '@/lib/hooks/tapGuardContext';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { useCommand } from '@/lib/hooks/useCommand';
+import { useFormExit } from '@/lib/hooks/useFormExit';
 import { translateText } from '@/lib/i18n';
 
 export function ShareBackupStep({ backupFile }: { backupFile: BackupFile }): ReactNode {
@@ -15,6 +16,9 @@ export function ShareBackupStep({ backupFile }: { backupFile: BackupFile }): Rea
   const runRecordBackup = useCommand(recordBackup);
   const { blockLastArea } = use(TapGuardContext);
   const [stage, setStage] = useState<'ready' | 'shared'>('ready');
+  const { exitForm } = useFormExit(stage === 'ready', () =>
+    requestConfirmation({ ...translateText('backup.unsaved', { returnObjects: true }), isDestructive: true }),
+  );
 
   async function shareBackup(): Promise<void> {
     try {
@@ -28,7 +32,7 @@ export function ShareBackupStep({ backupFile }: { backupFile: BackupFile }): Rea
   }
 
   async function confirmSaved(): Promise<void> {
-    if ((await runRecordBackup(backupFile.createdAt)).isSuccess) navigateBack();
+    if ((await runRecordBackup(backupFile.createdAt)).isSuccess) exitForm();
   }
 
   return (

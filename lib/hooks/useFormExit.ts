@@ -14,7 +14,7 @@ interface FormExit {
 }
 
 /** While the form or one of its dialogs is dirty, asks for confirmation before anything but `exitForm` closes the screen. */
-export function useFormExit(isDirty: boolean): FormExit {
+export function useFormExit(isDirty: boolean, confirmExit = confirmDiscard): FormExit {
   const navigation = useNavigation();
   const hasExitedRef = useRef(false);
 
@@ -22,7 +22,7 @@ export function useFormExit(isDirty: boolean): FormExit {
   usePreventRemove(useHasUnsavedChanges(), async ({ data }) => {
     // A link can arrive while a prompt is open.
     dismissScreenPrompts();
-    if (hasExitedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (hasExitedRef.current || (await confirmExit())) navigation.dispatch(data.action);
   });
 
   return {

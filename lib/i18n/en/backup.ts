@@ -31,10 +31,16 @@ export const backup = {
   progress: 'Creating your backup',
   failed: { title: 'The backup could not be made', message: 'Your records are unchanged. Please try again.' },
   ready: {
-    title: 'Your backup is ready',
+    title: 'Now save your backup',
     message:
       'It holds all your records and photos, encrypted. Keep it somewhere other than this phone, and apart from its passcode.',
     share: 'Save or send the file',
+  },
+  unsaved: {
+    title: 'Leave without saving the backup?',
+    message: 'Dosewren doesn’t keep this file. It is only a backup once you save or send it.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
   },
   shared: {
     title: 'Is the file saved?',
