@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { WelcomeHeading } from '@/components/onboarding/WelcomeHeading';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,6 +24,9 @@ export default function WelcomeScreen(): ReactNode {
         <ListRow leading={<Icon name="pulse-outline" color="action" />} {...text.vitals} />
         <ListRow leading={<Icon name="lock-closed-outline" color="action" />} {...text.privacy} />
       </View>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {text.restoreHint}
+      </AppText>
       <LegalLinks />
     </ScreenContainer>
   );

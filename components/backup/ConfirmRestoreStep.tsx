@@ -13,13 +13,13 @@ import {
   type RestorePreview,
 } from '@/lib/core/usecases/backup/previewRestore';
 import { stageRestore } from '@/lib/core/usecases/backup/stageRestore';
-import { showMessage } from '@/lib/hooks/prompts';
 import { useServices } from '@/lib/hooks/useAppContext';
 import { useRestartRuntime } from '@/lib/hooks/useRestartRuntime';
 import { translateText } from '@/lib/i18n';
 import { createFormatter } from '@/lib/runtime/useCaseContext';
 
 import { showRestoreFailure } from './showRestoreFailure';
+import { showRestoreResult } from './showRestoreResult';
 import { useProgressOverlay } from './useProgressOverlay';
 
 export interface OpenedBackup {
@@ -61,11 +61,12 @@ export function ConfirmRestoreStep({
 
   async function restoreBackup(): Promise<void> {
     try {
-      await runWithProgress(async (onProgress) => {
-        await restartRuntime(await stageRestore({ database, services, translateText }, backup, onProgress));
+      const doseCounts = await runWithProgress(async (onProgress) => {
+        const stagedRestore = await stageRestore({ database, services, translateText }, backup, onProgress);
+        await restartRuntime(stagedRestore.commitRestore);
+        return stagedRestore.doseCounts;
       });
-      const { title, message, lockOff } = translateText('restore.done', { returnObjects: true });
-      await showMessage({ title, message: preview.lockEnabled ? message : `${message}\n\n${lockOff}` });
+      await showRestoreResult(doseCounts, preview.lockEnabled);
     } catch (error) {
       await showRestoreFailure(error);
     }

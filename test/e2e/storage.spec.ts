@@ -64,9 +64,15 @@ test('a backup with a photo restores in another profile, and nothing readable is
   const passcode = await app.getText(/^\d{3} \d{3}$/).innerText();
   const wrongPasscode = passcode.replace(/\d/, (digit) => String((Number(digit) + 1) % 10));
   await app.pressButton('I’ve written it down');
+  await app.pressButton('Back');
+  await expect(app.getText(passcode)).toBeVisible();
+  await app.pressButton('I’ve written it down');
   await submitPasscode(app, wrongPasscode);
   await expect(app.getText(/not the passcode for this backup/)).toBeVisible();
   await submitPasscode(app, passcode);
+  await expect(app.getText('Now save your backup')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton('Stay');
   const backup = await receiveSharedFile(app, 'Save or send the file');
   await app.pressButton('Yes, it’s saved');
   await expect(app.getText('Last backup: today')).toBeVisible();
@@ -83,6 +89,7 @@ test('a backup with a photo restores in another profile, and nothing readable is
   await submitPasscode(otherApp, passcode);
   await expect(otherApp.getText(/^It holds 5 medicines, .* and 1 photo\.$/)).toBeVisible();
   await otherApp.pressButton('Replace and restore');
+  await expect(otherApp.getText(/^4 doses show as due now/)).toBeVisible();
   await otherApp.pressButton('OK');
   await expect(otherApp.getButton('Take Warfarin, 08:00')).toBeVisible();
   await expect(otherApp.getText('May have been logged after this backup').first()).toBeVisible();

@@ -124,8 +124,9 @@ export async function restoreBackup(
   { passcode = PASSCODE, database = app.context.database } = {},
 ) {
   const backup = await openBackup(app.services.crypto, fileBytes, passcode);
-  const commitRestore = await stageRestore({ ...app.context, database }, backup);
+  const { commitRestore, doseCounts } = await stageRestore({ ...app.context, database }, backup);
   await runWhileStopped(app.services, commitRestore).finally(() => app.relaunch());
+  return doseCounts;
 }
 
 /** Returns the content of every file below `directory` as Latin-1 text, keyed by relative path. */

@@ -3,6 +3,7 @@ export const onboarding = {
   welcome: {
     tagline: 'Your medicines, on time and private',
     action: 'Get started',
+    restoreHint: 'New phone? You can restore your backup after these first steps.',
     reminders: { title: 'Gentle reminders', subtitle: 'Log each dose with one tap.' },
     vitals: { title: 'Vitals and reports', subtitle: 'See your trends and show your doctor.' },
     privacy: {

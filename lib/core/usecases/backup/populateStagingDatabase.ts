@@ -11,7 +11,7 @@ import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter'
 import { DEVICE_LOCAL_SETTINGS, DEVICE_LOCAL_TABLES } from '@/lib/core/formats/backup/backupTables';
 import type { SqlConnection } from '@/lib/core/services/sqlConnection';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
-import { adjustRestoredDoses } from '@/lib/core/usecases/doses/adjustRestoredDoses';
+import { type AdjustedDoseCounts, adjustRestoredDoses } from '@/lib/core/usecases/doses/adjustRestoredDoses';
 import { refreshMonthSummaries } from '@/lib/core/usecases/progress/monthSummaries';
 import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
 
@@ -58,7 +58,7 @@ export async function populateStagingDatabase(
   { database: currentDatabase, services, translateText }: RestoreContext,
   backup: Backup,
   { connection, photoFileNames, onProgress }: StagingOptions,
-): Promise<void> {
+): Promise<AdjustedDoseCounts> {
   const database = createDatabase(connection);
   const reportProgress = createProgressReporter(backup.pages.length, onProgress);
   connection.execute(`pragma cache_size = -${STAGING_CACHE_KIB}`);
@@ -81,12 +81,13 @@ export async function populateStagingDatabase(
     translateText,
     formatter: createDisplayFormatter(services.localeProvider.getLocaleSettings(), translateText),
   };
-  stagingContext.runTransaction(() => {
+  return stagingContext.runTransaction(() => {
     insertDefaultRecords(stagingContext);
     if (currentDatabase) copyDeviceLocalRecords(currentDatabase, database);
     updateSettings(database, { lastBackupAt: backup.createdAt });
     replacePhotoFileNames(database, photoFileNames);
-    adjustRestoredDoses(stagingContext, backup.createdAt);
+    const doseCounts = adjustRestoredDoses(stagingContext, backup.createdAt);
     refreshMonthSummaries(stagingContext);
+    return doseCounts;
   });
 }

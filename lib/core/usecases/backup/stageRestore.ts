@@ -1,4 +1,5 @@
 import { generateHexKey } from '@/lib/core/crypto/keys';
+import type { AdjustedDoseCounts } from '@/lib/core/usecases/doses/adjustRestoredDoses';
 import { createPhotoStore } from '@/lib/core/usecases/photos/photoStore';
 import { initializeConnection } from '@/lib/core/usecases/storage/openDatabase';
 
@@ -6,8 +7,11 @@ import type { Backup } from './openBackup';
 import { populateStagingDatabase, type RestoreContext } from './populateStagingDatabase';
 import type { ProgressListener } from './progressReporter';
 
-/** Replaces this phone's records with the staged ones. The database must be closed. */
-type CommitRestore = () => Promise<void>;
+interface StagedRestore {
+  doseCounts: AdjustedDoseCounts;
+  /** Replaces this phone's records with the staged ones. The database must be closed. */
+  commitRestore: () => Promise<void>;
+}
 
 /**
  * Writes the backup beside this phone's records: photos under new names, rows into the staging database. The
@@ -17,7 +21,7 @@ export async function stageRestore(
   context: RestoreContext,
   backup: Backup,
   onProgress?: ProgressListener,
-): Promise<CommitRestore> {
+): Promise<StagedRestore> {
   const { services } = context;
   const { crypto, fileStore, keyStore, reminders, sqlConnectionFactory } = services;
   const storedKey = await keyStore.getKey('databaseKey').catch((error: unknown) => {
@@ -28,15 +32,25 @@ export async function stageRestore(
   const hexKey = storedKey ?? generateHexKey(crypto);
   const photoFileNames = new Map<string, string>();
 
+  async function commitRestore(): Promise<void> {
+    if (storedKey === null) await keyStore.setKey('databaseKey', hexKey);
+    await sqlConnectionFactory.promoteStagingDatabase();
+    // The restore has succeeded even if this fails, and the next start replaces the reminder plan.
+    await reminders.clearAll().catch(() => undefined);
+  }
+
   try {
     const photoStore = await createPhotoStore(services, hexKey);
     for (const { fileName, jpegBytes } of backup.photos) {
       photoFileNames.set(fileName, await photoStore.writePhoto(jpegBytes));
     }
     const connection = initializeConnection(await sqlConnectionFactory.openStagingConnection(hexKey));
-    await populateStagingDatabase(context, backup, { connection, photoFileNames, onProgress }).finally(
-      connection.close,
-    );
+    const doseCounts = await populateStagingDatabase(context, backup, {
+      connection,
+      photoFileNames,
+      onProgress,
+    }).finally(connection.close);
+    return { doseCounts, commitRestore };
   } catch (error) {
     // On a full disk, these files would prevent the next Take from being saved.
     await Promise.allSettled([
@@ -45,11 +59,4 @@ export async function stageRestore(
     ]);
     throw error;
   }
-
-  return async function commitRestore() {
-    if (storedKey === null) await keyStore.setKey('databaseKey', hexKey);
-    await sqlConnectionFactory.promoteStagingDatabase();
-    // The restore has succeeded even if this fails, and the next start replaces the reminder plan.
-    await reminders.clearAll().catch(() => undefined);
-  };
 }

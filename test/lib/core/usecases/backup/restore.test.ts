@@ -73,11 +73,11 @@ test('a restore adds no missed dose, and marks the dose that is due', async () =
   const fileBytes = await createBackupBytes(app);
 
   app.clock.setTime('2026-06-10 08:05');
-  await restoreBackup(app, fileBytes);
+  expect(await restoreBackup(app, fileBytes)).toEqual({ excludedCount: 0, unconfirmedCount: 1 });
   expect(metformin.getDose('08:00')).toMatchObject({ state: 'pending', isUnconfirmedAfterRestore: true });
 
   await app.relaunch('2026-12-10 08:05');
-  await restoreBackup(app, fileBytes);
+  expect(await restoreBackup(app, fileBytes)).toEqual({ excludedCount: 2 * 183, unconfirmedCount: 1 });
   await app.relaunch();
   expect(metformin.listDoses().filter(({ state }) => state === 'missed')).toEqual([]);
   expect(metformin.describeDay()).toEqual(['08:00 pending', '20:00 pending']);
