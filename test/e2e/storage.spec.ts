@@ -117,7 +117,8 @@ test('a lost key leads to the recovery screen, a backup recovers, and Delete all
   await app.pressButton('Restore a backup');
   await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
   const observation = await observeFirstHitTest(app, 'Replace and restore');
-  await submitPasscode(app, '048 213');
+  await app.getField('Passcode').fill('048 213');
+  await app.pressButton('Open backup');
   // The second tap of a double tap on "Open backup" must not replace the records.
   expect(await observation.evaluate(({ isTappable }) => isTappable)).toBe(false);
   await app.pressButton('Replace and restore');
