@@ -24,12 +24,24 @@ interface ZoneCache {
 /** A phone that gets only an offset from its network reports a name that `Intl` rejects, such as `GMT+05:30`. */
 const FIXED_OFFSET_PATTERN = /^GMT([+-])(\d\d):?(\d\d)$/;
 
+/**
+ * A phone rejects a name that its time zone database lacks, and a backup can come from a newer phone. These are
+ * the names added since Android 8 (IANA 2017a), each with an older name that has the same offsets since 2025.
+ */
+const FALLBACK_TIME_ZONES = new Map<TimeZone, TimeZone>([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Qostanay', 'Asia/Aqtobe'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
 const zoneCaches = new Map<TimeZone, ZoneCache>();
 
-function getZoneCache(timeZone: TimeZone): ZoneCache {
-  let zoneCache = zoneCaches.get(timeZone);
-  if (!zoneCache) {
-    const dateTimeFormat = new Intl.DateTimeFormat('en-US', {
+function createDateTimeFormat(timeZone: TimeZone): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
       year: 'numeric',
@@ -39,7 +51,17 @@ function getZoneCache(timeZone: TimeZone): ZoneCache {
       minute: 'numeric',
       second: 'numeric',
     });
-    zoneCache = { dateTimeFormat, offsetByInstant: new Map() };
+  } catch (error) {
+    const fallbackTimeZone = FALLBACK_TIME_ZONES.get(timeZone);
+    if (!fallbackTimeZone) throw error;
+    return createDateTimeFormat(fallbackTimeZone);
+  }
+}
+
+function getZoneCache(timeZone: TimeZone): ZoneCache {
+  let zoneCache = zoneCaches.get(timeZone);
+  if (!zoneCache) {
+    zoneCache = { dateTimeFormat: createDateTimeFormat(timeZone), offsetByInstant: new Map() };
     zoneCaches.set(timeZone, zoneCache);
   }
   return zoneCache;
