@@ -3,6 +3,23 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer process for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last `--disable-features`, so these are repeated from Playwright's.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Returns `CHROMIUM_PATH`, or the first Chromium executable on `PATH`. */
 function findChromium(): string {
   const candidatePaths = (process.env.PATH ?? '')
@@ -20,6 +37,7 @@ export function getChromiumLaunchOptions(): { executablePath: string; args: stri
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
     ],

@@ -2,8 +2,22 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { PreviewApp } from './previewApp';
 
+/** A test's page closes before optimizing compilers and early garbage collection repay their CPU time. */
+const V8_FLAGS = [
+  '--liftoff-only',
+  '--wasm-lazy-validation',
+  '--no-turbofan',
+  '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
+];
+
 /** Provides `app`, and fails a test that logs a console error or sends a request beyond localhost. */
 export const test = baseTest.extend<{ app: PreviewApp }>({
+  launchOptions: ({ launchOptions }, provideFixture) =>
+    provideFixture({
+      ...launchOptions,
+      args: [...(launchOptions.args ?? []), `--js-flags=${V8_FLAGS.join(' ')}`],
+    }),
   context: async ({ context }, provideFixture) => {
     const violations: string[] = [];
     context.on('console', (message) => {
