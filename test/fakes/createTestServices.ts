@@ -22,11 +22,18 @@ export interface TestServicesOptions {
   now?: string;
   timeZone?: string;
   languageTag?: keyof typeof LOCALES;
+  /** Benchmarks enable it, so that a commit waits for the disk as on a phone. */
+  isFsyncEnabled?: boolean;
 }
 
 export function createTestServices(
   dataDirectory: string,
-  { now = '2026-06-10 07:00', timeZone = DEFAULT_TIME_ZONE, languageTag = 'en-GB' }: TestServicesOptions = {},
+  {
+    now = '2026-06-10 07:00',
+    timeZone = DEFAULT_TIME_ZONE,
+    languageTag = 'en-GB',
+    isFsyncEnabled = false,
+  }: TestServicesOptions = {},
 ) {
   const clock = createFakeClock(now, timeZone);
   return {
@@ -46,7 +53,10 @@ export function createTestServices(
     networkStatus: createFakeNetworkStatus(),
     pdfPrinter: createFakePdfPrinter(),
     photoPicker: createFakePhotoPicker(),
-    sqlConnectionFactory: createSqlCipherConnectionFactory(join(dataDirectory, 'dosewren.db')),
+    sqlConnectionFactory: createSqlCipherConnectionFactory(
+      join(dataDirectory, 'dosewren.db'),
+      isFsyncEnabled,
+    ),
     tonePlayer: { playTone: () => () => {} },
   } satisfies AppServices;
 }

@@ -23,16 +23,31 @@ export function openSqlCipherFile(databasePath: string, hexKey: string): SqlConn
   };
 }
 
-export function createSqlCipherConnectionFactory(databasePath: string) {
+function disableFsync(connection: SqlConnection) {
+  try {
+    connection.execute('pragma synchronous = off');
+  } catch {
+    // The pragma reads the schema. A wrong key or a damaged file must fail the app's own first statement.
+  }
+}
+
+export function createSqlCipherConnectionFactory(databasePath: string, isFsyncEnabled: boolean) {
   const stagingPath = `${databasePath}.staging`;
+
+  function openFile(path: string, hexKey: string) {
+    const connection = openSqlCipherFile(path, hexKey);
+    if (!isFsyncEnabled) disableFsync(connection);
+    return connection;
+  }
+
   return {
     databasePath,
     hasDatabase: async () => existsSync(databasePath),
-    openConnection: async (hexKey: string) => openSqlCipherFile(databasePath, hexKey),
+    openConnection: async (hexKey: string) => openFile(databasePath, hexKey),
     deleteDatabase: async () => rmSync(databasePath, { force: true }),
     async openStagingConnection(hexKey: string) {
       rmSync(stagingPath, { force: true });
-      return openSqlCipherFile(stagingPath, hexKey);
+      return openFile(stagingPath, hexKey);
     },
     promoteStagingDatabase: async () => renameSync(stagingPath, databasePath),
     deleteStagingDatabase: async () => rmSync(stagingPath, { force: true }),
