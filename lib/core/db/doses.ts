@@ -1,4 +1,17 @@
-import { and, eq, gt, gte, inArray, lte, max, not, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  lte,
+  max,
+  not,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Dose } from '@/lib/core/domain/doses/dose';
@@ -8,7 +21,9 @@ import { DAY_MS } from '@/lib/core/domain/time/durations';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 
 import type { Database } from './database';
+import { toMedicine } from './medicines';
 import { definePreparedQuery } from './preparedQuery';
+import { createRowMapper } from './rowMapper';
 import { doses } from './schema/doses';
 import { medicines } from './schema/medicines';
 
@@ -18,6 +33,8 @@ export const isUnlogged = inArray(doses.state, ['pending', 'snoozed']);
 function isInJsonArray(column: SQLiteColumn, idsJson: string | Placeholder): SQL {
   return sql`${column} in (select value from json_each(${idsJson}))`;
 }
+
+export const toDose = createRowMapper(getTableColumns(doses));
 
 const getDosesByIdsQuery = definePreparedQuery((database) =>
   database
@@ -33,13 +50,21 @@ const getMedicinesByIdsQuery = definePreparedQuery((database) =>
 );
 
 function selectDosesWhere(database: Database, condition: SQL | undefined): Dose[] {
-  return database.select().from(doses).where(condition).orderBy(doses.scheduledAt, doses.localTime).all();
+  const rows = database
+    .select()
+    .from(doses)
+    .where(condition)
+    .orderBy(doses.scheduledAt, doses.localTime)
+    .values();
+  return rows.map(toDose);
 }
 
 /** Reads each medicine once, which is faster than a join that repeats it for every dose. */
 function attachMedicines(database: Database, selectedDoses: Dose[]): MedicineDose[] {
   const medicineIds = [...new Set(selectedDoses.map(({ medicineId }) => medicineId))];
-  const medicineRows = getMedicinesByIdsQuery(database).all({ idsJson: JSON.stringify(medicineIds) });
+  const medicineRows = getMedicinesByIdsQuery(database)
+    .values({ idsJson: JSON.stringify(medicineIds) })
+    .map(toMedicine);
   const medicineById = new Map(medicineRows.map((medicine) => [medicine.id, medicine]));
   return selectedDoses.flatMap((dose) => {
     const medicine = medicineById.get(dose.medicineId);

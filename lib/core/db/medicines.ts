@@ -4,6 +4,7 @@ import type { GenerationState, ScheduledMedicine } from '@/lib/core/domain/sched
 
 import type { Database } from './database';
 import { definePreparedQuery } from './preparedQuery';
+import { createRowMapper } from './rowMapper';
 import { medicines } from './schema/medicines';
 import { schedules } from './schema/schedules';
 
@@ -15,45 +16,58 @@ const {
   ...scheduleColumns
 } = getTableColumns(schedules);
 
-type MedicineQuery = (database: Database) => {
-  all: (placeholders?: Record<string, unknown>) => ScheduledMedicine[];
-};
+const medicineColumns = getTableColumns(medicines);
+const generationColumns = { generatedThroughDate, replannedAt, effectiveDate };
+const scheduleStartIndex = Object.keys(medicineColumns).length;
 
-function defineMedicineQuery(condition?: SQL): MedicineQuery {
-  return definePreparedQuery((database) =>
+export const toMedicine = createRowMapper(medicineColumns);
+const toSchedule = createRowMapper(scheduleColumns, scheduleStartIndex);
+const toGeneration = createRowMapper(
+  generationColumns,
+  scheduleStartIndex + Object.keys(scheduleColumns).length,
+);
+
+function defineMedicineQuery(
+  condition?: SQL,
+): (database: Database, placeholders?: Record<string, unknown>) => ScheduledMedicine[] {
+  const getQuery = definePreparedQuery((database) =>
     database
-      .select({
-        medicine: medicines,
-        schedule: scheduleColumns,
-        generation: { generatedThroughDate, replannedAt, effectiveDate },
-      })
+      .select({ medicine: medicineColumns, schedule: scheduleColumns, generation: generationColumns })
       .from(medicines)
       .innerJoin(schedules, eq(schedules.medicineId, medicines.id))
       .where(condition)
       .orderBy(sql`${medicines.name} collate nocase`, medicines.createdAt),
   );
+  return (database, placeholders) =>
+    getQuery(database)
+      .values(placeholders)
+      .map((row) => ({
+        medicine: toMedicine(row),
+        schedule: toSchedule(row),
+        generation: toGeneration(row),
+      }));
 }
 
-const getAllQuery = defineMedicineQuery();
-const getActiveQuery = defineMedicineQuery(eq(medicines.status, 'active'));
-const getReplannedQuery = defineMedicineQuery(gt(schedules.replannedAt, sql.placeholder('instant')));
-const getByIdQuery = defineMedicineQuery(eq(medicines.id, sql.placeholder('medicineId')));
+const runAllQuery = defineMedicineQuery();
+const runActiveQuery = defineMedicineQuery(eq(medicines.status, 'active'));
+const runReplannedQuery = defineMedicineQuery(gt(schedules.replannedAt, sql.placeholder('instant')));
+const runByIdQuery = defineMedicineQuery(eq(medicines.id, sql.placeholder('medicineId')));
 
 /** Returns every medicine, archived ones included, ordered by name. */
 export function selectMedicines(database: Database): ScheduledMedicine[] {
-  return getAllQuery(database).all();
+  return runAllQuery(database);
 }
 
 export function selectActiveMedicines(database: Database): ScheduledMedicine[] {
-  return getActiveQuery(database).all();
+  return runActiveQuery(database);
 }
 
 export function selectMedicinesReplannedAfter(database: Database, instant: number): ScheduledMedicine[] {
-  return getReplannedQuery(database).all({ instant });
+  return runReplannedQuery(database, { instant });
 }
 
 export function selectMedicine(database: Database, medicineId: string): ScheduledMedicine | null {
-  return getByIdQuery(database).all({ medicineId })[0] ?? null;
+  return runByIdQuery(database, { medicineId })[0] ?? null;
 }
 
 export function selectRequiredMedicine(database: Database, medicineId: string): ScheduledMedicine {

@@ -6,7 +6,7 @@ import { addDays, type LocalDate } from '@/lib/core/domain/time/localDate';
 import type { TodayWindow } from '@/lib/core/domain/today/todayWindow';
 
 import type { Database } from './database';
-import { isUnlogged } from './doses';
+import { isUnlogged, toDose } from './doses';
 import { asNeededDoses } from './schema/asNeededDoses';
 import { doses } from './schema/doses';
 import { medicines } from './schema/medicines';
@@ -20,11 +20,12 @@ function isDatedNear(today: LocalDate): SQL {
 export function selectTodayDoses(database: Database, { now, today, startAt, endAt }: TodayWindow): Dose[] {
   const isOpen = and(isUnlogged, gt(doses.deadlineAt, now), lt(doses.scheduledAt, endAt));
   const isLoggedToday = and(not(isUnlogged), gte(doses.actedAt, startAt), not(doses.isLoggedLater));
-  return database
+  const rows = database
     .select()
     .from(doses)
     .where(and(isDatedNear(today), or(eq(doses.localDate, today), isOpen, isLoggedToday)))
-    .all();
+    .values();
+  return rows.map(toDose);
 }
 
 /**

@@ -1,12 +1,15 @@
-import { and, count, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 
 import type { Database } from './database';
+import { createRowMapper } from './rowMapper';
 import { vitalReadings } from './schema/vitals';
 
 /** Orders readings with an equal `takenAt` by insertion. It is the implicit last column of every index. */
 const rowId = sql`rowid`;
+
+const toReading = createRowMapper(getTableColumns(vitalReadings));
 
 export function selectReading(database: Database, readingId: string): VitalReading | undefined {
   return database.select().from(vitalReadings).where(eq(vitalReadings.id, readingId)).get();
@@ -19,13 +22,14 @@ export function selectLatestReadings(
   limit: number,
   endAt = Number.MAX_SAFE_INTEGER,
 ): VitalReading[] {
-  return database
+  const rows = database
     .select()
     .from(vitalReadings)
     .where(and(eq(vitalReadings.typeId, typeId), lt(vitalReadings.takenAt, endAt)))
     .orderBy(desc(vitalReadings.takenAt), desc(rowId))
     .limit(limit)
-    .all();
+    .values();
+  return rows.map(toReading);
 }
 
 /** Returns the readings with `startAt <= takenAt < endAt`, oldest first. */
@@ -36,12 +40,13 @@ export function selectReadingsBetween(
   endAt = Number.MAX_SAFE_INTEGER,
 ): VitalReading[] {
   const { takenAt } = vitalReadings;
-  return database
+  const rows = database
     .select()
     .from(vitalReadings)
     .where(and(eq(vitalReadings.typeId, typeId), gte(takenAt, startAt), lt(takenAt, endAt)))
     .orderBy(takenAt, rowId)
-    .all();
+    .values();
+  return rows.map(toReading);
 }
 
 export function countReadings(database: Database, typeId: string): number {
