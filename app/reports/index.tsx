@@ -12,7 +12,7 @@ import { TextInputField } from '@/components/ui/TextInputField';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
 import { MAX_REPORT_NAME_LENGTH } from '@/lib/core/usecases/reports/buildReport';
-import { readReportContent } from '@/lib/core/usecases/reports/readReportContent';
+import { readReportScope } from '@/lib/core/usecases/reports/readReportScope';
 import { useFormExit } from '@/lib/hooks/useFormExit';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
@@ -22,7 +22,7 @@ export default function ReportsScreen(): ReactNode {
   const [name, setName] = useState('');
   // Exclusions are stored, so that an item that appears with a longer period starts selected.
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
-  const { medicines, vitals } = useReadModel(readReportContent, periodDays);
+  const { medicines, vitals } = useReadModel(readReportScope, periodDays);
   const previewedName = useReportStore(({ options }) => options?.name);
   useFormExit(name !== '' && name !== previewedName);
   // The name must not outlive this screen, or a link to the preview would show it after Delete all data.
@@ -34,10 +34,10 @@ export default function ReportsScreen(): ReactNode {
     subtitle:
       medicine.status === 'active' ? null : translateText(`report.medicines.status.${medicine.status}`),
   }));
-  const vitalItems = vitals.map(({ vital, readings }) => ({
+  const vitalItems = vitals.map(({ vital, readingCount }) => ({
     id: vital.id,
     title: vital.name,
-    subtitle: translateText('report.readingCount', { count: readings.length }),
+    subtitle: translateText('report.readingCount', { count: readingCount }),
   }));
   const itemIds = [...medicineItems, ...vitalItems].map(({ id }) => id);
   const includedIds = itemIds.filter((id) => !excludedIds.includes(id));

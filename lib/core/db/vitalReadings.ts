@@ -1,5 +1,6 @@
-import { and, count, desc, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, lt, type SQL, sql } from 'drizzle-orm';
 
+import type { InstantRange } from '@/lib/core/domain/time/instantRange';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 
 import type { Database } from './database';
@@ -10,6 +11,10 @@ import { vitalReadings } from './schema/vitals';
 const rowId = sql`rowid`;
 
 const toReading = createRowMapper(getTableColumns(vitalReadings));
+
+function isTakenIn({ startAt, endAt }: InstantRange): SQL | undefined {
+  return and(gte(vitalReadings.takenAt, startAt), lt(vitalReadings.takenAt, endAt));
+}
 
 export function selectReading(database: Database, readingId: string): VitalReading | undefined {
   return database.select().from(vitalReadings).where(eq(vitalReadings.id, readingId)).get();
@@ -39,19 +44,37 @@ export function selectReadingsBetween(
   startAt: number,
   endAt = Number.MAX_SAFE_INTEGER,
 ): VitalReading[] {
-  const { takenAt } = vitalReadings;
   const rows = database
     .select()
     .from(vitalReadings)
-    .where(and(eq(vitalReadings.typeId, typeId), gte(takenAt, startAt), lt(takenAt, endAt)))
-    .orderBy(takenAt, rowId)
+    .where(and(eq(vitalReadings.typeId, typeId), isTakenIn({ startAt, endAt })))
+    .orderBy(vitalReadings.takenAt, rowId)
     .values();
   return rows.map(toReading);
 }
 
-export function countReadings(database: Database, typeId: string): number {
-  const query = database.select({ readingCount: count() }).from(vitalReadings);
-  return query.where(eq(vitalReadings.typeId, typeId)).get()?.readingCount ?? 0;
+export function countReadings(database: Database, typeId: string, range?: InstantRange): number {
+  const isCounted = and(eq(vitalReadings.typeId, typeId), range && isTakenIn(range));
+  return (
+    database.select({ readingCount: count() }).from(vitalReadings).where(isCounted).get()?.readingCount ?? 0
+  );
+}
+
+/** Divides time into intervals of `intervalMs`, and returns the earliest `takenAt` in each, in order. */
+export function selectReadingIntervalStarts(
+  database: Database,
+  typeId: string,
+  intervalMs: number,
+): number[] {
+  const startAt = sql<number>`min(${vitalReadings.takenAt})`;
+  return database
+    .select({ startAt })
+    .from(vitalReadings)
+    .where(eq(vitalReadings.typeId, typeId))
+    .groupBy(sql`cast(${vitalReadings.takenAt} / ${intervalMs} as integer)`)
+    .orderBy(startAt)
+    .all()
+    .map((row) => row.startAt);
 }
 
 export function upsertReading(database: Database, reading: VitalReading): void {

@@ -1,3 +1,4 @@
+import { memoizeUnary } from '@/lib/core/domain/memoizeUnary';
 import type { LocalDate } from '@/lib/core/domain/time/localDate';
 import { getUtcOffset, type TimeZone, toLocalDate } from '@/lib/core/domain/time/wallTime';
 
@@ -12,11 +13,14 @@ export const DISPLAY_TIME_ZONE: TimeZone = 'UTC';
 
 const UTC_OFFSET_PATTERN = /[+-]\d\d:\d\d$/;
 
+const formatUtcOffset = memoizeUnary(
+  (utcOffset: number) =>
+    (utcOffset < 0 ? '-' : '+') + new Date(Math.abs(utcOffset)).toISOString().slice(11, 16),
+);
+
 export function createTimestamp(instant: number, timeZone: TimeZone): Timestamp {
   const utcOffset = getUtcOffset(instant, timeZone);
-  const wallTimeText = new Date(instant + utcOffset).toISOString().slice(0, 19);
-  const offsetText = new Date(Math.abs(utcOffset)).toISOString().slice(11, 16);
-  return `${wallTimeText}${utcOffset < 0 ? '-' : '+'}${offsetText}`;
+  return new Date(instant + utcOffset).toISOString().slice(0, 19) + formatUtcOffset(utcOffset);
 }
 
 /** For display in `DISPLAY_TIME_ZONE` only. `Date.parse` returns the true instant. */

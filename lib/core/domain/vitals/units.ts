@@ -40,7 +40,8 @@ export function toCanonicalValue(value: number, { factor, offset }: VitalUnit): 
 
 /** Drops the floating-point error of the conversion, so a typed value converts back exactly. */
 export function fromCanonicalValue(canonicalValue: number, { factor, offset }: VitalUnit): number {
-  return Number((canonicalValue / factor + offset).toPrecision(14));
+  const value = canonicalValue / factor + offset;
+  return Number.isInteger(value) ? value : Number(value.toPrecision(14));
 }
 
 function isExactAtScale(value: number, scale: number): boolean {

@@ -1,6 +1,6 @@
 import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
 import { buildReport } from '@/lib/core/usecases/reports/buildReport';
-import { readReportContent } from '@/lib/core/usecases/reports/readReportContent';
+import { readReportScope } from '@/lib/core/usecases/reports/readReportScope';
 import { setVitalEnabled } from '@/lib/core/usecases/vitals/vitalTypes';
 import { addMedicine } from '@/test/support/medicines';
 import { createTestApp } from '@/test/support/testApp';
@@ -70,9 +70,9 @@ test('a changed amount is listed even when another time still has the old amount
 test('a finished course is offered until its last day leaves the period', () => {
   addMedicine(app, { endDate: '2026-06-10' });
   app.clock.setTime('2026-06-16 12:00');
-  expect(readReportContent(app.context, 7).medicines).toHaveLength(1);
+  expect(readReportScope(app.context, 7).medicines).toHaveLength(1);
   app.clock.setTime('2026-06-17 12:00');
-  expect(readReportContent(app.context, 7).medicines).toEqual([]);
+  expect(readReportScope(app.context, 7).medicines).toEqual([]);
 });
 
 test('readings are selected by the dates printed beside them when the schedule runs in another time zone', () => {
@@ -115,7 +115,7 @@ test('an archived medicine is offered while it has doses in the period', () => {
   app.clock.setTime('2026-06-15 12:00');
   expect(buildReportText([metformin.id])).toMatch(/Metformin .* Archived .* 1 0 0 100%/);
   app.clock.setTime('2026-06-16 12:00');
-  expect(readReportContent(app.context, 7).medicines).toEqual([]);
+  expect(readReportScope(app.context, 7).medicines).toEqual([]);
 });
 
 test('unselected and disabled items, medicine notes and earlier readings are left out', () => {
