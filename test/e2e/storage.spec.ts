@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { PreviewApp } from './support/previewApp';
 import { drawPhoto, pickFile, readBrowserStorage, receiveSharedFile } from './support/storageFlows';
+import { getCenter } from './support/taps';
 import { expect, test } from './support/test';
 
 const setPanelCheckbox = (app: PreviewApp, label: string, isChecked: boolean) =>
@@ -12,22 +13,21 @@ async function submitPasscode(app: PreviewApp, passcode: string) {
   await app.getField('Passcode').press('Enter');
 }
 
-/** Records whether a tap would reach the button with `label` at the moment it is first rendered. */
-function observeFirstHitTest(app: PreviewApp, label: string) {
+/** Records whether a tap at `point` would reach the step with the button `label` when it is first rendered. */
+function observeFirstHitTest(app: PreviewApp, label: string, point: readonly [number, number]) {
   return app.screen.evaluateHandle(
-    (root, text) => ({
+    (root, [text, x, y]) => ({
       isTappable: new Promise((resolve) =>
         new MutationObserver(() => {
           const button = [...root.querySelectorAll('[role=button]')].find(
             ({ textContent }) => textContent === text,
           );
           if (!button) return;
-          const { x, y, width, height } = button.getBoundingClientRect();
-          resolve(button.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
+          resolve(button.parentElement.contains(document.elementFromPoint(x, y)));
         }).observe(root, { childList: true, subtree: true }),
       ),
     }),
-    label,
+    [label, ...point] as const,
   );
 }
 
@@ -116,7 +116,8 @@ test('a lost key leads to the recovery screen, a backup recovers, and Delete all
 
   await app.pressButton('Restore a backup');
   await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
-  const observation = await observeFirstHitTest(app, 'Replace and restore');
+  const tapPoint = await getCenter(app.getButton('Open backup'));
+  const observation = await observeFirstHitTest(app, 'Replace and restore', tapPoint);
   await app.getField('Passcode').fill('048 213');
   await app.pressButton('Open backup');
   // The second tap of a double tap on "Open backup" must not replace the records.
