@@ -13,12 +13,15 @@ export interface FakeStoreState {
   /** The result of a sandbox purchase. Setting `status` to `active` approves a pending one. */
   purchaseResult: (typeof FAKE_PURCHASE_RESULTS)[number];
   hasOffers: boolean;
+  /** Neither store offers a trial to a former subscriber. */
+  hasSubscribed: boolean;
 }
 
 export const UNSUBSCRIBED_STORE_STATE: FakeStoreState = {
   status: 'expired',
   purchaseResult: 'approved',
   hasOffers: true,
+  hasSubscribed: false,
 };
 
 export const SANDBOX_OFFERS = [
@@ -50,6 +53,11 @@ export function createFakeEntitlements(
     status: 'active',
   })),
 ): FakeEntitlements {
+  stateStore.subscribe((state, previousState) => {
+    if (previousState.status === 'active' && !state.hasSubscribed)
+      stateStore.setState({ hasSubscribed: true });
+  });
+
   function connectToStore(): FakeStoreState {
     const state = stateStore.getState();
     if (state.status === 'offline') throw new StoreError('unreachable');
@@ -64,7 +72,13 @@ export function createFakeEntitlements(
   return {
     current: getEntitlement,
     restore: getEntitlement,
-    getOffers: async () => (connectToStore().hasOffers ? SANDBOX_OFFERS : []),
+    async getOffers() {
+      const { hasOffers, hasSubscribed } = connectToStore();
+      if (!hasOffers) return [];
+      return hasSubscribed
+        ? SANDBOX_OFFERS.map((offer) => ({ ...offer, introductoryPhases: [] }))
+        : SANDBOX_OFFERS;
+    },
     async purchase(offerId) {
       const { purchaseResult } = connectToStore();
       if (!SANDBOX_OFFERS.some(({ id }) => id === offerId)) throw new StoreError('refused');

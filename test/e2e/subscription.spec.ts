@@ -86,10 +86,10 @@ test('the Paywall says why a purchase did not complete, and opens when a pending
   };
   for (const [purchaseResult, expectedTitle] of Object.entries(titleByResult)) {
     await app.selectPanelOption('Sandbox purchase', purchaseResult);
-    await app.pressButton('Start free trial');
+    await app.pressButton('Subscribe');
     await expectMessage(app, expectedTitle);
   }
-  await app.pressButton('Start free trial');
+  await app.pressButton('Subscribe');
   await expect(app.getText(titleByResult.pending)).toBeVisible();
   await app.selectPanelOption('Store state', 'active');
   await expect(app.screen.getByRole('dialog')).toBeHidden();
@@ -114,6 +114,7 @@ test('a lapse, an export and a renewal lose nothing and add no missed dose', asy
   await app.selectPanelOption('Store state', 'expired');
   await app.pressButton('Back');
   await expect(app.getText(/^Reminders continue until Wednesday,? 24 June/)).toBeVisible();
+  await expect(app.getText(/^€24.99 a year. Renews automatically/)).toBeVisible();
   await app.pressButton('Stop reminders');
   await app.screen.getByRole('dialog').getByRole('button', { name: 'Stop reminders' }).click();
   await expect(app.getText('Reminders are stopped')).toBeVisible();
@@ -122,7 +123,7 @@ test('a lapse, an export and a renewal lose nothing and add no missed dose', asy
   await app.pressButton('Export your data');
   expect(await exportCsvFiles(app)).toEqual(expectedFiles);
   await app.pressButton('Back');
-  await app.pressButton('Start free trial');
+  await app.pressButton('Subscribe');
   await expect(app.getText(/^Next reminder/)).toBeVisible();
   await app.openLink('/settings/export');
   expect(await exportCsvFiles(app)).toEqual(expectedFiles);

@@ -78,7 +78,7 @@ export const subscription = {
   reminders: {
     unaffected: 'Your reminders continue',
     continuing: 'Reminders continue until {{endTime}}',
-    loggingHint: 'Doses that you log from a reminder or widget are saved.',
+    loggingHint: 'Doses that you log from a reminder are saved.',
     ended: 'Reminders ended on {{endTime}}',
     stopped: 'Reminders are stopped',
     resumeHint: 'They start again as soon as you renew.',
