@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatAdherence, formatCounts } from '@/components/progress/countsText';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
 import { Figure } from '@/components/ui/Figure';
 import { LongTitle } from '@/components/ui/LongTitle';
@@ -27,7 +29,13 @@ export function PackageSummary({ person }: { person: FollowedPersonView }): Reac
         variant="info"
         title={person.packageDateText}
         message={translateText('sharing.person.snapshot')}
-      />
+      >
+        <Button
+          variant="text"
+          label={translateText('sharing.person.openUpdate')}
+          onPress={() => router.navigate('/sharing/follow')}
+        />
+      </Banner>
       {hasOtherUtcOffset && (
         <FactRow icon="globe-outline" text={translateText('sharing.person.otherTimeZone')} />
       )}

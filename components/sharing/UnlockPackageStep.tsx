@@ -30,7 +30,8 @@ export function UnlockPackageStep({ fileBytes, onDiscardFile }: UnlockPackageSte
       const replacedPersonId = await requestImportDecision(context, sharePackage);
       if (replacedPersonId === null) return onDiscardFile();
       importPackage(context, sharePackage, replacedPersonId);
-      router.replace(`/sharing/people/${sharePackage.profileId}`);
+      // Returns to the person's screen if it opened this one, and replaces this one otherwise.
+      router.dismissTo(`/sharing/people/${sharePackage.profileId}`);
     } catch (error) {
       if (error instanceof ContainerError) {
         if (error.code === 'wrongPasscode')

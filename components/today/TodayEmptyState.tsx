@@ -28,6 +28,11 @@ export function TodayEmptyState({ regimenStatus }: Pick<TodayModel, 'regimenStat
           label={translateText('restore.title')}
           onPress={() => router.navigate('/settings/restore')}
         />
+        <Button
+          variant="text"
+          label={translateText('sharing.follow.title')}
+          onPress={() => router.navigate('/sharing')}
+        />
       </EmptyState>
     );
   }

@@ -30,8 +30,8 @@ async function submitPasscode(app: PreviewApp, passcode: string) {
   await app.pressButton('Open update');
 }
 
-async function followFile(app: PreviewApp, file: Buffer, passcode: string) {
-  await app.pressButton('Follow someone');
+async function followFile(app: PreviewApp, file: Buffer, passcode: string, buttonName = 'Follow someone') {
+  await app.pressButton(buttonName);
   await pickFile(app, 'Choose file', file);
   await submitPasscode(app, passcode);
 }
@@ -46,7 +46,8 @@ test('acceptance check 11: the follower of a weight-only profile sees weight and
   await expect(app.getText('Last update made today at 12:00')).toBeVisible();
 
   const follower = new PreviewApp(await context.newPage());
-  await follower.launch({ profile: 'follower', fixture: 'subscribed', now: '2026-06-11T09:00' }, '/sharing');
+  await follower.launch({ profile: 'follower', fixture: 'subscribed', now: '2026-06-11T09:00' });
+  await follower.pressButton('Follow someone');
   await followFile(follower, file, passcode === '000 000' ? '111111' : '000000');
   await expect(follower.getText(/^Could not open package/)).toBeVisible();
   await submitPasscode(follower, passcode);
@@ -94,8 +95,7 @@ test('an older package and a second sender with one name each ask first, and bot
 
   await followFile(app, newerFile, renewedPasscode);
   await expect(app.getText('07:00 · Levothyroxine 50 mcg').first()).toBeVisible();
-  await app.pressButton('Back');
-  await followFile(app, olderUpdate.file, olderUpdate.passcode);
+  await followFile(app, olderUpdate.file, olderUpdate.passcode, 'Open a new update');
   await expect(app.getText('Replace with an older update?')).toBeVisible();
   await app.pressButton('Keep the newer one');
 

@@ -62,7 +62,8 @@ export const sharing = {
     pickTitle: 'Choose the file they sent',
     pickMessage: 'Save it from their message to this phone first. Its name starts with “Dosewren-update”.',
     unlockTitle: 'Enter their passcode',
-    unlockMessage: 'It has 6 digits. Ask the person who sent you this file.',
+    unlockMessage:
+      'It has 6 digits. Ask the person who sent you this file, and keep it: you need it for each update.',
     open: 'Open update',
     failed: 'Could not open package',
     failedMessage: 'Nothing has changed. Please try again.',
@@ -93,6 +94,7 @@ export const sharing = {
   person: {
     asOf: 'As of {{time}}',
     snapshot: 'Anything logged since then comes with their next update.',
+    openUpdate: 'Open a new update',
     otherTimeZone: 'They are in another time zone. Doses and readings show their local time.',
     dateRange: '{{startDate}} to {{endDate}}',
     emptyTitle: 'Nothing in this update',
