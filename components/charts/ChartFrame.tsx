@@ -32,10 +32,10 @@ export function ChartFrame({
         <Suspense>{children}</Suspense>
       </View>
       <View style={[styles.timeAxis, { paddingLeft: axisInset }]}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="compactCaption" color="textSecondary">
           {startLabel}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="compactCaption" color="textSecondary">
           {endLabel}
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +22,8 @@ export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPicker
   const { firstMonth, lastMonth } = calendar;
   const formatter = useFormatter();
   const [year, setYear] = useState(getYear(calendar.month));
+  // Three equal columns, and fewer with large text.
+  const minWidth = `${Math.min(30 * PixelRatio.getFontScale(), 100)}%` as const;
 
   return (
     <Dialog title={translateText('progress.calendar.chooseMonth')} onDismiss={onDismiss}>
@@ -44,7 +46,7 @@ export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPicker
             variant={month === calendar.month ? 'primary' : 'secondary'}
             isDisabled={month < firstMonth || month > lastMonth}
             onPress={() => onSelect(month)}
-            style={styles.month}
+            style={[styles.month, { minWidth }]}
           />
         ))}
       </View>
@@ -54,5 +56,5 @@ export function MonthPickerDialog({ calendar, onSelect, onDismiss }: MonthPicker
 
 const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  month: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 0 },
+  month: { flexGrow: 1, paddingHorizontal: 0 },
 });

@@ -38,7 +38,12 @@ export function TonePicker({ value, onChange }: TonePickerProps): ReactNode {
 
     if (!onChange) {
       return (
-        <ListRow key={tone} title={name} trailing={<Icon name={icon} color="action" />} {...previewProps} />
+        <ListRow
+          key={tone}
+          title={name}
+          trailingIcon={<Icon name={icon} color="action" />}
+          {...previewProps}
+        />
       );
     }
     return (

@@ -13,7 +13,7 @@ export function SubscriptionSection(): ReactNode {
       <ListRow
         title={translateText('settings.subscription.manage')}
         subtitle={translateText('settings.subscription.manageHint')}
-        trailing={<Icon name="open-outline" color="textSecondary" size={20} />}
+        trailingIcon={<Icon name="open-outline" color="textSecondary" size={20} />}
         onPress={openStoreSettings}
       />
     </Section>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { translateText } from '@/lib/i18n';
 import { BORDER_RADIUS, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/layout';
+import { TEXT_VARIANTS } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 
 import { FocusedHeading } from './FocusedHeading';
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
-  title: { flex: 1, justifyContent: 'center', minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+  title: { flex: 1, minWidth: 0, paddingTop: (MIN_TOUCH_SIZE - TEXT_VARIANTS.heading.lineHeight) / 2 },
 });

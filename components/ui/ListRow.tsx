@@ -17,6 +17,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. It must not be interactive; use `control` for that. */
   trailing?: ReactNode;
+  /** Replaces the chevron too, and stays at the end of the row in a narrow layout. */
+  trailingIcon?: ReactNode;
   /** A separate control at the end of the row, outside its pressable area. */
   control?: ReactNode;
   onPress?: () => void;
@@ -33,6 +35,7 @@ export function ListRow({
   titleColor,
   leading,
   trailing,
+  trailingIcon = <Icon name="chevron-forward" color="textSecondary" size={18} />,
   control,
   onPress,
   role,
@@ -43,7 +46,8 @@ export function ListRow({
   const colors = useColors();
   // In a narrow layout the text takes the width, so that a medicine's name is not broken within a word.
   const isNarrow = useIsNarrowLayout();
-  const hasChevron = onPress && trailing === undefined && !control && (!isNarrow || leading === undefined);
+  const hasTrailingIcon =
+    onPress && trailing === undefined && !control && (!isNarrow || leading === undefined);
   const content = (
     <>
       {leading}
@@ -59,7 +63,7 @@ export function ListRow({
         {children}
         {isNarrow && trailing}
       </View>
-      {hasChevron ? <Icon name="chevron-forward" color="textSecondary" size={18} /> : !isNarrow && trailing}
+      {hasTrailingIcon ? trailingIcon : !isNarrow && trailing}
     </>
   );
 

@@ -45,11 +45,13 @@ export function VitalRow({ vital, recentReadings, today }: VitalRowProps): React
             {vital.unit.symbol}
           </AppText>
         </View>
-        <View aria-hidden style={styles.sparkline}>
-          <Suspense>
-            <Sparkline readings={recentReadings} {...SPARKLINE_SIZE} />
-          </Suspense>
-        </View>
+        {recentReadings.length > 1 && (
+          <View aria-hidden style={styles.sparkline}>
+            <Suspense>
+              <Sparkline readings={recentReadings} {...SPARKLINE_SIZE} />
+            </Suspense>
+          </View>
+        )}
       </View>
       <View style={styles.line}>
         <AppText variant="caption" color="textSecondary">

@@ -47,7 +47,7 @@ test('acceptance check 8: a custom reading is charted outside its target band', 
   await app.getField('Target: From (L/min)').fill('400');
   await app.getField('Target: To (L/min)').fill('600');
   await app.getButton('Save').dblclick({ delay: 30 });
-  await expect(app.getText('Target: 400–600 L/min')).toBeVisible();
+  await expect(app.getText('Target: 400–\u2060600 L/min')).toBeVisible();
   await app.pressButton('Back');
   await app.pressButton(/^Peak flow/);
   await app.pressButton('Add a reading');

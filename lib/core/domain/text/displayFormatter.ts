@@ -15,8 +15,8 @@ const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   /** 21 Jan 2027 */
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  /** Jan */
-  month: { month: 'short' },
+  /** January */
+  month: { month: 'long' },
   /** January 2027 */
   monthWithYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,12 +1,16 @@
-/** Longer text that cannot wrap would exceed a line of the smallest screen at the largest text size. */
-const MAX_UNWRAPPED_LENGTH = 14;
+/** Longer text that cannot wrap would exceed a row of the smallest screen at the largest text size. */
+const MAX_UNWRAPPED_LENGTH = 12;
+const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
 
-/** A word that ends in a digit with the word after it, or the space before a separator. */
-const UNWRAPPED_PATTERN = /(?<!\S)\S*\d [^\d\s]\S*| ·/g;
+/** A number with the next word ("5 mg"), a word with a closing number ("June 7"), or the space before "·". */
+const UNWRAPPED_PATTERN = /(?<!\S)(\S*\d [^\d\s]\S*|\S+ \d\d?(?=, |$))| ·/g;
 
-/** Inserts no-break spaces, so that "5 mg" never wraps before its unit and no line starts with "·". */
+/** Keeps each number on one line with its unit, and with the other end of its range. No line starts with "·". */
 export function preventUnitWrap(text: string): string {
-  return text.replace(UNWRAPPED_PATTERN, (match) =>
-    match.length > MAX_UNWRAPPED_LENGTH ? match : match.replace(' ', '\u00A0'),
-  );
+  return text
+    .replace(UNWRAPPED_PATTERN, (match) =>
+      match.length > MAX_UNWRAPPED_LENGTH ? match : match.replace(' ', NO_BREAK_SPACE),
+    )
+    .replace(/\d–(?=\d)/g, `$&${WORD_JOINER}`);
 }
