@@ -1,26 +1,34 @@
+import { readFileSync } from 'node:fs';
+
 import { LONG_NAME_IDS } from '@/dev/fixtures/longNames';
 
-import { auditScreen } from './support/auditScreen';
-import { openMedicine } from './support/medicines';
+import { auditElement, auditScreen } from './support/auditScreen';
+import { openMedicine, selectRadio } from './support/medicines';
 import type { PreviewApp } from './support/previewApp';
 import { listRoutePaths } from './support/routes';
+import { pickFile } from './support/storageFlows';
 import { expect, test } from './support/test';
 
 /** 12-hour times are the widest. */
 const LAUNCH_OPTIONS = { textScale: '2', locale: 'en-US', now: '2026-06-10T08:05' };
-const SHARD_COUNT = 3;
-/** A subscriber's link to one of these redirects, so the last two tests reach them by their buttons. */
+const SHARD_COUNT = 2;
+/** A subscriber's link to one of these redirects, so the later tests reach them by their buttons. */
 const REDIRECTED_PATH = /^\/(home|onboarding|paywall|reports\/preview)/;
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-async function expectHeading(app: PreviewApp, name: string) {
-  await expect(app.screen.getByRole('heading', { name })).toBeVisible();
+/** Audits the screen once it shows `expectedText`. */
+async function auditState(app: PreviewApp, expectedText: string | RegExp) {
+  await expect(app.getText(expectedText).first()).toBeVisible();
+  await auditScreen(app, String(expectedText));
 }
 
-async function auditState(app: PreviewApp, heading: string) {
-  await expectHeading(app, heading);
-  await auditScreen(app, heading);
+/** Opens the dialog of the first button named `buttonName`, audits it and closes it. */
+async function auditDialog(app: PreviewApp, buttonName: string | RegExp) {
+  await app.getButton(buttonName).first().dispatchEvent('click');
+  await expect(app.screen.locator('[role=dialog] [role=heading]').first()).toBeFocused();
+  await auditScreen(app, `dialog of ${buttonName}`);
+  await app.getField('Close').dispatchEvent('click');
 }
 
 for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
@@ -56,45 +64,120 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
   });
 }
 
-test('onboarding, the Paywall and recovery are accessible', async ({ app }) => {
+test('onboarding, the Paywall, the empty tabs, the lock, recovery and restore are accessible', async ({
+  app,
+}) => {
   await app.launch(LAUNCH_OPTIONS);
-  for (const [heading, buttonName] of [
+  for (const [expectedText, buttonName] of [
     ['Dosewren', 'Get started'],
     ['Before you start', 'I understand and accept'],
     ['Let Dosewren remind you', 'Skip for now'],
     ['Keep it to yourself', 'Continue'],
+    ['Start free trial', 'Start free trial'],
   ]) {
-    await auditState(app, heading);
+    await auditState(app, expectedText);
     await app.pressButton(buttonName);
   }
-  await expect(app.getButton('Start free trial')).toBeVisible();
-  await auditState(app, 'Subscribe to Dosewren');
+  for (const [tabName, expectedText] of [
+    ['Today', 'Add your first medicine'],
+    ['Medicines', 'Add medicine'],
+    ['Progress', 'Add a medicine'],
+    ['Vitals', 'No readings yet'],
+  ]) {
+    await app.openTab(tabName);
+    await auditState(app, expectedText);
+  }
 
-  await app.page.getByText('Delete the database key').dispatchEvent('click');
-  await auditState(app, 'Dosewren can’t open your records');
-});
-
-test('the report preview, field errors, a dialog and the lock screen are accessible', async ({ app }) => {
-  await app.launch({ ...LAUNCH_OPTIONS, fixture: 'long-names' }, '/reports');
-  await app.pressButton('Create PDF');
-  await auditState(app, 'Preview');
-
-  await app.openLinkWithoutRestart('/vitals/readings/new?typeId=bloodPressure');
-  await app.getField(/^Systolic/).fill('12x');
-  await app.pressButton('Save');
-  await expect(app.screen.getByRole('alert')).toHaveCount(2);
-  await auditState(app, 'Add a reading');
-  await app.pressButton('Back');
-  await auditState(app, 'Discard your changes?');
-  await expect.soft(app.screen.getByRole('dialog').locator(':focus')).toHaveText('Discard your changes?');
-  await app.pressButton('Discard');
-
-  await app.openLink('/settings');
+  await app.openLinkWithoutRestart('/settings');
   const systemPrompt = app.page.getByRole('dialog', { name: 'Confirm it’s you' });
   await app.screen.getByRole('switch', { name: 'App lock' }).click();
   await systemPrompt.getByRole('button', { name: 'Recognize me' }).click();
   await expect(app.screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
-  await app.reload();
+  await app.selectPanelOption('App state', 'background');
+  await app.setTime('2026-06-10T09:00');
+  await app.selectPanelOption('App state', 'active');
   await systemPrompt.getByRole('button', { name: 'Cancel' }).click();
   await auditState(app, 'Dosewren is locked');
+
+  await app.page.getByText('Delete the database key').dispatchEvent('click');
+  await auditState(app, 'Dosewren can’t open your records');
+  await app.pressButton('Restore a backup');
+  await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
+  await auditState(app, 'Enter the backup’s passcode');
+  await app.getField('Passcode').fill('048213');
+  await app.pressButton('Open backup');
+  await auditState(app, 'Replace and restore');
+});
+
+test('the alarm screen, logged doses, banners and the travel prompt are accessible', async ({ app }) => {
+  await app.launch({
+    ...LAUNCH_OPTIONS,
+    fixture: 'long-names',
+    now: '2026-06-10T07:55',
+    reminders: 'visible',
+  });
+  await app.setTime('2026-06-10T08:00');
+  const alarm = app.systemUi.getByRole('alertdialog');
+  await expect(alarm.getByText('1 tablet')).toHaveCSS('font-size', '34px');
+  await auditElement(alarm, 'alarm screen');
+  await alarm.getByRole('button', { name: 'Take all' }).click();
+
+  await app.selectPanelOption('notifications', 'blocked');
+  await app.selectPanelOption('Time zone', 'America/Los_Angeles');
+  await app
+    .getButton(/^Show \d more/)
+    .first()
+    .dispatchEvent('click');
+  await expect(app.getText('You may miss a reminder')).toBeVisible();
+  await auditState(app, /^Taken at/);
+  await app.getButton('Keep Berlin time').dispatchEvent('click');
+  await auditState(app, 'Reminders follow Berlin time');
+  await auditDialog(app, 'Change the time that reminders follow');
+
+  await app.openLinkWithoutRestart('/progress');
+  await auditDialog(app, /Choose a month$/);
+  await app.openLinkWithoutRestart('/progress/day/2026-06-09');
+  await auditDialog(app, /^Amlodipine/);
+  await app.openLinkWithoutRestart(`/sharing/profiles/${LONG_NAME_IDS.profile}`);
+  await auditDialog(app, 'Stop sharing');
+});
+
+test('the report, the backup steps, field errors and the dialogs of a form are accessible', async ({
+  app,
+  context,
+}) => {
+  await app.launch({ ...LAUNCH_OPTIONS, fixture: 'long-names' }, '/reports');
+  await app.pressButton('Create PDF');
+  await auditState(app, 'Share PDF');
+  // The iframe's sandbox blocks the timers that axe-core needs.
+  const reportPage = await context.newPage();
+  await reportPage.setViewportSize({ width: 840, height: 1100 });
+  await reportPage.setContent(await app.screen.getByTitle('Report preview').getAttribute('srcdoc'));
+  await auditElement(reportPage.locator('html'), 'report document');
+  await reportPage.close();
+
+  await app.openLinkWithoutRestart('/settings/backup');
+  const passcode = await app.getText(/^\d{3} \d{3}$/).innerText();
+  await app.pressButton('I’ve written it down');
+  await app.getField('Passcode').press('Enter');
+  await auditState(app, 'The passcode has 6 digits.');
+  await app.getField('Passcode').fill(passcode);
+  await app.pressButton('Create backup');
+  await auditState(app, 'Your backup is ready');
+  await app.pressButton('Save or send the file');
+  await auditState(app, 'Is the file saved?');
+  await app.pressButton('Yes, it’s saved');
+  await expect(app.page).not.toHaveURL(/backup/);
+
+  await app.openLinkWithoutRestart('/vitals/readings/new?typeId=bloodPressure');
+  await app.pressButton('Save');
+  await auditState(app, /^Systolic .*: Enter a number/);
+
+  await app.openLinkWithoutRestart('/medicine/new');
+  await selectRadio(app, 'Certain days');
+  await app.pressButton('Save');
+  await auditState(app, 'Choose at least one day.');
+  for (const buttonName of [/^Form/, 'Add a time', /^Starts today/, /^Tone and snooze/, 'Back']) {
+    await auditDialog(app, buttonName);
+  }
 });
