@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MedicineList } from '@/components/medicines/MedicineList';
+import { TimeZoneNote } from '@/components/medicines/TimeZoneNote';
 import { AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -54,7 +55,7 @@ export default function MedicinesScreen(): ReactNode {
           {archiveLink}
         </>
       ) : (
-        <MedicineList items={items} footer={archiveLink} />
+        <MedicineList items={items} header={<TimeZoneNote />} footer={archiveLink} />
       )}
     </ScreenContainer>
   );

@@ -41,9 +41,11 @@ function renderItem({ item }: { item: MedicineListItem }): ReactElement {
 
 export function MedicineList({
   items,
+  header,
   footer,
 }: {
   items: MedicineListItem[];
+  header?: ReactElement;
   footer?: ReactElement | null;
 }): ReactNode {
   return (
@@ -55,6 +57,8 @@ export function MedicineList({
       // By default the list scrolls to keep its former first row in place, which hides a row added above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContentStyle}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
     />
@@ -63,5 +67,6 @@ export function MedicineList({
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.lg },
+  header: { paddingTop: SPACING.xs },
   footer: { paddingTop: SPACING.xl },
 });

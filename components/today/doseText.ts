@@ -1,8 +1,9 @@
 import type { TextContext } from '@/lib/core/domain/text/textContext';
+import { countDaysBetween } from '@/lib/core/domain/time/localDate';
 import { toLocalDate, toWallTime } from '@/lib/core/domain/time/wallTime';
 import type { DisplayContext } from '@/lib/core/usecases/today/displayContext';
 
-/** Returns "20:00" for an instant of today, and text such as "tomorrow 07:00" otherwise. */
+/** Returns text such as "20:00", "tomorrow 07:00" or "Thu, June 11 at 8:00 AM". */
 export function formatDoseTime(
   instant: number,
   { timeZone, today }: DisplayContext,
@@ -11,10 +12,10 @@ export function formatDoseTime(
   const { localDate, localTime } = toWallTime(instant, timeZone);
   const time = formatter.formatTime(localTime);
   if (localDate === today) return time;
-  return translateText('today.dayAndTime', {
-    day: formatter.formatRelativeDate(localDate, today, 'inline'),
-    time,
-  });
+  const date = formatter.formatRelativeDate(localDate, today, 'inline');
+  return Math.abs(countDaysBetween(today, localDate)) === 1
+    ? translateText('today.dayAndTime', { day: date, time })
+    : translateText('common.dateAndTime.inline', { date, time });
 }
 
 export function formatLastTaken(takenAt: number, display: DisplayContext, textContext: TextContext): string {

@@ -79,7 +79,7 @@ export const medicines = {
     time: 'Time',
     inUse: 'With your other medicines',
     amount: 'Amount (optional)',
-    amountHint: 'For example: 2 tablets, 0.5 ml',
+    amountHint: 'For example: 2 tablets or 5 ml',
     instruction: 'Instruction (optional)',
     instructionHint: 'For example: with breakfast',
   },
@@ -165,7 +165,7 @@ export const medicines = {
     },
     ended: {
       title: 'Finished',
-      message: 'You get no more reminders. To take it again, change its last day.',
+      message: 'You get no more reminders. To start them again, change its dates.',
       action: 'Edit medicine',
     },
     archived: {
