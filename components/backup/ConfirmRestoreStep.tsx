@@ -42,7 +42,11 @@ function LostRecordsNotice({ lostCounts }: Pick<RestorePreview, 'lostCounts'>): 
     <Banner variant="success" title={text.nothingLost} />
   ) : (
     <Banner title={text.lostTitle} message={text.lostMessage}>
-      <AppText weight="semiBold">{lines.join('\n')}</AppText>
+      {lines.map((line) => (
+        <AppText key={line} weight="semiBold">
+          {line}
+        </AppText>
+      ))}
     </Banner>
   );
 }

@@ -22,17 +22,7 @@ export function RecoveryScreen({ errorCode }: { errorCode: StorageErrorCode }): 
   return (
     <OverlayHost>
       {isRestoring ? (
-        <RestoreScreen
-          database={null}
-          isRoot
-          headerAction={
-            <Button
-              variant="text"
-              label={translateText('common.cancel')}
-              onPress={() => setIsRestoring(false)}
-            />
-          }
-        />
+        <RestoreScreen database={null} onBack={() => setIsRestoring(false)} />
       ) : (
         <ScreenContainer isRoot>
           <EmptyState

@@ -15,16 +15,23 @@ export interface ScreenHeaderProps {
   isRoot?: boolean;
   /** Shown at the end of the header. */
   headerAction?: ReactNode;
+  /** For a screen outside the navigator. */
+  onBack?: () => void;
 }
 
-export function ScreenHeader({ title, isRoot, headerAction }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  isRoot,
+  headerAction,
+  onBack = navigateBack,
+}: ScreenHeaderProps): ReactNode {
   return (
     <View style={[styles.header, isRoot && styles.rootHeader]}>
       {!isRoot && (
         <IconButton
           icon="arrow-back"
           accessibilityLabel={translateText('common.back')}
-          onPress={navigateBack}
+          onPress={onBack}
           style={styles.backButton}
         />
       )}
