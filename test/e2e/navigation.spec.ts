@@ -1,23 +1,122 @@
-import { tapTwice } from './support/taps';
+import { LONG_NAME_IDS } from '@/dev/fixtures/longNames';
+
+import type { PreviewApp } from './support/previewApp';
+import { listRoutePaths } from './support/routes';
+import { tapRepeatedly } from './support/taps';
 import { expect, test } from './support/test';
 
-test('the second tap of a double tap does not reach the next screen or dialog', async ({ app, page }) => {
-  const dialog = app.screen.getByRole('dialog');
+/** The tabs, and the routes that redirect a subscriber to Today. */
+const ROOT_PATH = /^\/(|medicines|progress|vitals|more|home|paywall|onboarding.*)$/;
+
+/** Presses as a screen reader does, which needs no wait for the double-tap guard. */
+const activateButton = (app: PreviewApp, name: string | RegExp) =>
+  app.getButton(name).first().dispatchEvent('click');
+
+test('Back leads from every route to a tab, and a link to a missing record says so', async ({ app }) => {
+  await app.launch({ fixture: 'subscribed' });
+
+  for (const path of listRoutePaths().filter((routePath) => !ROOT_PATH.test(routePath))) {
+    await app.openLinkWithoutRestart(path);
+    await expect(app.page).toHaveURL(path.replace('/reports/preview', '/reports'));
+    await expect(app.getButton('Back'), path).toBeVisible();
+    await expect(app.getText('This is no longer here'), path).toHaveCount(
+      /unknown-id|not-found/.test(path) ? 1 : 0,
+    );
+    await activateButton(app, 'Back');
+    await expect(app.screen.getByRole('tablist'), path).toBeVisible();
+  }
+});
+
+test('typed text survives the browser’s Back, a reminder’s link and a lapse', async ({ app, page }) => {
+  await app.launch({ fixture: 'demo', now: '2026-06-10T07:50', reminders: 'visible' }, '/medicines');
+  for (const buttonName of [/^Metformin/, 'Edit', /^20:00/]) await activateButton(app, buttonName);
+  const instructionField = app.getField('Instruction (optional)');
+  await instructionField.fill('after supper');
+
+  await page.evaluate(() => history.back());
+  await activateButton(app, 'Keep editing');
+  await expect(page).toHaveURL(/\/edit$/);
+
+  await app.pressPanelButton('Jump to next reminder');
+  await app.systemUi.getByRole('button', { name: /^Choose/ }).click();
+  await activateButton(app, 'Keep editing');
+
+  await app.selectPanelOption('Store state', 'expired');
+  await expect(instructionField).toHaveValue('after supper');
+  await activateButton(app, 'Done');
+  await activateButton(app, 'Save');
+  await expect(app.getText('Subscription ended')).toBeVisible();
+  await activateButton(app, 'Start free trial');
+  await expect(app.getText(/after supper/)).toBeVisible();
+});
+
+const SAVE_CASES = [
+  {
+    path: '/medicine/new',
+    buttonNames: ['Twice'],
+    fields: { Name: 'Aspirin' },
+    expectedText: '08:00 · 20:00',
+  },
+  {
+    path: '/medicines',
+    buttonNames: [/^Aspirin/, 'Edit'],
+    fields: { 'Notes (optional)': 'Round' },
+    expectedText: 'Round',
+  },
+  {
+    path: '/progress/day/2026-06-09',
+    buttonNames: [/Levothyroxine/],
+    fields: { 'Time taken': '07:41' },
+    expectedText: /07:41/,
+  },
+  {
+    path: '/vitals/weight',
+    buttonNames: ['Add a reading'],
+    fields: { 'Weight (kg)': '70', 'Note (optional)': 'Barefoot' },
+    expectedText: /Barefoot/,
+  },
+  {
+    path: '/vitals/weight',
+    buttonNames: [/Barefoot/],
+    fields: { 'Note (optional)': 'In shoes' },
+    expectedText: /In shoes/,
+  },
+  {
+    path: '/vitals/manage',
+    buttonNames: ['Add your own vital'],
+    fields: { Name: 'Pain' },
+    expectedText: 'Pain',
+  },
+  {
+    path: '/vitals/manage',
+    buttonNames: ['Edit Pain'],
+    fields: { Name: 'Knee pain' },
+    expectedText: 'Knee pain',
+  },
+  {
+    path: '/sharing/profiles/new',
+    buttonNames: [],
+    fields: { 'Who is this for?': 'My son', 'Your name': 'Dad' },
+    expectedText: 'My son',
+  },
+  {
+    path: `/sharing/profiles/${LONG_NAME_IDS.profile}`,
+    buttonNames: ['Edit'],
+    fields: { 'Who is this for?': 'Clinic' },
+    expectedText: 'Clinic',
+  },
+];
+
+test('repeated taps on every Save store one record and reach nothing else', async ({ app, page }) => {
   await page.clock.install();
-  await app.launch({ fixture: 'subscribed' }, '/more');
+  await app.launch({ fixture: 'long-names' }, '/more');
 
-  await tapTwice(app, app.getButton(/^Settings/));
-  await expect(page).toHaveURL('/settings');
-  await expect(dialog).toBeHidden();
-
-  await tapTwice(app, app.getButton(/^Default snooze/));
-  await tapTwice(app, dialog.getByRole('radio', { name: '30 minutes' }));
-  await expect(app.getButton(/^Default snooze/)).toContainText('30 minutes');
-  await expect(app.screen.getByRole('switch', { name: 'Hide medicine names' })).not.toBeChecked();
-
-  await tapTwice(app, app.getButton(/^Backup and export/));
-  await tapTwice(app, app.getButton('Back'));
-  await expect(page).toHaveURL('/settings');
-  await app.pressButton('Back');
-  await expect(app.getButton(/^Reports/)).toBeVisible();
+  for (const { path, buttonNames, fields, expectedText } of SAVE_CASES) {
+    await app.openLinkWithoutRestart(path);
+    for (const buttonName of buttonNames) await activateButton(app, buttonName);
+    for (const [label, value] of Object.entries(fields)) await app.getField(label).fill(value);
+    expect(await tapRepeatedly(app, app.getButton('Save')), path).toEqual(['Save']);
+    await expect(app.getButton('Save'), path).toBeHidden();
+    await expect(app.getText(expectedText), path).toHaveCount(1);
+  }
 });

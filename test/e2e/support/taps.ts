@@ -20,3 +20,25 @@ export async function tapTwice({ page }: PreviewApp, firstTarget: Locator, secon
   await page.clock.runFor(500);
   await page.clock.resume();
 }
+
+/** Taps `target`, then the same point 0, 150 and 400 ms later. Returns the text of each control that was hit. */
+export async function tapRepeatedly({ page }: PreviewApp, target: Locator) {
+  await target.click({ trial: true });
+  const point = await getCenter(target);
+  const controlTexts = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    const recordClick = (event) => {
+      const control = event.target.closest('button, input, textarea, [tabindex]');
+      if (control && event.isTrusted) texts.push(control.textContent);
+    };
+    addEventListener('click', recordClick, { capture: true });
+    return texts;
+  });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+  for (const delayToNextTapMs of [0, 150, 250, 1_000]) {
+    await page.mouse.click(...point);
+    await page.clock.runFor(delayToNextTapMs);
+  }
+  await page.clock.resume();
+  return controlTexts.jsonValue();
+}
