@@ -2,6 +2,7 @@ module.exports = {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
+  transform: { '\\.tsx?$': '<rootDir>/test/support/transformer.js' },
   // Mirrors `paths` in tsconfig.json. Tests receive their fakes as arguments.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
