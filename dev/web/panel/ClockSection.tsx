@@ -1,4 +1,4 @@
-import { type ReactNode, useSyncExternalStore } from 'react';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
 
 import {
   browserClock,
@@ -44,16 +44,24 @@ function getWallTimeText(): string {
 export function ClockSection(): ReactNode {
   const { timeZone } = useClockStore();
   const wallTimeText = useSyncExternalStore(subscribeToTime, getWallTimeText);
+  // Kept apart from the clock's time, so that a new minute does not overwrite an edit.
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const inputText = editedText ?? wallTimeText;
+
+  function submitWallTime(): void {
+    setPreviewWallTime(inputText);
+    setEditedText(null);
+  }
 
   return (
     <PanelSection title="Clock">
-      <form action={(formData) => setPreviewWallTime(String(formData.get('wallTime')))}>
+      <form action={submitWallTime}>
         <input
-          key={wallTimeText}
           type="datetime-local"
           name="wallTime"
           aria-label="Date and time"
-          defaultValue={wallTimeText}
+          value={inputText}
+          onChange={({ target }) => setEditedText(target.value)}
           required
         />{' '}
         <button>Set clock</button>

@@ -77,9 +77,11 @@ export class PreviewApp {
 
   /** Opens the dev panel, runs `interact` on it and closes it. */
   async withDevPanel(interact: (panel: Locator) => Promise<unknown>) {
-    const toggle = this.page.getByRole('button', { name: 'Dev panel' });
+    // A role query on the whole page would compute the name of every button in the app.
+    const container = this.page.locator('#dev-panel');
+    const toggle = container.getByRole('button', { name: 'Dev panel' });
     await toggle.dispatchEvent('click');
-    await interact(this.page.getByRole('complementary', { name: 'Dev panel' }));
+    await interact(container.getByRole('complementary', { name: 'Dev panel' }));
     await toggle.dispatchEvent('click');
   }
 
