@@ -1,26 +1,27 @@
-import { and, between, desc, eq, lte } from 'drizzle-orm';
+import { and, between, desc, eq, lte, sql } from 'drizzle-orm';
 
 import type { AsNeededDose, NamedAsNeededDose } from '@/lib/core/domain/doses/asNeededDose';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { asNeededDoses } from './schema/asNeededDoses';
 import { medicines } from './schema/medicines';
+
+const getLastDoseQuery = definePreparedQuery((database) => {
+  const { medicineId, takenAt } = asNeededDoses;
+  const isCandidate = and(
+    eq(medicineId, sql.placeholder('medicineId')),
+    lte(takenAt, sql.placeholder('now')),
+  );
+  return database.select().from(asNeededDoses).where(isCandidate).orderBy(desc(takenAt)).limit(1);
+});
 
 export function selectLastAsNeededDose(
   database: Database,
   medicineId: string,
   now: number,
 ): AsNeededDose | null {
-  const isCandidate = and(eq(asNeededDoses.medicineId, medicineId), lte(asNeededDoses.takenAt, now));
-  return (
-    database
-      .select()
-      .from(asNeededDoses)
-      .where(isCandidate)
-      .orderBy(desc(asNeededDoses.takenAt))
-      .limit(1)
-      .get() ?? null
-  );
+  return getLastDoseQuery(database).get({ medicineId, now }) ?? null;
 }
 
 /** Both bounds are inclusive. The cross join fixes the join order, so the index bounds each medicine's scan. */

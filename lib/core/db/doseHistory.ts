@@ -6,7 +6,7 @@ import { DAY_MS } from '@/lib/core/domain/time/durations';
 import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 
 import type { Database } from './database';
-import { isUnlogged } from './doses';
+import { isUnlogged, toDose } from './doses';
 import { asNeededDoses } from './schema/asNeededDoses';
 import { doses } from './schema/doses';
 
@@ -39,7 +39,8 @@ function isTakenAsNeededIn(medicineId: string, { startAt, endAt }: OpenInstantRa
 }
 
 export function selectDosesIn(database: Database, medicineId: string, range: OpenInstantRange): Dose[] {
-  return database.select().from(doses).where(isScheduledIn(medicineId, range)).all();
+  const rows = database.select().from(doses).where(isScheduledIn(medicineId, range)).values();
+  return rows.map(toDose);
 }
 
 export function selectAsNeededDosesIn(

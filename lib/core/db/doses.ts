@@ -49,15 +49,28 @@ const getMedicinesByIdsQuery = definePreparedQuery((database) =>
     .where(isInJsonArray(medicines.id, sql.placeholder('idsJson'))),
 );
 
-function selectDosesWhere(database: Database, condition: SQL | undefined): Dose[] {
-  const rows = database
-    .select()
-    .from(doses)
-    .where(condition)
-    .orderBy(doses.scheduledAt, doses.localTime)
-    .values();
-  return rows.map(toDose);
+/** The query returns the doses that match `condition`, in chronological order. */
+function defineDoseQuery(
+  condition: SQL | undefined,
+): (database: Database, placeholders: Record<string, unknown>) => Dose[] {
+  const getQuery = definePreparedQuery((database) =>
+    database.select().from(doses).where(condition).orderBy(doses.scheduledAt, doses.localTime),
+  );
+  return (database, placeholders) => getQuery(database).values(placeholders).map(toDose);
 }
+
+const isDatedFromStart = gte(doses.localDate, sql.placeholder('startDate'));
+const isUnloggedAtEnd = and(lte(doses.deadlineAt, sql.placeholder('endInstant')), isUnlogged);
+const runDateRangeQuery = defineDoseQuery(
+  and(isDatedFromStart, lte(doses.localDate, sql.placeholder('endDate'))),
+);
+const runMedicineQuery = defineDoseQuery(
+  and(eq(doses.medicineId, sql.placeholder('medicineId')), isDatedFromStart),
+);
+const runDeadlineQuery = defineDoseQuery(
+  and(gt(doses.deadlineAt, sql.placeholder('startInstant')), isUnloggedAtEnd),
+);
+const runExpiredQuery = defineDoseQuery(and(sql`${doses.predatesMedicine}`, isUnloggedAtEnd));
 
 /** Reads each medicine once, which is faster than a join that repeats it for every dose. */
 function attachMedicines(database: Database, selectedDoses: Dose[]): MedicineDose[] {
@@ -82,10 +95,7 @@ export function selectDosesBetween(
   startDate: LocalDate,
   endDate: LocalDate,
 ): MedicineDose[] {
-  return attachMedicines(
-    database,
-    selectDosesWhere(database, and(gte(doses.localDate, startDate), lte(doses.localDate, endDate))),
-  );
+  return attachMedicines(database, runDateRangeQuery(database, { startDate, endDate }));
 }
 
 /** Returns the nearest open doses in chronological order: more dose times than a reminder plan can hold. */
@@ -98,11 +108,8 @@ export function selectOpenDoses(database: Database, now: number): MedicineDose[]
     .limit(1)
     .offset(REQUIRED_INSTANT_COUNT)
     .get();
-  const isNear = lastIncluded && lte(doses.deadlineAt, lastIncluded.deadlineAt);
-  return attachMedicines(
-    database,
-    selectDosesWhere(database, and(gt(doses.deadlineAt, now), isNear, isUnlogged)),
-  );
+  const endInstant = lastIncluded?.deadlineAt ?? Number.MAX_SAFE_INTEGER;
+  return attachMedicines(database, selectUnloggedDosesByDeadline(database, now, endInstant));
 }
 
 /** Returns one medicine's doses dated `startDate` or later, in chronological order. */
@@ -111,7 +118,7 @@ export function selectMedicineDosesFrom(
   medicineId: string,
   startDate: LocalDate,
 ): Dose[] {
-  return selectDosesWhere(database, and(eq(doses.medicineId, medicineId), gte(doses.localDate, startDate)));
+  return runMedicineQuery(database, { medicineId, startDate });
 }
 
 /** Returns the unlogged doses whose deadline is after `startInstant` and not after `endInstant`. */
@@ -120,17 +127,11 @@ export function selectUnloggedDosesByDeadline(
   startInstant: number,
   endInstant: number,
 ): Dose[] {
-  return selectDosesWhere(
-    database,
-    and(gt(doses.deadlineAt, startInstant), lte(doses.deadlineAt, endInstant), isUnlogged),
-  );
+  return runDeadlineQuery(database, { startInstant, endInstant });
 }
 
 export function selectExpiredDoses(database: Database, now: number): Dose[] {
-  return selectDosesWhere(
-    database,
-    and(sql`${doses.predatesMedicine}`, lte(doses.deadlineAt, now), isUnlogged),
-  );
+  return runExpiredQuery(database, { endInstant: now });
 }
 
 export function selectLastTakenAt(

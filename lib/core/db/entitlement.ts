@@ -3,11 +3,14 @@ import { gt, max } from 'drizzle-orm';
 import { type EntitlementState, INITIAL_ENTITLEMENT_STATE } from '@/lib/core/domain/subscription/entitlement';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { doses } from './schema/doses';
 import { entitlement } from './schema/entitlement';
 
+const getEntitlementQuery = definePreparedQuery((database) => database.select().from(entitlement));
+
 export function selectEntitlementState(database: Database): EntitlementState {
-  const row = database.select().from(entitlement).get();
+  const row = getEntitlementQuery(database).get();
   if (!row) return INITIAL_ENTITLEMENT_STATE;
   const { id, ...state } = row;
   return state;

@@ -4,6 +4,8 @@
  * Offsets come from `Intl.DateTimeFormat` with an explicit `timeZone`, because Hermes `Date` keeps the
  * time zone that the process started with and the dayjs timezone plugin is unreliable on Hermes.
  */
+import { memoizeUnary } from '@/lib/core/domain/memoizeUnary';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
 import type { LocalDate } from './localDate';
 import type { LocalTime } from './localTime';
@@ -14,11 +16,6 @@ export type TimeZone = string;
 export interface WallTime {
   localDate: LocalDate;
   localTime: LocalTime;
-}
-
-interface ZoneCache {
-  dateTimeFormat: Intl.DateTimeFormat;
-  offsetByInstant: Map<number, number>;
 }
 
 /** A phone that gets only an offset from its network reports a name that `Intl` rejects, such as `GMT+05:30`. */
@@ -36,8 +33,6 @@ const FALLBACK_TIME_ZONES = new Map<TimeZone, TimeZone>([
   ['Europe/Kyiv', 'Europe/Kiev'],
   ['Pacific/Kanton', 'Pacific/Enderbury'],
 ]);
-
-const zoneCaches = new Map<TimeZone, ZoneCache>();
 
 function createDateTimeFormat(timeZone: TimeZone): Intl.DateTimeFormat {
   try {
@@ -58,47 +53,32 @@ function createDateTimeFormat(timeZone: TimeZone): Intl.DateTimeFormat {
   }
 }
 
-function getZoneCache(timeZone: TimeZone): ZoneCache {
-  let zoneCache = zoneCaches.get(timeZone);
-  if (!zoneCache) {
-    zoneCache = { dateTimeFormat: createDateTimeFormat(timeZone), offsetByInstant: new Map() };
-    zoneCaches.set(timeZone, zoneCache);
-  }
-  return zoneCache;
+/** `instant` must be a whole second. */
+function readUtcOffset(instant: number, dateTimeFormat: Intl.DateTimeFormat): number {
+  const fields = dateTimeFormat.format(instant).split(/\D+/).map(Number);
+  const [month = NaN, day, year = NaN, hour = NaN, minute, second] = fields;
+  // With `hour12: false`, some engines print midnight as hour 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second) - instant;
 }
 
-/** `instant` must be a whole second. Results are cached because each `Intl` call is a native call on Hermes. */
-function readUtcOffset(instant: number, timeZone: TimeZone): number {
-  const { dateTimeFormat, offsetByInstant } = getZoneCache(timeZone);
-  let offset = offsetByInstant.get(instant);
-  if (offset === undefined) {
-    const fields = dateTimeFormat.format(instant).split(/\D+/).map(Number);
-    const [month, day, year, hour, minute, second] = fields as [
-      number,
-      number,
-      number,
-      number,
-      number,
-      number,
-    ];
-    // With `hour12: false`, some engines print midnight as hour 24.
-    offset = Date.UTC(year, month - 1, day, hour % 24, minute, second) - instant;
-    offsetByInstant.set(instant, offset);
-  }
-  return offset;
-}
+/** Formats and offsets are cached because each `Intl` call is a native call on Hermes. */
+const getOffsetResolver = memoizeUnary((timeZone: TimeZone): ((instant: number) => number) => {
+  const [, sign, hours, minutes] = FIXED_OFFSET_PATTERN.exec(timeZone) ?? [];
+  if (sign) return () => (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+
+  const dateTimeFormat = createDateTimeFormat(timeZone);
+  const getOffset = memoizeUnary((instant: number) => readUtcOffset(instant, dateTimeFormat));
+  return (instant) => {
+    const utcDayStart = Math.floor(instant / DAY_MS) * DAY_MS;
+    const dayStartOffset = getOffset(utcDayStart);
+    const hasTransition = dayStartOffset !== getOffset(utcDayStart + DAY_MS);
+    return hasTransition ? getOffset(Math.floor(instant / SECOND_MS) * SECOND_MS) : dayStartOffset;
+  };
+});
 
 /** Returns wall time minus UTC at `instant`, in milliseconds. */
 export function getUtcOffset(instant: number, timeZone: TimeZone): number {
-  const [, sign, hours, minutes] = FIXED_OFFSET_PATTERN.exec(timeZone) ?? [];
-  if (sign) return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
-
-  const utcDayStart = Math.floor(instant / DAY_MS) * DAY_MS;
-  const dayStartOffset = readUtcOffset(utcDayStart, timeZone);
-  const hasTransition = dayStartOffset !== readUtcOffset(utcDayStart + DAY_MS, timeZone);
-  return hasTransition
-    ? readUtcOffset(Math.floor(instant / SECOND_MS) * SECOND_MS, timeZone)
-    : dayStartOffset;
+  return getOffsetResolver(timeZone)(instant);
 }
 
 export function hasSameUtcOffset(

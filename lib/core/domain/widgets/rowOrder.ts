@@ -42,9 +42,12 @@ export function sortByUrgency<Item extends DoseRecord>(
   pinnedDoses: PinnedDoses,
   now: number,
 ): Item[] {
-  return [...records].sort(
-    (first, second) =>
-      getRowPriority(first, pinnedDoses, now) - getRowPriority(second, pinnedDoses, now) ||
-      Math.abs(first.dose.scheduledAt - now) - Math.abs(second.dose.scheduledAt - now),
-  );
+  return records
+    .map((record) => ({
+      record,
+      priority: getRowPriority(record, pinnedDoses, now),
+      distance: Math.abs(record.dose.scheduledAt - now),
+    }))
+    .sort((first, second) => first.priority - second.priority || first.distance - second.distance)
+    .map(({ record }) => record);
 }

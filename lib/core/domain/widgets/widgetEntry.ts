@@ -58,23 +58,18 @@ export function createEntryBuilder(input: EntryInput): EntryBuilder {
     doses.map(({ dose }) => dose),
     input.now,
   );
+  const sortIndexByDose = new Map(doses.map(({ dose }, sortIndex) => [dose, sortIndex]));
   const rows: WidgetRow[] = [];
   const rowIndexByKey = new Map<string, number>();
 
   function findOrAddRow(members: [TodayDose, ...TodayDose[]], context: RowContext): number {
-    const [{ dose, state, isUpcoming }] = members;
-    const doseIds = members.map((member) => member.dose.id);
-    const key = [doseIds, state, isUpcoming, context.phoneDate, context.scheduleDate].join();
+    const [{ state, isUpcoming }] = members;
+    const sortIndexes = members.map((member) => sortIndexByDose.get(member.dose));
+    const key = `${sortIndexes.join()} ${state} ${isUpcoming} ${context.phoneDate} ${context.scheduleDate}`;
     let rowIndex = rowIndexByKey.get(key);
     if (rowIndex === undefined) {
       rowIndex = rows.length;
-      rows.push(
-        createWidgetRow(
-          members,
-          doses.findIndex((other) => other.dose === dose),
-          context,
-        ),
-      );
+      rows.push(createWidgetRow(members, sortIndexes[0] ?? 0, context));
       rowIndexByKey.set(key, rowIndex);
     }
     return rowIndex;
