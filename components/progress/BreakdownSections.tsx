@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { type DoseCounts, getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
-import type { PeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
+import type { PeriodDetails } from '@/lib/core/usecases/progress/periodDetails';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 

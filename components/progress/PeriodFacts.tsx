@@ -5,7 +5,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { calculateAdherencePercentage, calculatePercentage } from '@/lib/core/domain/adherence/adherence';
 import type { MissedDosePattern } from '@/lib/core/domain/adherence/missedDosePattern';
 import type { DisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
-import type { PeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
+import type { PeriodDetails } from '@/lib/core/usecases/progress/periodDetails';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';

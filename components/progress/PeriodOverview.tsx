@@ -1,11 +1,11 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { getCountedDoseCount } from '@/lib/core/domain/adherence/adherence';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
+import { buildPeriodDetails, readPeriodCounts } from '@/lib/core/usecases/progress/periodDetails';
 import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
-import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 
@@ -23,7 +23,13 @@ export function PeriodOverview({ children }: PeriodOverviewProps): ReactNode {
   const [periodDays, setPeriodDays] = useState<PeriodDays>(30);
   const summary = useReadModel(readAdherenceSummary, null, periodDays);
   // The details take several times as long to read, so they follow with the chart, after the figures have painted.
-  const details = useReadModel(readPeriodDetails, useDeferredValue(periodDays));
+  const deferredSummary = useDeferredValue(summary);
+  const detailedSummary = deferredSummary.periodDays === periodDays ? summary : deferredSummary;
+  const periodCounts = useReadModel(readPeriodCounts, detailedSummary.periodDays);
+  const details = useMemo(
+    () => buildPeriodDetails(detailedSummary, periodCounts),
+    [detailedSummary, periodCounts],
+  );
   const emptyReason = summary.earlierDayCount > 0 ? 'noDosesInPeriod' : 'noDosesYet';
   return (
     <>

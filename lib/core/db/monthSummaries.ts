@@ -1,35 +1,53 @@
-import { and, desc, getTableColumns, lt, sql } from 'drizzle-orm';
+import { and, desc, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 
 import type { MonthSummary } from '@/lib/core/domain/adherence/monthSummary';
 import type { Month } from '@/lib/core/domain/time/month';
 
 import type { Database } from './database';
+import { insertRows } from './insertRows';
 import { definePreparedQuery } from './preparedQuery';
 import { monthSummaries } from './schema/monthSummaries';
 
-const getSummariesQuery = definePreparedQuery((database) => {
-  const { medicineId, ...summaryColumns } = getTableColumns(monthSummaries);
-  return database
+const { medicineId: _, ...summaryColumns } = getTableColumns(monthSummaries);
+const isBeforeEndMonth = and(
+  sql`${monthSummaries.medicineId} is ${sql.placeholder('medicineId')}`,
+  lt(monthSummaries.month, sql.placeholder('endMonth')),
+);
+
+const getLastSummaryQuery = definePreparedQuery((database) =>
+  database
     .select(summaryColumns)
     .from(monthSummaries)
-    .where(
-      and(
-        sql`${medicineId} is ${sql.placeholder('medicineId')}`,
-        lt(monthSummaries.month, sql.placeholder('beforeMonth')),
-      ),
-    )
+    .where(isBeforeEndMonth)
     .orderBy(desc(monthSummaries.month))
-    .limit(sql.placeholder('limit'));
-});
+    .limit(1),
+);
 
-/** Returns the latest `limit` summaries before `beforeMonth`, newest first. A null `medicineId` means all medicines. */
+const getSummariesQuery = definePreparedQuery((database) =>
+  database
+    .select(summaryColumns)
+    .from(monthSummaries)
+    .where(and(isBeforeEndMonth, gte(monthSummaries.month, sql.placeholder('startMonth'))))
+    .orderBy(monthSummaries.month),
+);
+
+/** Returns the latest summary before `endMonth`. A null `medicineId` means all medicines, here and below. */
+export function selectLastMonthSummary(
+  database: Database,
+  medicineId: string | null,
+  endMonth: Month,
+): MonthSummary | undefined {
+  return getLastSummaryQuery(database).get({ medicineId, endMonth });
+}
+
+/** Returns the summaries with `startMonth <= month < endMonth`, oldest first. */
 export function selectMonthSummaries(
   database: Database,
   medicineId: string | null,
-  beforeMonth: Month,
-  limit: number,
+  startMonth: Month,
+  endMonth: Month,
 ): MonthSummary[] {
-  return getSummariesQuery(database).all({ medicineId, beforeMonth, limit });
+  return getSummariesQuery(database).all({ medicineId, startMonth, endMonth });
 }
 
 export function insertMonthSummaries(
@@ -37,9 +55,6 @@ export function insertMonthSummaries(
   medicineId: string | null,
   summaries: readonly MonthSummary[],
 ): void {
-  if (summaries.length === 0) return;
-  database
-    .insert(monthSummaries)
-    .values(summaries.map((summary) => ({ medicineId, ...summary })))
-    .run();
+  const rows = summaries.map((summary) => ({ medicineId, ...summary }));
+  insertRows(database, monthSummaries, rows);
 }

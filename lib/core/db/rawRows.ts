@@ -43,8 +43,8 @@ export function* iterateRowPages(
 /** Binds `rows` as one JSON parameter, because expo-sqlite converts each parameter separately. */
 export function insertRowPage(database: Database, { tableName, columnNames, rows }: RowPage): void {
   const selectList = sql.raw(columnNames.map((_, columnIndex) => `value ->> ${columnIndex}`).join(', '));
-  // Without `materialized`, SQLite serializes `value` again for each column.
+  // Without `materialized` and `jsonb`, SQLite serializes and parses `value` again for each column.
   database.run(sql`insert into ${sql.identifier(tableName)} ${columnNames.map(sql.identifier)}
-    with page as materialized (select value from json_each(${JSON.stringify(rows)}))
+    with page as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
     select ${selectList} from page`);
 }

@@ -2,24 +2,29 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 
 import { ContainerError } from '@/lib/core/crypto/containerError';
 import { createDatabase, type Database } from '@/lib/core/db/database';
+import { selectMedicines } from '@/lib/core/db/medicines';
+import { insertMonthSummaries } from '@/lib/core/db/monthSummaries';
 import { replacePhotoFileNames } from '@/lib/core/db/photos';
 import { countRows, insertRowPage, iterateRowPages, type RowPage } from '@/lib/core/db/rawRows';
 import { selectSettings, updateSettings } from '@/lib/core/db/settings';
 import { isConstraintViolation } from '@/lib/core/db/storageError';
 import { createTransactionRunner } from '@/lib/core/db/transaction';
+import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import { createDisplayFormatter } from '@/lib/core/domain/text/displayFormatter';
 import { DEVICE_LOCAL_SETTINGS, DEVICE_LOCAL_TABLES } from '@/lib/core/formats/backup/backupTables';
 import type { SqlConnection } from '@/lib/core/services/sqlConnection';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { type AdjustedDoseCounts, adjustRestoredDoses } from '@/lib/core/usecases/doses/adjustRestoredDoses';
-import { refreshMonthSummaries } from '@/lib/core/usecases/progress/monthSummaries';
+import { buildMissingSummaries } from '@/lib/core/usecases/progress/monthSummaries';
 import { insertDefaultRecords } from '@/lib/core/usecases/settings/insertDefaultRecords';
 
 import type { Backup } from './openBackup';
-import { createProgressReporter, type ProgressListener } from './progressReporter';
+import { createProgressReporter, type ProgressListener, yieldToEventLoop } from './progressReporter';
 
 /** Holds ten years of records, so that summarizing them decrypts no page. */
 const STAGING_CACHE_KIB = 64 * 1024;
+/** A commit encrypts everything that its transaction wrote, in one pause. */
+const PAGES_PER_TRANSACTION = 20;
 
 export interface RestoreContext extends Pick<UseCaseContext, 'services' | 'translateText'> {
   /** Null when this phone's database cannot be opened. */
@@ -31,6 +36,17 @@ interface StagingOptions {
   /** Maps each photo's name in the backup to its name in `FileStore`. */
   photoFileNames: ReadonlyMap<string, string>;
   onProgress?: ProgressListener;
+}
+
+/** Nothing else uses `connection`, so its transaction can stay open across an await. Closing it rolls back. */
+async function runInterruptibleTransaction<Item>(
+  connection: SqlConnection,
+  items: Item[],
+  writeItem: (item: Item) => Promise<void>,
+): Promise<void> {
+  connection.execute('begin');
+  for (const item of items) await writeItem(item);
+  connection.execute('commit');
 }
 
 function insertBackupPage(database: Database, page: RowPage): void {
@@ -62,13 +78,12 @@ export async function populateStagingDatabase(
   const database = createDatabase(connection);
   const reportProgress = createProgressReporter(backup.pages.length, onProgress);
   connection.execute(`pragma cache_size = -${STAGING_CACHE_KIB}`);
-  // Nothing else uses this connection, so its transaction can stay open across an await.
-  connection.execute('begin');
-  for (const page of backup.pages) {
-    insertBackupPage(database, page);
-    await reportProgress();
+  for (const pages of splitIntoChunks(backup.pages, PAGES_PER_TRANSACTION)) {
+    await runInterruptibleTransaction(connection, pages, (page) => {
+      insertBackupPage(database, page);
+      return reportProgress();
+    });
   }
-  connection.execute('commit');
 
   // No constraint requires a medicine to have a schedule, and one without would be invisible and silent.
   if (countRows(database, 'medicines') !== countRows(database, 'schedules')) {
@@ -81,13 +96,19 @@ export async function populateStagingDatabase(
     translateText,
     formatter: createDisplayFormatter(services.localeProvider.getLocaleSettings(), translateText),
   };
-  return stagingContext.runTransaction(() => {
+  const doseCounts = stagingContext.runTransaction(() => {
     insertDefaultRecords(stagingContext);
     if (currentDatabase) copyDeviceLocalRecords(currentDatabase, database);
     updateSettings(database, { lastBackupAt: backup.createdAt });
     replacePhotoFileNames(database, photoFileNames);
-    const doseCounts = adjustRestoredDoses(stagingContext, backup.createdAt);
-    refreshMonthSummaries(stagingContext);
-    return doseCounts;
+    return adjustRestoredDoses(stagingContext, backup.createdAt);
   });
+
+  const now = services.clock.getTime();
+  const medicineIds = selectMedicines(database).map(({ medicine }) => medicine.id);
+  await runInterruptibleTransaction(connection, [null, ...medicineIds], (medicineId) => {
+    insertMonthSummaries(database, medicineId, buildMissingSummaries(database, medicineId, now));
+    return yieldToEventLoop();
+  });
+  return doseCounts;
 }

@@ -13,11 +13,11 @@ import { loadUnsummarizedHistory } from './monthSummaries';
 export function readYearTrend(context: UseCaseContext): AdherenceSeries {
   const { now, today } = readScheduleTime(context);
   const { initialStreak, days } = loadUnsummarizedHistory(context.database, null, today, now);
+  const firstMonth = addMonths(getMonth(today), 1 - MONTHS_PER_YEAR);
   const summaries = [
-    ...selectMonthSummaries(context.database, null, getFirstUnsettledMonth(now), MONTHS_PER_YEAR),
+    ...selectMonthSummaries(context.database, null, firstMonth, getFirstUnsettledMonth(now)),
     ...summarizeMonths(initialStreak, days, today),
   ];
-  const firstMonth = addMonths(getMonth(today), 1 - MONTHS_PER_YEAR);
   return {
     unit: 'month',
     range: { startDate: firstMonth, endDate: today },

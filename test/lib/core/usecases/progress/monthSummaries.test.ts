@@ -1,9 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
+import fc from 'fast-check';
 
 import { seedDoseHistory } from '@/dev/fixtures/doseHistory';
-import { selectDosesBetween } from '@/lib/core/db/doses';
+import { selectDosesBetween, updateDoseState } from '@/lib/core/db/doses';
 import { selectMedicines } from '@/lib/core/db/medicines';
 import { doses } from '@/lib/core/db/schema/doses';
+import { monthSummaries } from '@/lib/core/db/schema/monthSummaries';
 import { correctDose } from '@/lib/core/usecases/doses/correctDose';
 import { deleteMedicine } from '@/lib/core/usecases/medicines/deleteMedicine';
 import { loadUnsummarizedHistory } from '@/lib/core/usecases/progress/monthSummaries';
@@ -64,12 +66,38 @@ test('a read recounts only the current month after a correction and after a late
   expect(countUnsummarizedDays(app)).toEqual([5, 5, 5]);
 });
 
-test('a failure to store summaries fails neither the correction nor the streak', async () => {
+test('the summaries after each correction equal those of a rebuild', async () => {
+  const { context } = await createTestApp();
+  const { database, runTransaction } = context;
+  const regimen = [{ times: ['08:00'] }, { name: 'Ramipril', times: ['09:00'], intervalDays: 45 }];
+  seedDoseHistory(context, { regimen, dayCount: 300, streakDayCount: 100 });
+  const pastDoses = selectDosesBetween(database, '2025-01-01', '2026-06-09');
+  const readSummaries = () =>
+    database.select().from(monthSummaries).orderBy(monthSummaries.medicineId, monthSummaries.month).values();
+
+  fc.assert(
+    fc.property(fc.noBias(fc.constantFrom(...pastDoses)), ({ dose }) => {
+      const taken = { state: 'taken', takenAt: dose.scheduledAt };
+      for (const correction of [{ state: 'skipped' }, taken, taken]) {
+        correctDose(context, dose.id, correction);
+        const summaries = readSummaries();
+        runTransaction(() => database.delete(monthSummaries).run());
+        expect(summaries).toEqual(readSummaries());
+      }
+    }),
+    { numRuns: 40 },
+  );
+  expect(readSummaries().length).toBeGreaterThan(10);
+});
+
+test('a failure to store summaries fails neither the write nor the streak', async () => {
   const { app, oldDose } = await createLongStreak();
   app.context.database.run(
     sql`create trigger reject_insert before insert on month_summaries begin select raise(abort, 'rejected'); end`,
   );
-  correctDose(app.context, oldDose.id, { state: 'skipped' });
+  app.context.runTransaction(() =>
+    updateDoseState(app.context.database, { ...oldDose, state: 'skipped', takenAt: null }),
+  );
   expect(countUnsummarizedDays(app)).toEqual([102, 102, 10]);
   expect(readStreaks(app)).toEqual([100, 100, 200]);
 });

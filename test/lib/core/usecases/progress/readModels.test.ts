@@ -1,9 +1,9 @@
 import { seedDoseHistory } from '@/dev/fixtures/doseHistory';
 import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
+import { buildPeriodDetails, readPeriodCounts } from '@/lib/core/usecases/progress/periodDetails';
 import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { readCalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
 import { readDayDoses } from '@/lib/core/usecases/progress/readDayDoses';
-import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { readProgressEmptyReason } from '@/lib/core/usecases/progress/readProgressEmptyReason';
 import { readYearTrend } from '@/lib/core/usecases/progress/readYearTrend';
 import { addMedicine } from '@/test/support/medicines';
@@ -36,7 +36,9 @@ test.each([
   [43, null],
   [44, 100],
 ])('with %i days of history, the percentage of the previous 30 days is %p', async (dayCount, expected) => {
-  expect(readPeriodDetails(await createHistory(dayCount), 30).previousPercentage).toBe(expected);
+  const context = await createHistory(dayCount);
+  const details = buildPeriodDetails(readAdherenceSummary(context, null, 30), readPeriodCounts(context, 30));
+  expect(details.previousPercentage).toBe(expected);
 });
 
 test('the calendar gives each day its status', async () => {

@@ -2,7 +2,7 @@ import { seedDoseHistory } from '@/dev/fixtures/doseHistory';
 import { calculateAdherencePercentage } from '@/lib/core/domain/adherence/adherence';
 import { correctDose } from '@/lib/core/usecases/doses/correctDose';
 import { logAsNeededDose } from '@/lib/core/usecases/doses/logAsNeededDose';
-import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
+import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { readStreak } from '@/lib/core/usecases/progress/readStreak';
 import { switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 import { parseWallTime } from '@/test/fakes/clock';
@@ -22,7 +22,7 @@ async function createStreak(dayCount: number, times = ['08:00', '20:00']) {
 
 function readFigures({ context }: TestApp) {
   const { currentStreakDays, bestStreakDays } = readStreak(context, null);
-  const percentage = calculateAdherencePercentage(readPeriodDetails(context, 30).counts);
+  const percentage = calculateAdherencePercentage(readAdherenceSummary(context, null, 30).counts);
   return { current: currentStreakDays, best: bestStreakDays, percentage };
 }
 
@@ -79,7 +79,7 @@ test('a paused week and as-needed doses change no figure', async () => {
   await app.relaunch('2026-06-20 07:00');
   logAsNeededDose(app.context, addMedicine(app, { name: 'Salbutamol', times: [] }).id);
   expect(readFigures(app)).toEqual({ current: 3, best: 3, percentage: 100 });
-  expect(readPeriodDetails(app.context, 30).counts.takenCount).toBe(6);
+  expect(readAdherenceSummary(app.context, null, 30).counts.takenCount).toBe(6);
 });
 
 test('the streak continues after a paused week', async () => {

@@ -12,9 +12,9 @@ import { correctDose } from '@/lib/core/usecases/doses/correctDose';
 import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
 import { changeMedicineStatus } from '@/lib/core/usecases/medicines/changeMedicineStatus';
 import { deleteMedicine } from '@/lib/core/usecases/medicines/deleteMedicine';
+import { buildPeriodDetails, readPeriodCounts } from '@/lib/core/usecases/progress/periodDetails';
 import { readAdherenceSummary } from '@/lib/core/usecases/progress/readAdherenceSummary';
 import { readCalendarMonth } from '@/lib/core/usecases/progress/readCalendarMonth';
-import { readPeriodDetails } from '@/lib/core/usecases/progress/readPeriodDetails';
 import { readStreak } from '@/lib/core/usecases/progress/readStreak';
 import { readYearTrend } from '@/lib/core/usecases/progress/readYearTrend';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
@@ -109,7 +109,8 @@ function expectFiguresToMatchRecount(app: TestApp, periodDays: PeriodDays) {
     );
   }
 
-  const details = readPeriodDetails(context, periodDays);
+  const summary = readAdherenceSummary(context, null, periodDays);
+  const details = buildPeriodDetails(summary, readPeriodCounts(context, periodDays));
   const previousCounts = recountRange(allDoses, getPeriodRange(addDays(today, -periodDays), periodDays));
   const previousMiddleDate = addDays(range.startDate, -Math.ceil(periodDays / 2));
   details.breakdown.byMedicine.sort((first, second) => (first.key < second.key ? -1 : 1));
@@ -128,7 +129,6 @@ function expectFiguresToMatchRecount(app: TestApp, periodDays: PeriodDays) {
     },
   });
 
-  const summary = readAdherenceSummary(context, null, periodDays);
   expect(summary.counts).toEqual(recountStates(periodDoses));
   const bars = [...summary.series.bars, ...readYearTrend(context).bars];
   expect(bars).toMatchObject(bars.map((bar) => recountRange(allDoses, bar)));
