@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { SECOND_MS } from '@/lib/core/domain/time/durations';
-import { disposeTestApps } from '@/test/support/testApp';
+import { runCleanupTasks } from '@/test/support/cleanup';
 
 import {
   assertDoseCountsPreserved,
@@ -79,4 +79,4 @@ export const doseModelProperty = fc
     fc.array(stepArbitrary, { maxLength: 24, size: 'max' }),
     runSequence,
   )
-  .afterEach(disposeTestApps);
+  .afterEach(runCleanupTasks);

@@ -13,7 +13,7 @@ import { checkSubscription } from '@/lib/core/usecases/subscription/checkSubscri
 import { readSubscriptionStatus } from '@/lib/core/usecases/subscription/entitlementState';
 import { createUseCaseContext } from '@/lib/runtime/useCaseContext';
 import { createTestServices } from '@/test/fakes/createTestServices';
-import { createTemporaryDirectory } from '@/test/support/testApp';
+import { createTemporaryDirectory } from '@/test/support/cleanup';
 
 import { createSubscriptionModel, recordStoreCheck } from './subscriptionModel';
 

@@ -1,6 +1,6 @@
 import { configureGlobal } from 'fast-check';
 
-import { disposeTestApps } from './testApp';
+import { runCleanupTasks } from './cleanup';
 
 configureGlobal({ seed: 20260610 });
-afterEach(disposeTestApps);
+afterEach(runCleanupTasks);

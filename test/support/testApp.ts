@@ -1,18 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { seedSubscribedUser } from '@/dev/fixtures/subscribedUser';
 import { startRuntime } from '@/lib/runtime/startRuntime';
 import { createTestServices, type TestServicesOptions } from '@/test/fakes/createTestServices';
 
-const cleanupTasks: (() => unknown)[] = [];
-
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'dosewren-'));
-  cleanupTasks.push(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
+import { addCleanupTask, createTemporaryDirectory } from './cleanup';
 
 interface TestAppOptions extends TestServicesOptions {
   /** By default the user is onboarded and subscribed. */
@@ -25,7 +15,7 @@ export async function createTestApp(options?: TestAppOptions) {
   const services = createTestServices(dataDirectory, options);
   if (options?.isFreshInstall) services.entitlements.setState({ status: 'expired' });
   let runtime = await startRuntime(services);
-  cleanupTasks.push(() => runtime.stop());
+  addCleanupTask(() => runtime.stop());
   if (!options?.isFreshInstall) await seedSubscribedUser(runtime.context);
 
   return {
@@ -48,8 +38,3 @@ export async function createTestApp(options?: TestAppOptions) {
 }
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
-
-/** Stops every test app and deletes its files. Jest calls it after each test. */
-export async function disposeTestApps() {
-  for (const runCleanupTask of cleanupTasks.splice(0).reverse()) await runCleanupTask();
-}

@@ -2,7 +2,8 @@
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 
 import { addSampleRecords, createBackupBytes, dumpRecords } from './backup';
-import { createTestApp, disposeTestApps } from './testApp';
+import { runCleanupTasks } from './cleanup';
+import { createTestApp } from './testApp';
 
 const OUTPUT_DIRECTORY = 'test/fixtures/version-1';
 
@@ -19,7 +20,7 @@ async function writeFixtures() {
   await app.runtime.stop();
   rmSync(`${OUTPUT_DIRECTORY}/data`, { recursive: true, force: true });
   cpSync(app.dataDirectory, `${OUTPUT_DIRECTORY}/data`, { recursive: true });
-  await disposeTestApps();
+  await runCleanupTasks();
 }
 
 void writeFixtures();

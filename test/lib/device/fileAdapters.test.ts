@@ -3,7 +3,7 @@ import { createDeviceFileStore } from '@/lib/device/fileStore';
 import { createDevicePhotoPicker } from '@/lib/device/photoPicker';
 import { createFakeExpoFileSystem } from '@/test/fakes/expoFileSystem';
 import { readStoredFiles } from '@/test/support/backup';
-import { createTemporaryDirectory } from '@/test/support/testApp';
+import { createTemporaryDirectory } from '@/test/support/cleanup';
 
 const BYTES = Uint8Array.of(65, 66, 67);
 let fileSystem;

@@ -2,7 +2,7 @@ import { getRegionalPaper } from '@/lib/core/domain/paper';
 import { createDevicePdfPrinter } from '@/lib/device/pdfPrinter';
 import { createFakeExpoFileSystem } from '@/test/fakes/expoFileSystem';
 import { createFakeFileSharing } from '@/test/fakes/fileSharing';
-import { createTemporaryDirectory } from '@/test/support/testApp';
+import { createTemporaryDirectory } from '@/test/support/cleanup';
 
 test("sharePdf shares the printed bytes under the document's file name and deletes expo-print's copy", async () => {
   const fileSystem = createFakeExpoFileSystem(createTemporaryDirectory());

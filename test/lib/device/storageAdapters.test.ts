@@ -7,7 +7,7 @@ import { createDeviceKeyStore } from '@/lib/device/keyStore';
 import { createDeviceSqlConnectionFactory } from '@/lib/device/sqlConnection';
 import { createFakeExpoFileSystem } from '@/test/fakes/expoFileSystem';
 import { openSqlCipherFile } from '@/test/fakes/sqlConnection';
-import { createTemporaryDirectory } from '@/test/support/testApp';
+import { createTemporaryDirectory } from '@/test/support/cleanup';
 
 const HEX_KEY = 'ab'.repeat(32);
 

@@ -49,6 +49,6 @@ test('a backup from Europe/Kyiv restores on a phone that has only the name Europ
       doses: expectedDoses.map(({ id, scheduled_at }) => ({ id, scheduled_at, time_zone: 'Europe/Kyiv' })),
     });
   } finally {
-    await jest.requireActual('@/test/support/testApp').disposeTestApps();
+    await jest.requireActual('@/test/support/cleanup').runCleanupTasks();
   }
 });
