@@ -12,7 +12,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // One more than a two-core machine has, because a test idles while it waits for frames and the tap guard.
+  workers: 3,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 10_000 },
