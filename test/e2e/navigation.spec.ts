@@ -46,7 +46,7 @@ test('typed text survives the browser’s Back, a reminder’s link and a lapse'
   await activateButton(app, 'Done');
   await activateButton(app, 'Save');
   await expect(app.getText('Subscription ended')).toBeVisible();
-  await activateButton(app, 'Start free trial');
+  await activateButton(app, 'Subscribe');
   await expect(app.getText(/after supper/)).toBeVisible();
 });
 
@@ -68,6 +68,12 @@ const SAVE_CASES = [
     buttonNames: [/Levothyroxine/],
     fields: { 'Time taken': '07:41' },
     expectedText: /07:41/,
+  },
+  {
+    path: '/medicines',
+    buttonNames: [/^Salbutamol/, /Taken as needed/],
+    fields: { 'Time taken': '03:17' },
+    expectedText: /03:17/,
   },
   {
     path: '/vitals/weight',
