@@ -2,13 +2,13 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { PreviewApp } from './previewApp';
 
-/** A test's page closes before optimizing compilers and early garbage collection repay their CPU time. */
-const V8_FLAGS = [
-  '--liftoff-only',
-  '--wasm-lazy-validation',
-  '--no-turbofan',
-  '--min-semi-space-size=32',
-  '--initial-old-space-size=256',
+/**
+ * A test's page closes before the code cache, the top-tier compilers and early garbage collection repay their
+ * CPU time. V8 ignores every flag after one that it does not know.
+ */
+const V8_ARGUMENTS = [
+  '--v8-cache-options=none',
+  '--js-flags=--min-semi-space-size=32 --initial-old-space-size=256 --no-turbofan --liftoff-only',
 ];
 
 /** Provides `app`, and fails a test that logs a console error or sends a request beyond localhost. */
@@ -16,7 +16,7 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
   launchOptions: ({ launchOptions }, provideFixture) =>
     provideFixture({
       ...launchOptions,
-      args: [...(launchOptions.args ?? []), `--js-flags=${V8_FLAGS.join(' ')}`],
+      args: [...(launchOptions.args ?? []), ...V8_ARGUMENTS],
     }),
   context: async ({ context }, provideFixture) => {
     const violations: string[] = [];
@@ -24,7 +24,7 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
       if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
     });
     context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error().stack}`));
-    // context.route would turn off the HTTP cache, and with it Chromium's cache of compiled code.
+    // context.route would turn off the HTTP cache, which shortens each reload.
     context.on('request', (request) => {
       if (/^https?:\/\/(?!localhost[:/])/.test(request.url()))
         violations.push(`Request beyond localhost: ${request.url()}`);
