@@ -163,7 +163,7 @@ test('the report, the backup steps, field errors and the dialogs of a form are a
   await auditState(app, 'The passcode has 6 digits.');
   await app.getField('Passcode').fill(passcode);
   await app.pressButton('Create backup');
-  await auditState(app, 'Your backup is ready');
+  await auditState(app, 'Now save your backup');
   await app.pressButton('Save or send the file');
   await auditState(app, 'Is the file saved?');
   await app.pressButton('Yes, it’s saved');

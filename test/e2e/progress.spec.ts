@@ -29,7 +29,7 @@ test('acceptance check 9: three full days and a missed one give a streak of 0 an
 
   await app.openTab('Progress');
   await expect(getFigure(app, '6 of 8 doses taken')).toHaveText(/^75%.*2\smissed$/);
-  await expect(getFigure(app, 'day streak')).toHaveText(/^0day streakYour best is 3$/);
+  await expect(getFigure(app, 'day streak')).toHaveText(/^0day streakYour best is\s3$/);
 
   await test.step('correcting the day from the calendar updates every figure', async () => {
     await app.pressButton(/^Saturday,? 13 June, 0 of 2 taken/);
