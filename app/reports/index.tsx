@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { SelectionSection } from '@/components/reports/SelectionSection';
+import { SelectionRow } from '@/components/reports/SelectionRow';
 import { useReportStore } from '@/components/reports/useReportStore';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldContainer';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { createSection, SectionedList } from '@/components/ui/SectionedList';
 import { TextInputField } from '@/components/ui/TextInputField';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { PeriodDays } from '@/lib/core/domain/time/period';
@@ -62,8 +63,8 @@ export default function ReportsScreen(): ReactNode {
     </>
   );
 
-  return (
-    <ScreenContainer title={translateText('report.title')} footer={itemIds.length > 0 && footer}>
+  const header = (
+    <>
       <PeriodSelector value={periodDays} onChange={setPeriodDays} />
       {itemIds.length > 0 ? (
         <TextInputField
@@ -81,17 +82,25 @@ export default function ReportsScreen(): ReactNode {
           message={translateText('report.empty.message')}
         />
       )}
-      <SelectionSection
-        title={translateText('navigation.medicines')}
-        items={medicineItems}
-        includedIds={includedIds}
-        onToggle={toggleItem}
-      />
-      <SelectionSection
-        title={translateText('navigation.vitals')}
-        items={vitalItems}
-        includedIds={includedIds}
-        onToggle={toggleItem}
+    </>
+  );
+
+  return (
+    <ScreenContainer
+      title={translateText('report.title')}
+      isScrollable={false}
+      footer={itemIds.length > 0 && footer}
+    >
+      <SectionedList
+        items={[
+          ...createSection(translateText('navigation.medicines'), medicineItems),
+          ...createSection(translateText('navigation.vitals'), vitalItems),
+        ]}
+        getRowKey={({ id }) => id}
+        renderRow={({ id, ...text }) => (
+          <SelectionRow {...text} isChecked={includedIds.includes(id)} onPress={() => toggleItem(id)} />
+        )}
+        header={header}
       />
     </ScreenContainer>
   );

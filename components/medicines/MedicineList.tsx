@@ -1,14 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { listContentStyle } from '@/components/ui/ScreenContainer';
-import { Section } from '@/components/ui/Section';
+import { SectionedList } from '@/components/ui/SectionedList';
 import { formatMedicineLabel } from '@/lib/core/domain/medicines/medicine';
 import type { MedicineSummary } from '@/lib/core/usecases/medicines/readMedicineList';
-import { SPACING } from '@/lib/theme/layout';
 import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { MedicinePicture } from './MedicinePicture';
@@ -28,17 +24,6 @@ function MedicineRow({ medicine, scheduleText }: MedicineSummary): ReactNode {
   );
 }
 
-function renderItem({ item }: { item: MedicineListItem }): ReactElement {
-  if (typeof item === 'string') {
-    return (
-      <View style={styles.heading}>
-        <Section title={item} />
-      </View>
-    );
-  }
-  return <MedicineRow {...item} />;
-}
-
 export function MedicineList({
   items,
   header,
@@ -49,24 +34,12 @@ export function MedicineList({
   footer?: ReactElement | null;
 }): ReactNode {
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.medicine.id)}
-      getItemType={(item) => typeof item}
-      // By default the list scrolls to keep its former first row in place, which hides a row added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={listContentStyle}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
+    <SectionedList
+      items={items}
+      getRowKey={({ medicine }) => medicine.id}
+      renderRow={(summary) => <MedicineRow {...summary} />}
+      header={header}
+      footer={footer}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.lg },
-  header: { paddingTop: SPACING.xs },
-  footer: { paddingTop: SPACING.xl },
-});

@@ -21,6 +21,9 @@ async function printReport(app: PreviewApp) {
 }
 
 async function countSelectedReadings(app: PreviewApp) {
+  // The list renders only the rows near the viewport.
+  await app.page.setViewportSize({ width: 390, height: 2000 });
+  await expect(app.screen.getByRole('checkbox', { name: 'Heart rate' })).toBeVisible();
   const labels = await app.screen
     .getByRole('checkbox', { checked: true })
     .getByText(/^\d+\sreadings?$/)

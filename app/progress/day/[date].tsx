@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AsNeededDoseSection } from '@/components/progress/AsNeededDoseSection';
 import { formatCounts } from '@/components/progress/countsText';
-import { ScheduledDoseSections } from '@/components/progress/ScheduledDoseSections';
+import { DayDoseList } from '@/components/progress/DayDoseList';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LiveRegion } from '@/components/ui/LiveRegion';
+import { LongTitle } from '@/components/ui/LongTitle';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { readDayDoses } from '@/lib/core/usecases/progress/readDayDoses';
@@ -21,9 +21,23 @@ export default function DayDosesScreen(): ReactNode {
   const formatter = useFormatter();
   if (!day) return <NotFoundScreen />;
   const { today, counts, records, asNeededDoses } = day;
+  const title = formatter.formatLongDate(date, today);
 
-  return (
-    <ScreenContainer title={formatter.formatLongDate(date, today)}>
+  if (records.length + asNeededDoses.length === 0) {
+    return (
+      <ScreenContainer title={title}>
+        <EmptyState
+          icon="calendar-clear-outline"
+          title={translateText('progress.day.empty.title')}
+          message={translateText('progress.day.empty.message')}
+        />
+      </ScreenContainer>
+    );
+  }
+
+  const header = (
+    <>
+      <LongTitle title={title} />
       {counts && (
         <View>
           <LiveRegion message={formatCounts(counts)} isInitiallySilent>
@@ -36,15 +50,11 @@ export default function DayDosesScreen(): ReactNode {
           )}
         </View>
       )}
-      <ScheduledDoseSections records={records} />
-      {asNeededDoses.length > 0 && <AsNeededDoseSection doses={asNeededDoses} />}
-      {records.length + asNeededDoses.length === 0 && (
-        <EmptyState
-          icon="calendar-clear-outline"
-          title={translateText('progress.day.empty.title')}
-          message={translateText('progress.day.empty.message')}
-        />
-      )}
+    </>
+  );
+  return (
+    <ScreenContainer title={title} isScrollable={false}>
+      <DayDoseList day={day} header={header} />
     </ScreenContainer>
   );
 }

@@ -3,6 +3,7 @@ import { selectDosesBetween } from '@/lib/core/db/doses';
 import { getDoseState, isExpired, isLogged, isOpen } from '@/lib/core/domain/doses/dose';
 import type { MedicineDose } from '@/lib/core/domain/doses/medicineDose';
 import { groupBy } from '@/lib/core/domain/groupBy';
+import { memoizeUnary } from '@/lib/core/domain/memoizeUnary';
 import { getMonth, getMonthRange, type Month } from '@/lib/core/domain/time/month';
 import { type TimeZone, toLocalDate, toWallTime } from '@/lib/core/domain/time/wallTime';
 import { type CsvRow, escapeCsvText } from '@/lib/core/formats/csv';
@@ -39,6 +40,8 @@ export function exportDoses(
   const now = services.clock.getTime();
   const stateLabels = translateText('doses.state', { returnObjects: true });
   const sourceLabels = translateText('csv.sources', { returnObjects: true });
+  // A history repeats a few names and amounts thousands of times.
+  const escapeText = memoizeUnary(escapeCsvText);
 
   function createScheduledCells({ dose, medicine }: MedicineDose): DoseCells {
     const state = getDoseState(dose, now);
@@ -46,14 +49,14 @@ export function exportDoses(
       sortInstant: dose.scheduledAt,
       date: dose.localDate,
       scheduledTime: dose.localTime,
-      medicine: escapeCsvText(medicine.name),
-      strength: escapeCsvText(dose.strength),
-      amount: escapeCsvText(dose.amount),
+      medicine: escapeText(medicine.name),
+      strength: escapeText(dose.strength),
+      amount: escapeText(dose.amount),
       status: stateLabels[isOpen(state) ? 'unlogged' : state],
       takenAt: dose.takenAt === null ? '' : formatInstant(dose.takenAt, dose.timeZone),
       source:
         isLogged(state) && dose.source ? sourceLabels[dose.isLoggedLater ? 'loggedLater' : dose.source] : '',
-      timeZone: escapeCsvText(dose.timeZone),
+      timeZone: escapeText(dose.timeZone),
     };
   }
 
@@ -61,13 +64,13 @@ export function exportDoses(
     sortInstant: dose.takenAt,
     date: toLocalDate(dose.takenAt, dose.timeZone),
     scheduledTime: '',
-    medicine: escapeCsvText(medicineName),
-    strength: escapeCsvText(dose.strength),
-    amount: escapeCsvText(dose.amount),
+    medicine: escapeText(medicineName),
+    strength: escapeText(dose.strength),
+    amount: escapeText(dose.amount),
     status: translateText('doses.status.takenAsNeeded'),
     takenAt: formatInstant(dose.takenAt, dose.timeZone),
     source: sourceLabels.app,
-    timeZone: escapeCsvText(dose.timeZone),
+    timeZone: escapeText(dose.timeZone),
   }));
   const asNeededCellsByMonth = groupBy(asNeededCells, ({ date }) => getMonth(date));
 

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+
+export function SelectionRow(
+  props: Pick<ListRowProps, 'title' | 'subtitle' | 'isChecked' | 'onPress'>,
+): ReactNode {
+  const icon = props.isChecked ? (
+    <Icon name="checkbox" color="action" />
+  ) : (
+    <Icon name="square-outline" color="textSecondary" />
+  );
+  return <ListRow {...props} role="checkbox" leading={icon} trailing={null} />;
+}
