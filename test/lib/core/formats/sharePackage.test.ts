@@ -90,5 +90,8 @@ test('unknown vitals and units are shown unconverted and apart, and survive a ba
     )
     .flatMap((series) => series.points);
   expect(points.filter(({ y }) => y >= 0 && y <= 1)).toHaveLength(4);
-  await expect(restoreBackup(app, await createBackupBytes(app))).resolves.toBeUndefined();
+  await expect(restoreBackup(app, await createBackupBytes(app))).resolves.toEqual({
+    excludedCount: 0,
+    unconfirmedCount: 0,
+  });
 });
