@@ -4,7 +4,7 @@ import { FlexWidget, ListWidget } from 'react-native-android-widget';
 import { DoseRow } from './DoseRow';
 import { ProgressBar } from './ProgressBar';
 import { SummaryPanel, type WidgetProps } from './SummaryPanel';
-import type { TakenOverlaysByRow } from './takenOverlays';
+import { createTakenOverlay, type RowSize } from './takenOverlay';
 import { getRootStyle, HEADER_HEIGHT, OPEN_TODAY_ACTION, WIDGET_PADDING } from './widgetStyle';
 import { WidgetText } from './WidgetText';
 
@@ -12,12 +12,7 @@ import { WidgetText } from './WidgetText';
  * The medium widget. Its rows are list items because the PendingIntents of separate buttons can replace each
  * other. The list holds only the rows that fit: each redraw would scroll a longer one back to the top.
  */
-export function DoseListPanel({
-  content,
-  theme,
-  rowHeight,
-  takenOverlaysByRow,
-}: WidgetProps & { rowHeight: number; takenOverlaysByRow: TakenOverlaysByRow }): ReactElement {
+export function DoseListPanel({ content, theme, rowWidth, rowHeight }: WidgetProps & RowSize): ReactElement {
   if (!content?.page.length) {
     // The library deletes the images of the previous rows, which show names, only when it draws a list.
     return (
@@ -28,6 +23,7 @@ export function DoseListPanel({
   }
 
   const { progress, page, pageNote, labels } = content;
+  const overlayOptions = { rowWidth, rowHeight, labels, textScale: theme.textScale };
   return (
     <FlexWidget style={getRootStyle(theme)}>
       <FlexWidget
@@ -57,7 +53,7 @@ export function DoseListPanel({
             labels={labels}
             height={rowHeight}
             hasDivider={rowIndex > 0}
-            takenOverlays={takenOverlaysByRow[row.sortIndex] ?? []}
+            takenOverlay={createTakenOverlay(row, rowIndex, overlayOptions)}
             theme={theme}
           />
         ))}

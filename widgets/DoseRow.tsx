@@ -3,7 +3,7 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import type { WidgetLabels, WidgetRow } from '@/lib/core/domain/widgets/widgetSnapshot';
 
-import type { TakenOverlay } from './takenOverlays';
+import type { TakenOverlay } from './takenOverlay';
 import {
   formatTakenLabel,
   getTakeButtonSize,
@@ -23,22 +23,22 @@ interface DoseRowProps {
   labels: WidgetLabels;
   height: number;
   hasDivider: boolean;
-  takenOverlays: TakenOverlay[];
+  takenOverlay: TakenOverlay;
   theme: WidgetTheme;
 }
 
 function TakeButton({
   row,
-  takenOverlays,
+  takenOverlay,
   theme,
-}: Pick<DoseRowProps, 'row' | 'takenOverlays' | 'theme'>): ReactElement {
+}: Pick<DoseRowProps, 'row' | 'takenOverlay' | 'theme'>): ReactElement {
   const isDue = row.state === 'due';
   return (
     <FlexWidget
       clickAction={TAKE_CLICK_ACTION}
       clickActionData={{
         doseIdsJson: JSON.stringify(row.doseIds),
-        takenOverlaysJson: JSON.stringify(takenOverlays),
+        takenOverlayJson: JSON.stringify(takenOverlay),
       }}
       accessibilityLabel={row.takeAccessibilityLabel}
       style={{
@@ -73,7 +73,7 @@ export function DoseRow({
   labels,
   height,
   hasDivider,
-  takenOverlays,
+  takenOverlay,
   theme,
 }: DoseRowProps): ReactElement {
   const { state } = row;
@@ -96,7 +96,7 @@ export function DoseRow({
           <WidgetText theme={theme} variant="caption" text={detail} />
         </FlexWidget>
         {isOpen ? (
-          <TakeButton row={row} takenOverlays={takenOverlays} theme={theme} />
+          <TakeButton row={row} takenOverlay={takenOverlay} theme={theme} />
         ) : (
           <WidgetText
             theme={theme}

@@ -25,9 +25,10 @@ export function redrawAndroidWidgets(
     doseActionQueue,
     doseAlarms: loadDoseAlarmsModule(),
     listWidgets: async () => (await Promise.all(Object.values(WIDGET_NAMES).map(getWidgetInfo))).flat(),
-    renderWidget: (widgetInfo, options) =>
+    renderWidget: (widgetInfo, source, now) =>
       renderWidget(widgetInfo, {
-        ...options,
+        source,
+        now,
         timeZone: clock.getTimeZone(),
         textScale: PixelRatio.getFontScale(),
       }),

@@ -16,7 +16,8 @@ interface DrawerOptions extends WidgetServices {
   listWidgets: () => Promise<AndroidWidget.WidgetInfo[]>;
   renderWidget: (
     widgetInfo: AndroidWidget.WidgetInfo,
-    options: { placedWidgets: AndroidWidget.WidgetInfo[]; source: WidgetSource | null; now: number },
+    source: WidgetSource | null,
+    now: number,
   ) => Record<'light' | 'dark', ReactElement>;
   requestWidgetUpdateById: typeof AndroidWidget.requestWidgetUpdateById;
 }
@@ -44,6 +45,7 @@ export function createWidgetDrawer(options: DrawerOptions): WidgetDrawer {
 
   async function readSource(): Promise<WidgetSource | null> {
     // The queue is read first: an action leaves it only after a snapshot that includes it has been stored.
+    // This read also stops Kotlin from adding overlays, so every draw needs it. See `confirmWidgetTake`.
     const actions = await doseActionQueue.listActions();
     const snapshotJson = await doseAlarms.getWidgetSnapshot();
     return snapshotJson
@@ -52,17 +54,17 @@ export function createWidgetDrawer(options: DrawerOptions): WidgetDrawer {
   }
 
   async function drawChangedWidgets(): Promise<void> {
-    const placedWidgets = await options.listWidgets();
-    if (placedWidgets.length === 0) return;
+    const widgets = await options.listWidgets();
+    if (widgets.length === 0) return;
     // After a read failure, the widgets show no doses instead of outdated ones.
     const source = await readSource().catch(() => null);
     const now = clock.getTime();
     const [redrawAt] = source ? listRedrawInstants(source, now) : [];
     if (redrawAt !== undefined) doseAlarms.scheduleWidgetRedraw(redrawAt);
 
-    for (const widgetInfo of placedWidgets) {
+    for (const widgetInfo of widgets) {
       const { widgetId, widgetName } = widgetInfo;
-      const elements = options.renderWidget(widgetInfo, { placedWidgets, source, now });
+      const elements = options.renderWidget(widgetInfo, source, now);
       // Each draw rewrites the widget's images and reloads its list, which flickers.
       const inputs = [widgetInfo, elements.light.props];
       if (isEqual(inputs, drawnInputsByWidgetId.get(widgetId))) continue;

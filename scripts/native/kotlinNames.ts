@@ -6,7 +6,7 @@ const IMPLICIT_NAMES = [
   // Kotlin's default imports
   'Any Array ArrayList Boolean ByteArray CharSequence Charsets Collection Double Exception Float HashMap',
   'IllegalArgumentException IllegalStateException Int JvmStatic List Long Map MutableList MutableMap',
-  'MutableSet Pair RuntimeException Set String Suppress Synchronized System Throwable Unit Volatile',
+  'MutableSet Pair RuntimeException Set String Suppress Synchronized System Thread Throwable Unit Volatile',
   // Functions of Expo's ModuleDefinitionBuilder
   'AsyncFunction Constant Events Function Name OnActivityEntersForeground OnCreate OnDestroy',
   // Constants inherited from android.app.Service

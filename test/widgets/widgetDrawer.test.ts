@@ -25,7 +25,7 @@ async function createDrawerWithAppClosed() {
       scheduleWidgetRedraw: (redrawAt) => redrawInstants.push(redrawAt),
     },
     listWidgets: async () => [WIDGET_INFO],
-    renderWidget(_widgetInfo, { source, now }) {
+    renderWidget(_widgetInfo, source, now) {
       const row = source && resolveWidgetContent(source, 1, now, clock.getTimeZone()).page[0];
       const element = createElement('text', { text: row ? `${row.time} ${row.state}` : 'outdated' });
       return { light: element, dark: element };

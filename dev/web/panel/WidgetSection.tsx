@@ -12,8 +12,8 @@ import { PanelSection } from './controls';
 import { WidgetElement } from './WidgetElement';
 
 const WIDGETS = [
-  { label: 'Small widget', widgetId: 1, widgetName: WIDGET_NAMES.small, width: 158, height: 158 },
-  { label: 'Medium widget', widgetId: 2, widgetName: WIDGET_NAMES.medium, width: 326, height: 158 },
+  { label: 'Small widget', widgetName: WIDGET_NAMES.small, width: 158, height: 158 },
+  { label: 'Medium widget', widgetName: WIDGET_NAMES.medium, width: 326, height: 158 },
 ];
 
 export function WidgetSection(): ReactNode {
@@ -23,7 +23,6 @@ export function WidgetSection(): ReactNode {
   const [, requestRedraw] = useReducer((redrawCount: number) => redrawCount + 1, 0);
   const now = browserClock.getTime();
   const source = widgetSnapshot && { snapshot: widgetSnapshot, actions: queuedActions };
-  const renderOptions = { placedWidgets: WIDGETS, source, now, timeZone, textScale };
   const [redrawAt = Infinity] = source ? listRedrawInstants(source, now) : [];
 
   useEffect(() => {
@@ -35,16 +34,18 @@ export function WidgetSection(): ReactNode {
     <PanelSection title="Widgets">
       <div className="home-screen">
         {WIDGETS.flatMap(({ label, ...widgetInfo }) =>
-          Object.entries(renderWidget(widgetInfo, renderOptions)).map(([colorScheme, element]) => (
-            <section
-              key={label + colorScheme}
-              className="widget-flex"
-              aria-label={`${label}, ${colorScheme}`}
-              style={{ width: widgetInfo.width, height: widgetInfo.height }}
-            >
-              <WidgetElement element={element} />
-            </section>
-          )),
+          Object.entries(renderWidget(widgetInfo, { source, now, timeZone, textScale })).map(
+            ([colorScheme, element]) => (
+              <section
+                key={label + colorScheme}
+                className="widget-flex"
+                aria-label={`${label}, ${colorScheme}`}
+                style={{ width: widgetInfo.width, height: widgetInfo.height }}
+              >
+                <WidgetElement element={element} />
+              </section>
+            ),
+          ),
         )}
       </div>
     </PanelSection>

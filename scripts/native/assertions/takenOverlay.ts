@@ -40,8 +40,9 @@ const LIBRARY_REQUIREMENTS = [
   },
   {
     path: `${JAVA_DIRECTORY}/RNWidgetCollectionService.java`,
-    requirement: 'send the extras clickAction and clickActionData',
-    pattern: /extras\.putString\("clickAction",.+\s*extras\.putBundle\("clickActionData",/,
+    requirement: 'send the extras widgetId, clickAction and clickActionData',
+    pattern:
+      /extras\.putInt\("widgetId",.+\s*extras\.putString\("clickAction",.+\s*extras\.putBundle\("clickActionData",/,
   },
 ];
 
