@@ -9,8 +9,15 @@ import { PromptHost } from '@/components/ui/PromptHost';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import type { StorageErrorCode } from '@/lib/core/db/storageError';
 import { useDeleteAllData } from '@/lib/hooks/useDeleteAllData';
+import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { useRestartRuntime } from '@/lib/hooks/useRestartRuntime';
 import { translateText } from '@/lib/i18n';
+
+function RecoveryRestoreScreen({ onBack }: { onBack: () => void }): ReactNode {
+  // Without a navigator, Android's Back would close the app.
+  useHardwareBackPress(onBack);
+  return <RestoreScreen database={null} onBack={onBack} />;
+}
 
 /** Replaces the whole app, navigator included, while the database cannot be opened. */
 export function RecoveryScreen({ errorCode }: { errorCode: StorageErrorCode }): ReactNode {
@@ -22,7 +29,7 @@ export function RecoveryScreen({ errorCode }: { errorCode: StorageErrorCode }): 
   return (
     <OverlayHost>
       {isRestoring ? (
-        <RestoreScreen database={null} onBack={() => setIsRestoring(false)} />
+        <RecoveryRestoreScreen onBack={() => setIsRestoring(false)} />
       ) : (
         <ScreenContainer isRoot>
           <EmptyState
