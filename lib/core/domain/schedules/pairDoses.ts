@@ -1,10 +1,23 @@
 import { type Dose, isUpcoming } from '@/lib/core/domain/doses/dose';
 import { type LocalTime, toMinuteOfDay } from '@/lib/core/domain/time/localTime';
+import { EVENING_START_TIME, NIGHT_END_TIME } from '@/lib/core/domain/today/todayWindow';
+
+const MINUTES_PER_DAY = 24 * 60;
 
 /** What one medicine has stored for one date. */
 export interface StoredDay {
   doses: Dose[];
   excludedTimes: LocalTime[];
+}
+
+export function isNightToEveningMove(oldTime: LocalTime, newTime: LocalTime): boolean {
+  return oldTime < NIGHT_END_TIME && newTime >= EVENING_START_TIME;
+}
+
+/** From 00:00 to 23:00 is one hour back, not 23 hours ahead. */
+function getShiftMinutes(oldTime: LocalTime, newTime: LocalTime): number {
+  const shiftMinutes = toMinuteOfDay(newTime) - toMinuteOfDay(oldTime);
+  return isNightToEveningMove(oldTime, newTime) ? shiftMinutes - MINUTES_PER_DAY : shiftMinutes;
 }
 
 /**
@@ -18,11 +31,7 @@ function pairTimes(oldTimeGroups: LocalTime[][], newTimes: LocalTime[]): Map<Loc
   for (const oldTimes of oldTimeGroups) {
     const candidates = oldTimes
       .flatMap((oldTime) =>
-        newTimes.map((newTime) => ({
-          oldTime,
-          newTime,
-          shift: toMinuteOfDay(newTime) - toMinuteOfDay(oldTime),
-        })),
+        newTimes.map((newTime) => ({ oldTime, newTime, shift: getShiftMinutes(oldTime, newTime) })),
       )
       .sort((first, second) => Math.abs(first.shift) - Math.abs(second.shift) || second.shift - first.shift);
 
@@ -63,7 +72,12 @@ export function pairDoses(
   now: number,
 ): Map<LocalTime, LocalTime> {
   const pastTimes = day.doses.filter((dose) => !isUpcoming(dose, now)).map(({ localTime }) => localTime);
-  const coveringTimes = [...previousTimes, ...pairStoredTimes(day, previousTimes, pastTimes, now).values()];
+  // On a date that gained a midnight dose, the dose in excess of the schedule is the night dose.
+  const pastDayTimes = pastTimes.filter((time) => time >= NIGHT_END_TIME);
+  const coveringTimes = [
+    ...previousTimes,
+    ...pairStoredTimes(day, previousTimes, pastDayTimes, now).values(),
+  ];
   const priorityTimes = pastTimes.filter((time) => coveringTimes.includes(time));
   return pairStoredTimes(day, scheduledTimes, priorityTimes, now);
 }

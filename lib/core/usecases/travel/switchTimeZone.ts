@@ -2,6 +2,7 @@ import { applyDoseChangeSet } from '@/lib/core/db/applyDoseChangeSet';
 import { selectActiveMedicines, selectMedicines, updateGenerationState } from '@/lib/core/db/medicines';
 import { selectSettings, updateSettings } from '@/lib/core/db/settings';
 import { isRunning } from '@/lib/core/domain/schedules/recurrence';
+import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 import { DAY_MS } from '@/lib/core/domain/time/durations';
 import { hasSameUtcOffset } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
@@ -38,16 +39,19 @@ export function reconcileTimeZone(context: UseCaseContext): void {
   if (phoneTimeZone === scheduleTimeZone && declinedTimeZone === null) return;
 
   const { now, today } = readScheduleTime(context);
-  if (declinedTimeZone !== null && hasSameUtcOffset(now, declinedTimeZone, phoneTimeZone)) return;
+  const isSwitchDeclined =
+    declinedTimeZone !== null && hasSameUtcOffset(now, declinedTimeZone, phoneTimeZone);
 
-  // A medicine that was just paused counts, so that a resume restores its doses at their instants.
-  const hasRunningSchedule = selectMedicines(database).some(
-    ({ medicine, schedule, generation }) =>
-      isRunning(schedule, today) && (medicine.status === 'active' || now - generation.replannedAt < DAY_MS),
-  );
-  if (!hasRunningSchedule) {
+  function needsScheduleTimeZone({ medicine: { status }, schedule, generation }: ScheduledMedicine): boolean {
+    if (!isRunning(schedule, today)) return false;
+    if (status === 'active' || (status === 'paused' && isSwitchDeclined)) return true;
+    // A medicine that was just paused or archived counts, so that a resume restores its doses at their instants.
+    return now - generation.replannedAt < DAY_MS;
+  }
+
+  if (!selectMedicines(database).some(needsScheduleTimeZone)) {
     updateSettings(database, { scheduleTimeZone: phoneTimeZone, declinedTimeZone: null });
-  } else if (declinedTimeZone !== null) {
+  } else if (declinedTimeZone !== null && !isSwitchDeclined) {
     updateSettings(database, { declinedTimeZone: null });
   }
 }

@@ -41,6 +41,34 @@ test('an excluded midnight dose is not offered again', () => {
   medicine.saveEdit({ times: ['23:30'] }, 'excludeDose');
   expect(medicine.saveEdit({ strength: '850 mg' }).status).toBe('saved');
   expect(medicine.listNextTimes()).toEqual(['06-11 23:30', '06-12 23:30']);
+  expect(medicine.saveEdit({ times: ['23:00'] }).status).toBe('saved');
+  expect(medicine.listNextTimes()).toEqual(['06-11 23:00', '06-12 23:00']);
+});
+
+test('a taken midnight dose is not offered again at a later time', () => {
+  medicine.saveEdit({ times: ['20:00'] }, 'keepDose');
+  medicine.applyAction('take', '20:00');
+  expect(medicine.saveEdit({ times: ['23:30'] }).status).toBe('saved');
+  expect(medicine.saveEdit({ strength: '850 mg' }).status).toBe('saved');
+  expect(medicine.listNextTimes()).toEqual(['06-11 23:30', '06-12 23:30']);
+});
+
+test.each([
+  ['05:00', ['06-11 07:00', '06-11 15:00', '06-11 23:00']],
+  ['12:00', ['06-11 15:00', '06-11 23:00', '06-12 07:00']],
+  ['15:30', ['06-11 16:00', '06-11 23:00', '06-12 07:00']],
+])('00:00, 08:00 and 16:00 moved one hour earlier at %s lose no dose', (editTime, expectedTimes) => {
+  medicine.saveEdit({ times: ['00:00', '08:00', '16:00'] });
+  app.clock.setTime(`2026-06-11 ${editTime}`);
+  for (const time of ['00:00', '08:00']) if (time < editTime) medicine.applyAction('take', time);
+
+  medicine.saveEdit({ times: ['07:00', '15:00', '23:00'] }, 'keepDose');
+  expect(medicine.listNextTimes(3)).toEqual(expectedTimes);
+
+  expect(medicine.saveEdit({ strength: '850 mg' }).status).toBe('saved');
+  medicine.setStatus('paused');
+  medicine.setStatus('active');
+  expect(medicine.listNextTimes(3)).toEqual(expectedTimes);
 });
 
 test.each([
@@ -55,6 +83,7 @@ test.each([
 test('a night whose dose was taken early gets no second one', () => {
   medicine.applyAction('take', '2026-06-11 00:30');
   medicine.saveEdit({ times: ['23:30'] }, 'keepDose');
+  expect(medicine.saveEdit({ strength: '850 mg' }).status).toBe('saved');
   expect(medicine.listNextTimes()).toEqual(['06-11 23:30', '06-12 23:30']);
 });
 

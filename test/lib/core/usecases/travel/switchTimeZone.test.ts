@@ -85,6 +85,15 @@ test('without a running schedule the time zone follows the phone', async () => {
   expect(readTravelStatus(app.context)).toBeNull();
 });
 
+test('a kept time zone follows the phone once the last course has ended', async () => {
+  const app = await createTestApp();
+  addMedicine(app, { endDate: '2026-06-12' });
+  changePhoneTimeZone(app, 'Asia/Tokyo');
+  keepScheduleTimeZone(app.context);
+  app.clock.setTime('2026-06-20 07:00');
+  expect(addMedicine(app, { name: 'Ramipril' }).listNextTimes()).toEqual(['06-20 08:00', '06-20 20:00']);
+});
+
 test.each([
   ['a short pause before an answer', false, '2026-06-10 15:00', '06-11 03:00'],
   ['a long pause after keeping the time zone', true, '2026-06-13 15:00', '06-14 03:00'],
