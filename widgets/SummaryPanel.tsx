@@ -36,7 +36,14 @@ export function SummaryPanel({ content, theme }: WidgetProps): ReactElement {
             text={nextRow.caption}
           />
           <WidgetText theme={theme} variant="figure" text={nextRow.time} />
-          <WidgetText theme={theme} variant="label" maxLines={nextRowNote ? 1 : 2} text={nextRow.title} />
+          <WidgetText
+            theme={theme}
+            variant="label"
+            maxLines={nextRowNote ? 1 : 2}
+            // MIDDLE keeps the strength whole, but Android supports it only on a single line.
+            truncate={nextRowNote ? 'MIDDLE' : 'END'}
+            text={nextRow.title}
+          />
           {nextRowNote && <WidgetText theme={theme} variant="caption" text={nextRowNote} />}
         </FlexWidget>
       ) : (
