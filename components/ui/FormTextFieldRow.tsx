@@ -3,6 +3,7 @@ import { type Control, type FieldValues, get, useFormState } from 'react-hook-fo
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/layout';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { FieldError } from './FieldContainer';
 import { FormTextField, type FormTextFieldProps } from './FormTextField';
@@ -12,12 +13,22 @@ interface FormTextFieldRowProps<Values extends FieldValues, Output> {
   fields: Omit<FormTextFieldProps<Values, Output>, 'control'>[];
 }
 
-/** Text fields side by side. Their errors go below the row, because half a row is too narrow for large text. */
+/** Text fields side by side, with their errors below the row. A narrow layout stacks them. */
 export function FormTextFieldRow<Values extends FieldValues, Output>({
   control,
   fields,
 }: FormTextFieldRowProps<Values, Output>): ReactNode {
   const { errors } = useFormState({ control });
+  if (useIsNarrowLayout()) {
+    return (
+      <View style={styles.column}>
+        {fields.map((field) => (
+          <FormTextField key={field.name} {...field} control={control} />
+        ))}
+      </View>
+    );
+  }
+
   const invalidFields = fields.flatMap(({ name, label }) => {
     const message = get(errors, `${name}.message`) as string | undefined;
     return message ? { name, label, message } : [];
@@ -45,5 +56,6 @@ export function FormTextFieldRow<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  column: { gap: SPACING.md },
   field: { flex: 1 },
 });

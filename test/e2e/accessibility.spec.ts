@@ -171,7 +171,7 @@ test('the report, the backup steps, field errors and the dialogs of a form are a
 
   await app.openLinkWithoutRestart('/vitals/readings/new?typeId=bloodPressure');
   await app.pressButton('Save');
-  await auditState(app, /^Systolic .*: Enter a number/);
+  await auditState(app, 'Enter a number.');
 
   await app.openLinkWithoutRestart('/medicine/new');
   await selectRadio(app, 'Certain days');

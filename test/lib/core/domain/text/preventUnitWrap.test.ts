@@ -7,6 +7,7 @@ test.each([
   'Sunday, June_7',
   'June_7, 2026',
   '10/160/12.5 mg',
+  '150000.000–450000.000 cells',
   'Omega 3 hydrochlorothiazide',
 ])('"%s" has a no-break space at each underscore', (template) => {
   expect(preventUnitWrap(template.replaceAll('_', ' '))).toBe(template.replaceAll('_', '\u00A0'));
