@@ -52,7 +52,9 @@ for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex += 1) {
       .filter((_, pathIndex) => pathIndex % SHARD_COUNT === shardIndex);
 
     for (const path of paths) {
+      const previousText = await app.screen.textContent();
       await app.openLinkWithoutRestart(path);
+      await expect(app.screen).not.toHaveText(previousText);
       await expect(app.screen.getByRole('heading').first()).toBeVisible();
       await expect(app.screen.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
       await auditScreen(app, path);

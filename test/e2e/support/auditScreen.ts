@@ -19,6 +19,9 @@ const AXE_OPTIONS = {
   preload: false,
 };
 
+/** axe-core does not rate text that is scrolled out of view. */
+const CONTRAST_VIEWPORT_HEIGHT = 5_000;
+
 /** The results of `listColorStacks` whose contrast this worker has checked in both color schemes. */
 const checkedColorStacks = new Set<string>();
 
@@ -76,15 +79,21 @@ async function toggleColorScheme({ page, screen }: PreviewApp) {
   }).toPass();
 }
 
+async function auditContrast(app: PreviewApp, name: string) {
+  expect.soft(await listAxeViolations(app.screen, { runOnly: ['color-contrast'] }), name).toEqual([]);
+  for (const colorStack of await app.screen.evaluate(listColorStacks)) checkedColorStacks.add(colorStack);
+}
+
 /** Audits the app. Contrast takes half of the time, so it is checked, in both schemes, only for new colors. */
 export async function auditScreen(app: PreviewApp, name: string) {
   await auditElement(app.screen, name, { rules: { 'color-contrast': { enabled: false } } });
 
   const colorStacks = await app.screen.evaluate(listColorStacks);
   if (colorStacks.every((colorStack) => checkedColorStacks.has(colorStack))) return;
-  const violations = await listAxeViolations(app.screen, { runOnly: ['color-contrast'] });
+  const viewport = app.page.viewportSize();
+  await app.page.setViewportSize({ ...viewport, height: CONTRAST_VIEWPORT_HEIGHT });
+  await auditContrast(app, name);
   await toggleColorScheme(app);
-  violations.push(...(await listAxeViolations(app.screen, { runOnly: ['color-contrast'] })));
-  expect.soft(violations, name).toEqual([]);
-  for (const colorStack of colorStacks) checkedColorStacks.add(colorStack);
+  await auditContrast(app, name);
+  await app.page.setViewportSize(viewport);
 }
