@@ -7,7 +7,7 @@ import type { Clock } from '@/lib/core/services/clock';
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 export function createDeviceClock(localization: Pick<typeof Localization, 'getCalendars'>): Clock {
-  // Hermes keeps the time zone that the process started with, so the system is asked each time.
+  // Hermes keeps the time zone that the process started with, so the system is queried each time.
   const getTimeZone = (): TimeZone =>
     localization.getCalendars()[0].timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
 

@@ -53,7 +53,7 @@ export function createDeviceEntitlements({
   async function queryEntitlement(): Promise<Entitlement> {
     // Any product counts, so that a plan withdrawn from sale keeps working for its subscribers.
     const active = (await awaitQuery(storeBilling.getActiveProductIds())).length > 0;
-    // Behind a Wi-Fi sign-in page an empty cache looks like "inactive". Loading a product shows that the store is reachable.
+    // Behind a captive portal an empty cache looks like "inactive". Loading a product shows that the store is reachable.
     if (!active && (await awaitQuery(storeBilling.getOffers(productIds))).length === 0) {
       throw new StoreError('unreachable');
     }

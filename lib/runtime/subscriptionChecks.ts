@@ -7,14 +7,14 @@ import { subscribeToClockTicks } from './clockTicks';
 
 const CHECK_INTERVAL_MS = HOUR_MS;
 
-/** Asks the store now, on resume, after a network or purchase change, and hourly. Nothing waits for the answer. */
+/** Queries the store now, on resume, after a network or purchase change, and hourly. Nothing waits for the response. */
 export function startSubscriptionChecks(context: UseCaseContext): Unsubscribe {
   const { appLifecycle, clock, entitlements, networkStatus } = context.services;
   let lastStartedAt: number;
 
   function startCheck(): void {
     lastStartedAt = clock.getTime();
-    // An answer that cannot be stored, as after the runtime has stopped, is requested again by the next check.
+    // A response that cannot be stored, as after the runtime has stopped, is requested again by the next check.
     checkSubscription(context).catch(() => undefined);
   }
 

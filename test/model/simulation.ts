@@ -18,7 +18,7 @@ import { createTemporaryDirectory } from '@/test/support/cleanup';
 import { createSubscriptionModel, recordStoreCheck } from './subscriptionModel';
 
 /** The use cases without the runtime's timers and listeners, so that only the steps decide when the app runs. */
-async function createBareApp(startOptions) {
+async function createAppWithoutRuntime(startOptions) {
   const services = createTestServices(createTemporaryDirectory(), startOptions);
   const connection = await openDatabase(services);
   const context = createUseCaseContext(services, connection);
@@ -29,7 +29,7 @@ async function createBareApp(startOptions) {
 
 /** One phone. With `isOpenedOften`, the app also runs after each reminder action and midway through each wait. */
 export async function createSimulation(startOptions, isOpenedOften) {
-  const app = await createBareApp(startOptions);
+  const app = await createAppWithoutRuntime(startOptions);
   return {
     app,
     isOpenedOften,

@@ -1,4 +1,4 @@
-export type ContainerErrorCode =
+type ContainerErrorCode =
   /** The file does not start with the container signature. */
   | 'unknownFormat'
   /** A backup where a share package is expected, or the reverse. */

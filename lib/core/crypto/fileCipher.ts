@@ -7,7 +7,7 @@ const NONCE_BYTE_COUNT = 12;
 const KEY_DERIVATION_INFO = 'dosewren/file-key/1';
 
 /** AES-256-GCM for the files in `FileStore`. `fileName` is authenticated, so two files cannot be swapped. */
-export interface FileCipher {
+interface FileCipher {
   encryptFile: (fileName: string, plaintext: Bytes) => Promise<Bytes>;
   decryptFile: (fileName: string, fileBytes: Bytes) => Promise<Bytes>;
 }

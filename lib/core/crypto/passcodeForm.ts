@@ -9,7 +9,7 @@ export const MIN_PASSPHRASE_LENGTH = 12;
 /** A `passcode` is generated; a `passphrase` is the user's own text. */
 export type PasscodeKind = 'passcode' | 'passphrase';
 
-export interface PasscodeFormValues {
+interface PasscodeFormValues {
   passcode: string;
 }
 

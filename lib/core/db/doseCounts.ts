@@ -10,7 +10,7 @@ import { isUnlogged } from './doses';
 import { definePreparedQuery } from './preparedQuery';
 import { doses } from './schema/doses';
 
-export interface MedicineDoseCounts extends DoseCounts {
+interface MedicineDoseCounts extends DoseCounts {
   medicineId: string;
 }
 

@@ -1,6 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { splitIntoChunks } from '@/lib/core/domain/splitIntoChunks';
 import type { SqlValue } from '@/lib/core/services/sqlConnection';
 
 import type { Database } from './database';
@@ -19,8 +20,7 @@ export function insertRows<Table extends SQLiteTable>(
       row[key] === null ? null : (column.mapToDriverValue(row[key]) as SqlValue),
     );
 
-  for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_PAGE_ROW_COUNT) {
-    const pageRows = rows.slice(startIndex, startIndex + MAX_PAGE_ROW_COUNT).map(toSqlValues);
-    insertRowPage(database, { tableName: getTableName(table), columnNames, rows: pageRows });
+  for (const pageRows of splitIntoChunks(rows, MAX_PAGE_ROW_COUNT)) {
+    insertRowPage(database, { tableName: getTableName(table), columnNames, rows: pageRows.map(toSqlValues) });
   }
 }

@@ -7,7 +7,7 @@ import { createTransactionRunner } from './transaction';
 export const SCHEMA_VERSION = bundledMigrations.length;
 
 /** The SQL statements of one schema version. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Applies the migrations after `PRAGMA user_version` in one transaction, so a failure changes nothing. */
 export function migrateDatabase(

@@ -31,7 +31,12 @@ const timestampSchema = z
   .string()
   .max(35)
   .startsWith('2')
-  .pipe(z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })]));
+  .pipe(
+    z.union([
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ]),
+  );
 const valueSchema = z.number().refine((value) => Math.abs(value) < 10 ** MAX_INTEGER_DIGIT_COUNT);
 
 const doseSchema = z

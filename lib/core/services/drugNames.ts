@@ -9,6 +9,6 @@ export class Unavailable extends Error {
 }
 
 export interface DrugNames {
-  /** Sends `text` and nothing else. Rejects with `Unavailable` when no source is configured or none answers validly. */
+  /** Sends `text` and nothing else. Rejects with `Unavailable` without a configured source or a valid response. */
   search: (text: string) => Promise<DrugName[]>;
 }

@@ -21,7 +21,7 @@ export interface Entitlements {
   purchase: (offerId: string) => Promise<Entitlement>;
   /** Can ask the user to sign in, so it is called only on their request. */
   restore: () => Promise<Entitlement>;
-  /** Without a connection the answer comes from the store's cache, which can be stale or empty. */
+  /** Without a connection the response comes from the store's cache, which can be stale or empty. */
   current: () => Promise<Entitlement>;
   /** `listener` runs when a purchase changes, also outside the app. */
   onChange: (listener: () => void) => Unsubscribe;

@@ -1,4 +1,4 @@
-export type HapticEffect = 'success' | 'selection';
+type HapticEffect = 'success' | 'selection';
 
 export interface HapticFeedback {
   playEffect: (effect: HapticEffect) => void;

@@ -1,4 +1,4 @@
-export type KeyName = 'databaseKey';
+type KeyName = 'databaseKey';
 
 /** Holds hexadecimal keys in the phone's secure storage. */
 export interface KeyStore {

@@ -1,6 +1,6 @@
 import type { AlarmTone } from '@/lib/core/domain/medicines/medicine';
 
-export type StopPlayback = () => void;
+type StopPlayback = () => void;
 
 /** Previews tones inside the app. Alarms are played by native code. */
 export interface TonePlayer {

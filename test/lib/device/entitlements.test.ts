@@ -100,7 +100,7 @@ test('a plan withdrawn from sale stays active, and only restore asks the user to
   expect(storeBilling.syncPurchases).toHaveBeenCalledTimes(1);
 });
 
-test('a query that the store never answers times out', async () => {
+test('a query without a store response times out', async () => {
   jest.useFakeTimers();
   const request = createAdapter({
     getActiveProductIds: () => new Promise(() => undefined),

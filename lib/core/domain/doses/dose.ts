@@ -5,7 +5,7 @@ import type { TimeZone, WallTime } from '@/lib/core/domain/time/wallTime';
 
 /** The states that are stored. `missed` and the end of a snooze are derived by `getDoseState`. */
 export const STORED_DOSE_STATES = ['pending', 'snoozed', 'taken', 'skipped'] as const;
-export type StoredDoseState = (typeof STORED_DOSE_STATES)[number];
+type StoredDoseState = (typeof STORED_DOSE_STATES)[number];
 export type DoseState = StoredDoseState | 'missed';
 
 /** `alarm` covers every reminder, standard notifications included. */
@@ -49,7 +49,7 @@ export interface Dose {
   instruction: string | null;
 }
 
-export type DoseTiming = Pick<Dose, 'state' | 'deadlineAt' | 'snoozeUntil' | 'predatesMedicine'>;
+type DoseTiming = Pick<Dose, 'state' | 'deadlineAt' | 'snoozeUntil' | 'predatesMedicine'>;
 
 export function createDoseId(medicineId: string, { localDate, localTime }: WallTime): string {
   return `${medicineId}_${localDate}_${localTime.replace(':', '')}`;

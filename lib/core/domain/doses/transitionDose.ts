@@ -7,7 +7,7 @@ import type { DoseActionType } from './doseAction';
 /** `pending` clears the record, which makes the dose missed if its deadline has passed. */
 export type DoseCorrection = { state: 'taken'; takenAt: number } | { state: 'skipped' | 'pending' };
 
-export type DoseCommand =
+type DoseCommand =
   { actionType: DoseActionType | 'undo' } | { actionType: 'correct'; correction: DoseCorrection };
 
 export type DoseAction = DoseCommand & { doseIds: string[]; actedAt: number; source: DoseSource };

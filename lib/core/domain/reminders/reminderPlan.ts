@@ -65,7 +65,7 @@ export interface CountLabel {
 }
 
 /** All text that native code shows, apart from `DoseText` and notices. */
-export interface ReminderLabels {
+interface ReminderLabels {
   /** "Time for your medicines" */
   title: CountLabel;
   /** "{count} medicines are due". Replaces the list when the `DoseText` of any member is unavailable. */

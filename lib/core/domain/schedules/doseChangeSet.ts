@@ -2,7 +2,7 @@ import type { Dose } from '@/lib/core/domain/doses/dose';
 
 /** A scheduled time that deliberately has no dose. It stops a later edit from generating one. */
 export interface DoseExclusion extends Pick<Dose, 'medicineId' | 'localDate' | 'localTime'> {
-  /** Set when the exclusion holds only from this instant: a resume or a clock correction before it voids the exclusion. */
+  /** Null for a permanent exclusion. Otherwise a resume or a clock correction before this instant deletes it. */
   elapsedAt: number | null;
 }
 

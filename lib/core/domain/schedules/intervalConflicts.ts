@@ -2,7 +2,7 @@ import type { Dose } from '@/lib/core/domain/doses/dose';
 
 import { createExclusion, type DoseChangeSet } from './doseChangeSet';
 
-export interface NeighborDose {
+interface NeighborDose {
   /** `takenAt` of a taken dose, `scheduledAt` of an open one. */
   instant: number;
   isTaken: boolean;

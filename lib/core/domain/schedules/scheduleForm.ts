@@ -17,7 +17,7 @@ export interface ScheduleFormValues extends Omit<Schedule, 'weekdays' | 'interva
   asNeededAmount: string;
 }
 
-export type ScheduledTimeFormValues = Record<keyof ScheduledTime, string>;
+type ScheduledTimeFormValues = Record<keyof ScheduledTime, string>;
 
 export function createScheduleFormValues(schedule: Schedule): ScheduleFormValues {
   return {

@@ -6,7 +6,7 @@ const OFFLINE_WARNING_DAYS = 5;
 export const OFFLINE_GRACE_DAYS = 7;
 const LAPSE_REMINDER_DAYS = 14;
 
-/** One answer from the store. */
+/** One response from the store. */
 export interface Entitlement {
   active: boolean;
   checkedAt: number;
@@ -14,11 +14,11 @@ export interface Entitlement {
 
 /** The persisted result of the store checks. */
 export interface EntitlementState {
-  /** The time of the latest "active" answer. */
+  /** The time of the latest "active" response. */
   checkedAt: number | null;
   /** The maximum time of any check or dose action. It does not change while a lapse is in progress. */
   maxObservedTime: number;
-  /** The earliest and the most recent check that confirmed no subscription, since that answer or the lapse. */
+  /** The earliest and the most recent check that confirmed no subscription, since that response or the lapse. */
   firstFailedCheckAt: number | null;
   lastFailedCheckAt: number | null;
   /** The latest lapse. It is in progress while `renewedAt` is null. */
@@ -84,7 +84,7 @@ export function getLatestLapse(state: EntitlementState, now: number): Lapse | nu
 
 /**
  * Offline time is measured up to the latest failed check, not up to `now`. Otherwise an app that was unopened for a
- * week would show the Paywall until the store had answered.
+ * week would show the Paywall until the store had responded.
  */
 export function getSubscriptionStatus(state: EntitlementState, now: number): SubscriptionStatus {
   const lapse = getLatestLapse(state, now);
@@ -115,7 +115,7 @@ export function applyFailedCheck(storedState: EntitlementState, now: number): En
   };
 }
 
-function applyActiveAnswer(state: EntitlementState, now: number): EntitlementState {
+function applyActiveResponse(state: EntitlementState, now: number): EntitlementState {
   const lapse = getLatestLapse(state, now);
   return {
     ...state,
@@ -129,7 +129,7 @@ function applyActiveAnswer(state: EntitlementState, now: number): EntitlementSta
   };
 }
 
-function applyInactiveAnswer(state: EntitlementState, now: number): EntitlementState {
+function applyInactiveResponse(state: EntitlementState, now: number): EntitlementState {
   if (getSubscriptionStatus(state, now).kind === 'lapsed') return applyFailedCheck(state, now);
   const { checkedAt, maxObservedTime } = applyObservedTime(state, now);
   return { ...INITIAL_ENTITLEMENT_STATE, checkedAt, maxObservedTime, lapsedAt: now };
@@ -139,5 +139,5 @@ export function applyEntitlement(
   state: EntitlementState,
   { active, checkedAt }: Entitlement,
 ): EntitlementState {
-  return active ? applyActiveAnswer(state, checkedAt) : applyInactiveAnswer(state, checkedAt);
+  return active ? applyActiveResponse(state, checkedAt) : applyInactiveResponse(state, checkedAt);
 }

@@ -9,7 +9,7 @@ export interface Lapse {
 
 /**
  * Returns when an unlogged dose is removed, or Infinity if it was never open during the lapse. A dose whose reminder
- * rang stays until it would be missed, so that renewing in answer to a reminder does not lose it.
+ * rang stays until it would be missed, so that renewing in response to a reminder does not lose it.
  */
 export function getRemovalTime({ scheduledAt, deadlineAt }: Dose, lapse: Lapse): number {
   if (deadlineAt <= lapse.startedAt || scheduledAt >= (lapse.renewedAt ?? Infinity)) return Infinity;

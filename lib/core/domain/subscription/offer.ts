@@ -6,7 +6,7 @@ export interface BillingPeriod {
 }
 
 /** A free trial or a reduced price that precedes the regular price. */
-export interface IntroductoryPhase {
+interface IntroductoryPhase {
   /** Null for a free trial. */
   price: string | null;
   period: BillingPeriod;

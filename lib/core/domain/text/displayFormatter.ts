@@ -21,7 +21,7 @@ const DATE_STYLES = {
   monthWithYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 /** Any Sunday: adding an ISO weekday number to it gives a date with that weekday. */
 const REFERENCE_SUNDAY = '2023-12-31';

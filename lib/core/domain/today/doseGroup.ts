@@ -38,7 +38,7 @@ export function groupDoses(doses: TodayDose[], scheduleTimeZone: TimeZone, now: 
   const today = toLocalDate(now, scheduleTimeZone);
   return [...groupBy(doses, ({ dose }) => dose.scheduledAt)].map(([scheduledAt, members]) => ({
     scheduledAt,
-    timeZone: members[0]?.dose.timeZone ?? scheduleTimeZone,
+    timeZone: members[0].dose.timeZone,
     doses: members,
     hasStarted: scheduledAt <= now,
     isCollapsible:

@@ -70,10 +70,10 @@ function addBands(series: { target: ValueRange; points: ChartSeries['points'] }[
     calculateExtent([...listBounds(target), ...points.map(({ y }) => y)]),
   );
   return series.map(({ target, points }, index) => {
-    const [upper, own, lower] = [extents[index - 1], extents[index], extents[index + 1]];
-    if (!own || !hasBound(target)) return { band: null, points };
-    const minY = target.min ?? (lower ? Math.min(own.min, (own.min + lower.max) / 2) : 0);
-    const maxY = target.max ?? (upper ? Math.max(own.max, (own.max + upper.min) / 2) : 1);
+    const [upperExtent, extent, lowerExtent] = [extents[index - 1], extents[index], extents[index + 1]];
+    if (!extent || !hasBound(target)) return { band: null, points };
+    const minY = target.min ?? (lowerExtent ? Math.min(extent.min, (extent.min + lowerExtent.max) / 2) : 0);
+    const maxY = target.max ?? (upperExtent ? Math.max(extent.max, (extent.max + upperExtent.min) / 2) : 1);
     return { band: { minY, maxY, boundYs: listBounds(target) }, points };
   });
 }

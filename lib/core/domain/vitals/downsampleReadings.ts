@@ -14,7 +14,7 @@ function selectExtremes<Reading extends ReadingValues>(readings: readonly Readin
   return readings.filter((reading) => extremes.includes(reading));
 }
 
-/** Thins readings that are too dense to draw apart. Each run keeps its extremes, so no peak disappears. */
+/** Reduces readings that are too dense to draw apart. Each chunk keeps its extremes, so no peak disappears. */
 export function downsampleReadings<Reading extends ReadingValues>(
   readings: readonly Reading[],
 ): readonly Reading[] {

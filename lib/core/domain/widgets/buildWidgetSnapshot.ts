@@ -9,7 +9,7 @@ import { COUNT_PLACEHOLDER, type WidgetEntry, type WidgetSnapshot } from './widg
 
 const PAGE_DELAY_MS = 5 * SECOND_MS;
 
-export interface WidgetInput extends EntryInput {
+interface WidgetInput extends EntryInput {
   status: RegimenStatus | 'unsubscribed';
   /** `doses` has every dose that Today lists before this instant. */
   endAt: number;

@@ -6,7 +6,7 @@ const PIN_DURATION_MS = 15 * MINUTE_MS;
 const ROW_PRIORITY = { started: 0, upcoming: 1, predatesMedicine: 2, missed: 3, logged: 4 };
 
 /** Doses that keep the position of an open dose until `expiresAt`, so that Take moves no row. */
-export interface PinnedDoses {
+interface PinnedDoses {
   doseIds: Set<string>;
   expiresAt: number;
 }

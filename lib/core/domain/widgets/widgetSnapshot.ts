@@ -4,7 +4,7 @@
 export const COUNT_PLACEHOLDER = '{count}';
 
 /** `due` and `open` rows have a Take button. */
-export type WidgetRowState = 'due' | 'open' | 'taken' | 'skipped' | 'missed';
+type WidgetRowState = 'due' | 'open' | 'taken' | 'skipped' | 'missed';
 
 /** One dose or, while names are hidden, the doses that share an instant and a state. */
 export interface WidgetRow {

@@ -11,7 +11,7 @@ export interface BackupTable {
 /** `valueSchemas` lists the columns that are backed up. A nullable column also accepts null. */
 export function defineBackupTable<Table extends SQLiteTable>(
   table: Table,
-  valueSchemas: Partial<Record<keyof Table['_']['columns'], z.ZodType>>,
+  valueSchemas: Partial<Record<keyof Table['$inferSelect'], z.ZodType>>,
 ): BackupTable {
   const columnSchemas = new Map<string, z.ZodType>();
   for (const [key, column] of Object.entries(getTableColumns(table))) {

@@ -29,7 +29,7 @@ export const boolean = z.literal([0, 1]);
 /** Bounded so that its date has a four-digit year in every time zone. */
 export const instant = z.number().min(Date.parse('0000-02-01')).max(Date.parse('9999-12-01'));
 export const localDate = z.iso.date();
-export const localTime = z.iso.time({ precision: -1 });
+export const localTime = z.iso.time({ precision: z.TimePrecision.Minute });
 export const timeZone = createParsedTextSchema((name) => getUtcOffset(0, name));
 export const weekdays = createJsonTextSchema(z.array(z.literal(WEEKDAYS)).min(1));
 export const scheduledTimes = createJsonTextSchema(

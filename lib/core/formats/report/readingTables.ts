@@ -21,6 +21,8 @@ import type { ReportVital } from './report';
 const COLUMN_COUNT = 2;
 /** The fraction of the page's width that the text of one column can fill. */
 const COLUMN_TEXT_FRACTION = 0.45;
+/** The fraction of that text width that a reading's value can fill. */
+const VALUE_CELL_FRACTION = 0.4;
 
 function renderRow(reading: VitalReading, vital: Vital, width: number, { formatter }: TextContext): Row {
   const { localDate, localTime } = toWallTime(reading.takenAt, reading.timeZone);
@@ -28,7 +30,7 @@ function renderRow(reading: VitalReading, vital: Vital, width: number, { formatt
   const value = formatReading(reading, vital.unit, formatter);
   const noteHeight = reading.note ? estimateTextHeight(reading.note, width) + ROW_SPACING / 2 : 0;
   return {
-    height: estimateTextHeight(value, 0.4 * width) + noteHeight + ROW_SPACING,
+    height: estimateTextHeight(value, VALUE_CELL_FRACTION * width) + noteHeight + ROW_SPACING,
     markup: markup`<tbody class="${isOutsideTarget && 'outside-target'}"><tr>
       <td class="time">${formatter.formatDate(localDate, 'withYear')}</td><td class="time">${formatter.formatTime(localTime)}</td>
       <td class="number">${value}</td><td class="marker">${isOutsideTarget && '◆'}</td></tr>

@@ -7,7 +7,7 @@ import type { UseCaseContext } from '@/lib/core/usecases/context';
 const LOCK_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** `covered` hides the content while the app is not active, and ends without authentication. */
-export type AppLockState = 'unlocked' | 'covered' | 'locked';
+type AppLockState = 'unlocked' | 'covered' | 'locked';
 
 export interface AppLock {
   getState: () => AppLockState;
@@ -40,7 +40,7 @@ export function createAppLock({ database, services, translateText }: UseCaseCont
     isPromptOpen = true;
     const result = await authenticator.authenticateUser(translateText('lock.prompt'));
     isPromptOpen = false;
-    // Removing the phone's passcode requires that passcode, so `noPasscode` is no way around the lock.
+    // Removing the phone's passcode requires that passcode, so `noPasscode` does not bypass the lock.
     if (result !== 'rejected') setState(isActive() || !isEnabled() ? 'unlocked' : 'covered');
     return result;
   }

@@ -17,9 +17,9 @@ import { getMinimumInterval, getMinimumIntervalDays } from '@/lib/core/domain/sc
 import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMedicine';
 import { addDays } from '@/lib/core/domain/time/localDate';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
+import { computeReplan, type Replan } from '@/lib/core/usecases/doses/computeReplan';
 import { generateDoses } from '@/lib/core/usecases/doses/generateDoses';
 import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
-import { computeReplan, type Replan } from '@/lib/core/usecases/doses/replanDoses';
 import { readScheduleTime, type ScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 /** The medicine is unchanged unless `status` is `saved`. After a conflict, call again with a resolution. */

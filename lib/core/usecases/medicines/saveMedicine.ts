@@ -9,12 +9,12 @@ import type { ScheduledMedicine } from '@/lib/core/domain/schedules/scheduledMed
 import { addDays } from '@/lib/core/domain/time/localDate';
 import { toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
-import { computeReplan, type Replan } from '@/lib/core/usecases/doses/replanDoses';
+import { computeReplan, type Replan } from '@/lib/core/usecases/doses/computeReplan';
 import { readScheduleTime, type ScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import { commitMedicineChange, type MedicineChangeResult } from './commitMedicineChange';
 
-export interface MedicineSavePreview {
+interface MedicineSavePreview {
   todayOutcomes: TimeOutcome[];
   nextDoseAt: number | null;
 }

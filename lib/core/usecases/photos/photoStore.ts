@@ -4,7 +4,7 @@ import type { Bytes } from '@/lib/core/domain/bytes';
 import type { AppServices } from '@/lib/core/services/appServices';
 
 /** Photos are encrypted, immutable and randomly named. */
-export interface PhotoStore {
+interface PhotoStore {
   /** Resolves with the name of the new file. */
   writePhoto: (jpegBytes: Bytes) => Promise<string>;
   /** Resolves with null when the file is missing or fails authentication. */

@@ -12,7 +12,7 @@ import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
 import { loadUnsummarizedHistory } from './monthSummaries';
 
-export interface StreakModel extends Streak {
+interface StreakModel extends Streak {
   /** Set on the day that the streak reaches a milestone, and on the next until that day is complete. */
   milestone: StreakMilestone | null;
 }

@@ -12,7 +12,7 @@ import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 import { readEnabledVitals } from '@/lib/core/usecases/vitals/vitalTypes';
 
-export interface ReportScope extends Pick<ReportContent, 'periodDays' | 'dateRange' | 'timeZone'> {
+interface ReportScope extends Pick<ReportContent, 'periodDays' | 'dateRange' | 'timeZone'> {
   medicines: ScheduledMedicine[];
   vitals: { vital: Vital; readingCount: number }[];
 }

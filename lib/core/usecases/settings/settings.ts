@@ -3,7 +3,7 @@ import type { Settings, UnitSettings } from '@/lib/core/domain/settings';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 /** The settings that can change without further checks. The others have their own use cases. */
-export type Preferences = UnitSettings &
+type Preferences = UnitSettings &
   Pick<Settings, 'defaultSnoozeMinutes' | 'repeatsEnabled' | 'hideMedicineNames'>;
 
 export function readSettings({ database }: UseCaseContext): Settings {

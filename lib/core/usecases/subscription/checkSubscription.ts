@@ -5,7 +5,7 @@ import type { UseCaseContext } from '@/lib/core/usecases/context';
 
 import { recordEntitlement, updateEntitlementState } from './entitlementState';
 
-/** Returns null when the store gave no answer, or could only have answered from its cache. */
+/** Returns null when the store gave no response, or could only have responded from its cache. */
 async function requestEntitlement({ entitlements, networkStatus }: AppServices): Promise<Entitlement | null> {
   try {
     if (!(await networkStatus.isConnected())) return null;

@@ -23,7 +23,7 @@ async function sendStoreRequest<Value>(
   }
 }
 
-/** Records only an "active" answer, so a failed purchase or restore leaves the state unchanged. */
+/** Records only an "active" response, so a failed purchase or restore leaves the state unchanged. */
 async function activateSubscription(
   context: UseCaseContext,
   sendRequest: () => Promise<Entitlement>,

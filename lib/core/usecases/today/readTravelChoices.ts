@@ -20,12 +20,12 @@ export interface NextDose {
 }
 
 /** The medicines whose next doses are the same under both choices. */
-export interface TravelGroup {
+interface TravelGroup {
   medicineLabels: string[];
   nextDoses: Record<TravelChoice, NextDose[]>;
 }
 
-export interface AffectedDoses {
+interface AffectedDoses {
   scheduledAt: number;
   medicineLabels: string[];
 }

@@ -18,7 +18,7 @@ export interface MedicineSwitchPreview {
   excludedDoses: Dose[];
 }
 
-/** Compares both answers to the travel prompt, for each medicine that has an upcoming dose. */
+/** Compares both choices of the travel prompt, for each medicine that has an upcoming dose. */
 export function previewTimeZoneSwitch(context: UseCaseContext): MedicineSwitchPreview[] {
   const { database, services } = context;
   const time = { ...readScheduleTime(context), timeZone: services.clock.getTimeZone() };

@@ -31,7 +31,7 @@ export function keepScheduleTimeZone({ database, runTransaction, services }: Use
   runTransaction(() => updateSettings(database, { declinedTimeZone: services.clock.getTimeZone() }));
 }
 
-/** Follows the phone's time zone where that moves no dose, and forgets the answer given on a finished trip. */
+/** Follows the phone's time zone where that moves no dose, and clears `declinedTimeZone` after a trip. */
 export function reconcileTimeZone(context: UseCaseContext): void {
   const { database, services } = context;
   const { scheduleTimeZone, declinedTimeZone } = selectSettings(database);

@@ -9,7 +9,7 @@ import { readEnabledVitals } from './vitalTypes';
 
 const SPARKLINE_READING_COUNT = 14;
 
-export interface VitalsOverview {
+interface VitalsOverview {
   today: LocalDate;
   /** Vitals with readings come first. `recentReadings` is ordered oldest first. */
   rows: { vital: Vital; recentReadings: VitalReading[] }[];

@@ -54,7 +54,7 @@ test.each([
   ['passcode', 'O48213', 'The passcode has 6 digits.'],
   ['passphrase', 'twelve chars', undefined],
   ['passphrase', '  eleven char  ', 'A passphrase has at least 12 characters.'],
-])('the %s form answers %j with %j', (kind, passcode, expectedMessage) => {
+])('the %s schema validates %j with the error %j', (kind, passcode, expectedMessage) => {
   expect(createPasscodeSchema(kind, translateText).safeParse({ passcode }).error?.issues[0].message).toBe(
     expectedMessage,
   );

@@ -68,7 +68,7 @@ test('the node:crypto listing in docs/file-formats.md decrypts a backup', async 
   expect(pages.join()).not.toMatch(/entitlement|lock_enabled/);
 });
 
-test('1,000 truncations and bit flips each get a message and change nothing', async () => {
+test('1,000 truncations and bit flips are each rejected and change nothing', async () => {
   const app = await createFastCryptoApp();
   await addSampleRecords(app);
   const fileBytes = await createBackupBytes(app);

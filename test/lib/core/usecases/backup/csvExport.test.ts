@@ -37,7 +37,7 @@ test('the dose export lists due, missed and as-needed doses in order, each with 
   ]);
 });
 
-test('what the user typed stays text', async () => {
+test('user input is escaped', async () => {
   const app = await createTestApp();
   addMedicine(app, { name: '=SUM(1,2) "Süß"', strength: '+5', amount: '1/2' }).applyAction('skip', '08:00');
   await exportDoses(app.context);

@@ -25,23 +25,23 @@ import { addShareProfile, followPackage } from '@/test/support/sharing';
 test('every field and photo is equal on a device with another key', async () => {
   const sourceApp = await createFastCryptoApp();
   await addSampleRecords(sourceApp);
-  const expected = await dumpRecords(sourceApp);
+  const expectedRecords = await dumpRecords(sourceApp);
   const { bytes, createdAt } = await createBackup(sourceApp.context, 'Mum’s blue wren');
   const app = await createFastCryptoApp({ now: '2026-06-10 08:05' });
   addMedicine(app, { name: 'Replaced' });
 
   await restoreBackup(app, bytes, { passcode: "Mum's blue wren " });
 
-  expected.settings[0].last_backup_at = createdAt;
-  expected.doses.find((dose) => dose.id.endsWith('2026-06-10_0730')).is_unconfirmed_after_restore = 1;
-  expect(await dumpRecords(app)).toEqual(expected);
-  expect(expected.medicines).toContainEqual(
+  expectedRecords.settings[0].last_backup_at = createdAt;
+  expectedRecords.doses.find((dose) => dose.id.endsWith('2026-06-10_0730')).is_unconfirmed_after_restore = 1;
+  expect(await dumpRecords(app)).toEqual(expectedRecords);
+  expect(expectedRecords.medicines).toContainEqual(
     expect.objectContaining({ status: 'paused', alarm_tone: 3, snooze_minutes: 15 }),
   );
-  expect(expected.medicines).toContainEqual(
+  expect(expectedRecords.medicines).toContainEqual(
     expect.objectContaining({ photo_file_name: expect.stringMatching(/^data:/) }),
   );
-  expect(expected.schedules).toContainEqual(
+  expect(expectedRecords.schedules).toContainEqual(
     expect.objectContaining({ interval_days: 3, start_date: '2026-06-01' }),
   );
   expect(app.services.keyStore.keys).not.toEqual(sourceApp.services.keyStore.keys);

@@ -57,7 +57,7 @@ describe('in the app', () => {
     expect(medicine.describeDay('2026-06-10')).toEqual(['08:00 taken', '20:00 pending']);
   });
 
-  test('a snooze ends by itself, and the dose is missed 12 hours after its time', () => {
+  test('a snooze expires without an action, and the dose is missed 12 hours after its time', () => {
     medicine.applyAction('snooze', '08:00');
     const states = ['08:09', '08:10', '19:59', '20:00'].map((time) => {
       app.clock.setTime(`2026-06-10 ${time}`);
@@ -79,15 +79,15 @@ describe('in the app', () => {
   });
 
   test('doses that are snoozed together use the shortest snooze of the open ones', () => {
-    const slowMedicine = addMedicine(app, { snoozeMinutes: 30 });
+    const longSnoozeMedicine = addMedicine(app, { snoozeMinutes: 30 });
     const takenMedicine = addMedicine(app, { snoozeMinutes: 5 });
     takenMedicine.applyAction('take', '08:00');
     applyInAppAction(
       app.context,
       'snooze',
-      [medicine, slowMedicine, takenMedicine].map(({ getDoseId }) => getDoseId('08:00')),
+      [medicine, longSnoozeMedicine, takenMedicine].map(({ getDoseId }) => getDoseId('08:00')),
     );
-    expect(slowMedicine.getDose('08:00').snoozeUntil).toBe(parseWallTime('2026-06-10 08:10'));
+    expect(longSnoozeMedicine.getDose('08:00').snoozeUntil).toBe(parseWallTime('2026-06-10 08:10'));
   });
 
   test('undo of an early dose applies the edits made since it was logged', () => {
@@ -100,13 +100,13 @@ describe('in the app', () => {
 
 describe('from the native queue', () => {
   test('a take after midnight logs the dose of the previous day', () => {
-    const lateMedicine = addMedicine(app, { times: ['23:50'] });
+    const nightMedicine = addMedicine(app, { times: ['23:50'] });
     app.clock.setTime('2026-06-11 00:10');
     reconcileDoses(app.context, [
-      createQueuedAction('take', '2026-06-11 00:10', lateMedicine.getDoseId('2026-06-10 23:50')),
+      createQueuedAction('take', '2026-06-11 00:10', nightMedicine.getDoseId('2026-06-10 23:50')),
     ]);
-    expect(lateMedicine.describeDay('2026-06-10')).toEqual(['23:50 taken']);
-    expect(lateMedicine.describeDay()).toEqual(['23:50 pending']);
+    expect(nightMedicine.describeDay('2026-06-10')).toEqual(['23:50 taken']);
+    expect(nightMedicine.describeDay()).toEqual(['23:50 pending']);
   });
 
   test.each([

@@ -28,7 +28,7 @@ async function launchWithLock(lockEnabled = true) {
   };
 }
 
-test('the app launches locked, and locks again after 30 seconds away but not sooner', async () => {
+test('the app launches locked, and locks again after 30 seconds in the background but not sooner', async () => {
   const lock = await launchWithLock();
   expect(lock.getState()).toBe('locked');
   await lock.answerPrompt('authenticated');

@@ -68,18 +68,18 @@ test('there is no editor for medicine 201 until one is archived', async () => {
 
 test('findDuplicateMedicine ignores case and spacing, and reports only a new duplicate', async () => {
   const app = await createTestApp({ now: NOW });
-  const original = addMedicine(app, { strength: '500 mg' });
+  const originalMedicine = addMedicine(app, { strength: '500 mg' });
   const findDuplicateId = (medicineId, name, strength) =>
     findDuplicateMedicine(app.context, medicineId, { name, strength })?.id;
-  expect(findDuplicateId(null, 'metformin', '500MG')).toBe(original.id);
-  expect(findDuplicateId(null, 'Metformin', null)).toBe(original.id);
+  expect(findDuplicateId(null, 'metformin', '500MG')).toBe(originalMedicine.id);
+  expect(findDuplicateId(null, 'Metformin', null)).toBe(originalMedicine.id);
   expect(findDuplicateId(null, 'Metformin', '850 mg')).toBeUndefined();
-  expect(findDuplicateId(original.id, 'Metformin', '500 mg')).toBeUndefined();
+  expect(findDuplicateId(originalMedicine.id, 'Metformin', '500 mg')).toBeUndefined();
 
   const duplicate = addMedicine(app, { strength: '500 mg' });
   expect(findDuplicateId(duplicate.id, 'Metformin', '500 mg')).toBeUndefined();
   duplicate.setStatus('archived');
-  expect(findDuplicateId(duplicate.id, 'Metformin', '500 mg')).toBe(original.id);
-  const renamed = addMedicine(app, { name: 'Ramipril' });
-  expect(findDuplicateId(renamed.id, 'Metformin', '500 mg')).toBe(original.id);
+  expect(findDuplicateId(duplicate.id, 'Metformin', '500 mg')).toBe(originalMedicine.id);
+  const renamedMedicine = addMedicine(app, { name: 'Ramipril' });
+  expect(findDuplicateId(renamedMedicine.id, 'Metformin', '500 mg')).toBe(originalMedicine.id);
 });

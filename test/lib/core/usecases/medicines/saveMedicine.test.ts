@@ -11,7 +11,7 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-function takeOnTime(medicine, time) {
+function takeDoseOnTime(medicine, time) {
   app.clock.setTime(`2026-06-10 ${time}`);
   medicine.applyAction('take', time);
 }
@@ -19,7 +19,7 @@ function takeOnTime(medicine, time) {
 describe('moving a time', () => {
   test('a taken dose covers its new time, however often that moves', () => {
     const medicine = addMedicine(app);
-    takeOnTime(medicine, '08:00');
+    takeDoseOnTime(medicine, '08:00');
     medicine.saveEdit({ times: ['09:00', '20:00'] });
     medicine.saveEdit({ times: ['09:30', '20:00'] });
     expect(medicine.describeDay()).toEqual(['08:00 taken', '20:00 pending']);
@@ -52,7 +52,7 @@ describe('moving a time', () => {
 
   test('a logged dose pairs before a nearer open one', () => {
     const medicine = addMedicine(app);
-    takeOnTime(medicine, '08:00');
+    takeDoseOnTime(medicine, '08:00');
     medicine.saveEdit({ times: ['21:00'] });
     expect(medicine.describeDay()).toEqual(['08:00 taken']);
   });
@@ -63,7 +63,7 @@ describe('moving a time', () => {
     [['08:00', '15:00', '19:00'], '19:00 pending'],
   ])('after a taken time is removed, the times %j leave one evening dose', (times, expectedDose) => {
     const medicine = addMedicine(app, { times: ['08:00', '14:00', '20:00'] });
-    for (const time of ['08:00', '14:00']) takeOnTime(medicine, time);
+    for (const time of ['08:00', '14:00']) takeDoseOnTime(medicine, time);
     medicine.saveEdit({ times: ['08:00', '20:00'] });
     medicine.saveEdit({ times });
     expect(medicine.describeDay()).toEqual(['08:00 taken', '14:00 taken', expectedDose]);
@@ -71,7 +71,7 @@ describe('moving a time', () => {
 
   test('a taken dose that covers a moved time still pairs first in the next edit', () => {
     const medicine = addMedicine(app);
-    takeOnTime(medicine, '08:00');
+    takeDoseOnTime(medicine, '08:00');
     medicine.saveEdit({ times: ['09:00', '20:00'] });
     medicine.saveEdit({ times: ['21:00'] });
     expect(medicine.describeDay()).toEqual(['08:00 taken']);
@@ -94,7 +94,7 @@ describe('the minimum interval', () => {
     'a weekly dose moved to the next day needs a choice, and %s continues on %s',
     (resolution, expectedDate) => {
       const medicine = addMedicine(app, { times: ['08:00'], weekdays: [3] });
-      takeOnTime(medicine, '08:00');
+      takeDoseOnTime(medicine, '08:00');
       expect(medicine.saveEdit({ weekdays: [4] })).toMatchObject({
         status: 'conflict',
         conflicts: [
@@ -111,7 +111,7 @@ describe('the minimum interval', () => {
 
   test('23:30 taken and changed to 00:30 is a conflict', () => {
     const medicine = addMedicine(app, { times: ['23:30'] });
-    takeOnTime(medicine, '23:30');
+    takeDoseOnTime(medicine, '23:30');
     expect(medicine.saveEdit({ times: ['00:30'] }).conflicts).toMatchObject([
       { newDose: { localDate: '2026-06-11' } },
     ]);
@@ -161,7 +161,7 @@ test.each([
   'a prescription changed at %s applies to the open doses from that date, due ones included',
   (now, unchangedCount) => {
     const medicine = addMedicine(app, { strength: '500 mg', amount: '2 tablets' });
-    takeOnTime(medicine, '08:00');
+    takeDoseOnTime(medicine, '08:00');
     app.clock.setTime(now);
     medicine.saveEdit({ strength: '850 mg', amount: '1 tablet' });
     expect(

@@ -77,8 +77,8 @@ test('the summaries after each correction equal those of a rebuild', async () =>
 
   fc.assert(
     fc.property(fc.noBias(fc.constantFrom(...pastDoses)), ({ dose }) => {
-      const taken = { state: 'taken', takenAt: dose.scheduledAt };
-      for (const correction of [{ state: 'skipped' }, taken, taken]) {
+      const takenCorrection = { state: 'taken', takenAt: dose.scheduledAt };
+      for (const correction of [{ state: 'skipped' }, takenCorrection, takenCorrection]) {
         correctDose(context, dose.id, correction);
         const summaries = readSummaries();
         runTransaction(() => database.delete(monthSummaries).run());

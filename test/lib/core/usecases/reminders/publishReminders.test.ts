@@ -21,21 +21,21 @@ async function createAppWithMetformin(options?: DraftOptions, now?: string) {
   const app = await createTestApp({ now });
   const { reminders } = app.services;
   const metformin = addMedicine(app, options);
-  const synchronize = () => app.runtime.synchronizer.synchronize();
+  const synchronizeApp = () => app.runtime.synchronizer.synchronize();
   const listPendingTimes = (count?: number) =>
     reminders.getState().pendingNotifications.slice(0, count).map(formatFireAt);
-  await synchronize();
-  return { app, reminders, metformin, synchronize, listPendingTimes };
+  await synchronizeApp();
+  return { app, reminders, metformin, synchronizeApp, listPendingTimes };
 }
 
 test('doses at one instant share an alarm with the first alarm tone by name and the shortest snooze', async () => {
-  const { app, reminders, synchronize } = await createAppWithMetformin({
+  const { app, reminders, synchronizeApp } = await createAppWithMetformin({
     strength: '500 mg',
     amount: '2 tablets',
   });
   addMedicine(app, { name: 'bisoprolol', alarmTone: 3, snoozeMinutes: 30 });
   addMedicine(app, { name: 'Aspirin', alarmEnabled: false, alarmTone: 2, snoozeMinutes: 5 });
-  await synchronize();
+  await synchronizeApp();
 
   expect(reminders.fireNextReminder()).toMatchObject({
     fireAt: parseWallTime('2026-06-10 08:00'),
@@ -47,13 +47,13 @@ test('doses at one instant share an alarm with the first alarm tone by name and 
 });
 
 test('after one dose is taken and the other snoozed, the 08:10 reminder names only the snoozed one', async () => {
-  const { app, reminders, metformin, synchronize } = await createAppWithMetformin();
+  const { app, reminders, metformin, synchronizeApp } = await createAppWithMetformin();
   const ramipril = addMedicine(app, { name: 'Ramipril' });
-  await synchronize();
+  await synchronizeApp();
   reminders.fireNextReminder();
   metformin.applyAction('take', '08:00');
   ramipril.applyAction('snooze', '08:00');
-  await synchronize();
+  await synchronizeApp();
 
   expect(reminders.getState().displayedNotifications).toEqual([]);
   expect(reminders.fireNextReminder()).toMatchObject({
@@ -63,13 +63,13 @@ test('after one dose is taken and the other snoozed, the 08:10 reminder names on
 });
 
 test('a stopped or dismissed reminder logs nothing and repeats after 15 and 30 minutes', async () => {
-  const { reminders, metformin, synchronize } = await createAppWithMetformin();
+  const { reminders, metformin, synchronizeApp } = await createAppWithMetformin();
   for (const expectedTime of ['06-10 08:00', '06-10 08:15', '06-10 08:30']) {
     const reminder = reminders.fireNextReminder();
     expect(formatFireAt(reminder)).toBe(expectedTime);
     reminders.stopRinging();
     reminders.dismissNotification(reminder.id);
-    await synchronize();
+    await synchronizeApp();
     expect(reminders.getState().displayedNotifications).toEqual([]);
     expect(metformin.getDose('08:00')?.state).toBe('pending');
   }
@@ -86,14 +86,14 @@ test('an unanswered alarm falls silent after two minutes and stays as a notifica
 });
 
 test('the setting turns repeats off', async () => {
-  const { app, synchronize, listPendingTimes } = await createAppWithMetformin();
+  const { app, synchronizeApp, listPendingTimes } = await createAppWithMetformin();
   savePreferences(app.context, { repeatsEnabled: false });
-  await synchronize();
+  await synchronizeApp();
   expect(listPendingTimes(3)).toEqual(['06-10 08:00', '06-10 20:00', '06-11 08:00']);
 });
 
 test('a 30-minute snooze is silent until 08:30 and restarts the repeats, before and after the app commits it', async () => {
-  const { app, reminders, synchronize, listPendingTimes } = await createAppWithMetformin({
+  const { app, reminders, synchronizeApp, listPendingTimes } = await createAppWithMetformin({
     snoozeMinutes: 30,
   });
   const expectedTimes = ['06-10 08:30', '06-10 08:45', '06-10 09:00', '06-10 20:00'];
@@ -102,7 +102,7 @@ test('a 30-minute snooze is silent until 08:30 and restarts the repeats, before 
   expect(listPendingTimes(4)).toEqual(expectedTimes);
 
   await app.relaunch('2026-06-10 08:20');
-  await synchronize();
+  await synchronizeApp();
   expect(reminders.getState()).toMatchObject({ queuedActions: [], displayedNotifications: [] });
   expect(listPendingTimes(4)).toEqual(expectedTimes);
 });
@@ -181,18 +181,18 @@ test('a phone that was off from 07:50 to 08:30 delivers one reminder at boot, th
 });
 
 test('"Hide medicine names" removes every name from the plan and from displayed reminders', async () => {
-  const { app, reminders, synchronize } = await createAppWithMetformin({
+  const { app, reminders, synchronizeApp } = await createAppWithMetformin({
     strength: '500 mg',
     amount: '2 tablets',
   });
   const sensitiveText = /Metformin|Ramipril|500 mg|tablets/;
   addMedicine(app, { name: 'Ramipril' });
-  await synchronize();
+  await synchronizeApp();
   reminders.fireNextReminder();
   expect(JSON.stringify(reminders.getState().plan?.schedule)).not.toMatch(sensitiveText);
 
   savePreferences(app.context, { hideMedicineNames: true });
-  await synchronize();
+  await synchronizeApp();
   expect(reminders.getState().displayedNotifications).toMatchObject([{ body: '2 medicines are due' }]);
   expect(JSON.stringify(reminders.getState())).not.toMatch(sensitiveText);
 });
@@ -200,12 +200,12 @@ test('"Hide medicine names" removes every name from the plan and from displayed 
 test.each(['take', 'skip', 'paused', 'archived', 'delete'])(
   '%s withdraws a ringing reminder and its repeats',
   async (change) => {
-    const { app, reminders, metformin, synchronize, listPendingTimes } = await createAppWithMetformin();
+    const { app, reminders, metformin, synchronizeApp, listPendingTimes } = await createAppWithMetformin();
     reminders.fireNextReminder();
     if (change === 'delete') await deleteMedicine(app.context, metformin.id);
     else if (change === 'take' || change === 'skip') metformin.applyAction(change, '08:00');
     else metformin.setStatus(change);
-    await synchronize();
+    await synchronizeApp();
 
     expect(reminders.getRingingAlarm()).toBeUndefined();
     expect(reminders.getState().displayedNotifications).toEqual([]);
@@ -214,44 +214,47 @@ test.each(['take', 'skip', 'paused', 'archived', 'delete'])(
 );
 
 test('Undo restores the remaining repeats without ringing at once', async () => {
-  const { app, reminders, metformin, synchronize, listPendingTimes } = await createAppWithMetformin();
+  const { app, reminders, metformin, synchronizeApp, listPendingTimes } = await createAppWithMetformin();
   metformin.applyAction('take', '08:00');
-  await synchronize();
+  await synchronizeApp();
   app.clock.setTime('2026-06-10 08:20');
   metformin.applyAction('undo', '08:00');
-  await synchronize();
+  await synchronizeApp();
 
   expect(reminders.getState().displayedNotifications).toEqual([]);
   expect(listPendingTimes(2)).toEqual(['06-10 08:30', '06-10 20:00']);
 });
 
 test('a dose from before the medicine was saved has a reminder only when snoozed', async () => {
-  const { metformin, synchronize, listPendingTimes } = await createAppWithMetformin({}, '2026-06-10 08:02');
+  const { metformin, synchronizeApp, listPendingTimes } = await createAppWithMetformin(
+    {},
+    '2026-06-10 08:02',
+  );
   expect(listPendingTimes(1)).toEqual(['06-10 20:00']);
   metformin.applyAction('snooze', '08:00');
-  await synchronize();
+  await synchronizeApp();
   expect(listPendingTimes(1)).toEqual(['06-10 08:12']);
 });
 
 test.each(['2027-06-10 10:00', '2026-06-10 21:00'])(
   '20:00 rings after the clock was set to %s and corrected',
   async (wrongTime) => {
-    const { app, reminders, metformin, synchronize } = await createAppWithMetformin();
+    const { app, reminders, metformin, synchronizeApp } = await createAppWithMetformin();
     app.clock.setTime(wrongTime);
-    await synchronize();
+    await synchronizeApp();
     metformin.applyAction('take', '2026-06-10 20:00');
     metformin.applyAction('undo', '2026-06-10 20:00');
     app.clock.setTime('2026-06-10 10:00');
-    await synchronize();
+    await synchronizeApp();
     expect(reminders.fireNextReminder().fireAt).toBe(parseWallTime('2026-06-10 20:00'));
   },
 );
 
 test('the test alarm survives a new plan, rings once with a tone in use, and is then removed', async () => {
-  const { app, reminders, synchronize } = await createAppWithMetformin({ alarmTone: 4 });
+  const { app, reminders, synchronizeApp } = await createAppWithMetformin({ alarmTone: 4 });
   const expectedFireAt = app.clock.getTime() + 10_000;
   await scheduleTestAlarm(app.context);
-  await synchronize();
+  await synchronizeApp();
   expect(reminders.fireNextReminder()).toMatchObject({
     title: 'Test alarm',
     fireAt: expectedFireAt,
@@ -259,6 +262,6 @@ test('the test alarm survives a new plan, rings once with a tone in use, and is 
   });
 
   app.clock.advanceTime(3 * MINUTE_MS);
-  await synchronize();
+  await synchronizeApp();
   expect(reminders.getState().displayedNotifications).toEqual([]);
 });

@@ -136,7 +136,7 @@ test('unselected and disabled items, medicine notes and earlier readings are lef
   expect(text).not.toMatch(/Sertraline|Private note|99\.9|Heart rate|Temperature/);
 });
 
-test("the user's text stays text", () => {
+test('user input is escaped in the HTML', () => {
   const text = `<img src=x>"&{{a}}$&`;
   const medicine = addMedicine(app, { name: text, strength: text });
   const vital = addCustomVital(app, { name: text, unit: text, targetMin: '1' });

@@ -14,8 +14,8 @@ const listPeople = (app) =>
   readSharingOverview(app.context).people.map(({ title, subtitle }) => `${title}: ${subtitle}`);
 
 test('a package is a snapshot in the sender’s local time that never mixes with the follower’s records', async () => {
-  const owner = await createFastCryptoApp();
-  const { shareProfile } = await addSampleRecords(owner);
+  const senderApp = await createFastCryptoApp();
+  const { shareProfile } = await addSampleRecords(senderApp);
   const follower = await createFastCryptoApp({ now: '2026-06-20 12:00', timeZone: 'America/Los_Angeles' });
   const initialRecords = await dumpRecords(follower);
 
@@ -48,14 +48,14 @@ test('the follower’s adherence equals the sender’s', async () => {
 });
 
 test('readings are shown in the follower’s units', async () => {
-  const [owner, follower] = [await createFastCryptoApp(), await createFastCryptoApp()];
-  addReading(owner, 'weight', { value1: '71.2', unitSymbol: 'kg' });
-  addReading(owner, 'bloodSugar', { value1: '146', unitSymbol: 'mg/dL' });
-  addReading(owner, 'bloodPressure', { value1: '124', value2: '79' });
-  addReading(owner, 'temperature', { value1: '98.6', unitSymbol: '°F' });
-  savePreferences(owner.context, { temperatureUnit: '°F' });
+  const [senderApp, follower] = [await createFastCryptoApp(), await createFastCryptoApp()];
+  addReading(senderApp, 'weight', { value1: '71.2', unitSymbol: 'kg' });
+  addReading(senderApp, 'bloodSugar', { value1: '146', unitSymbol: 'mg/dL' });
+  addReading(senderApp, 'bloodPressure', { value1: '124', value2: '79' });
+  addReading(senderApp, 'temperature', { value1: '98.6', unitSymbol: '°F' });
+  savePreferences(senderApp.context, { temperatureUnit: '°F' });
   savePreferences(follower.context, { weightUnit: 'lb', concentrationUnit: 'mmol/L', temperatureUnit: '°C' });
-  const profile = addShareProfile(owner, {
+  const profile = addShareProfile(senderApp, {
     vitalTypeIds: ['weight', 'bloodSugar', 'bloodPressure', 'temperature'],
   });
 
@@ -83,10 +83,10 @@ test('only an older package from the same profile is a conflict', async () => {
 
 test('neither of two profiles labelled "Anna" silently replaces the other', async () => {
   const app = await createFastCryptoApp();
-  const sendAs = (patientName) => addShareProfile(app, { patientName }).sendAndOpenPackage();
-  const olderPackage = await sendAs('Anna');
+  const sendPackageAs = (patientName) => addShareProfile(app, { patientName }).sendAndOpenPackage();
+  const olderPackage = await sendPackageAs('Anna');
   app.clock.setTime('2026-06-10 09:00');
-  const newerPackage = await sendAs('Anna');
+  const newerPackage = await sendPackageAs('Anna');
   importPackage(app.context, newerPackage);
 
   expect(findImportConflict(app.context, olderPackage)).toMatchObject({ kind: 'sameLabel', isOlder: true });
@@ -95,7 +95,7 @@ test('neither of two profiles labelled "Anna" silently replaces the other', asyn
   importPackage(app.context, newerPackage);
   expect(listPeople(app)).toEqual(['Anna: As of today at 09:00', 'Anna (2): As of today at 07:00']);
 
-  const replacement = await sendAs(' ANNA ');
+  const replacement = await sendPackageAs(' ANNA ');
   expect(findImportConflict(app.context, replacement)).toMatchObject({ people: [{}, {}], isOlder: false });
   importPackage(app.context, replacement, olderPackage.profileId);
   removeFollowedPerson(app.context, newerPackage.profileId);

@@ -72,7 +72,7 @@ test('a failure at any write step of an edit changes nothing', async () => {
   expect(metformin.describeDay()).toEqual(['09:00 pending']);
 });
 
-test('a failure at any step of a migration leaves the file byte for byte, and a table rebuild keeps its rows', async () => {
+test('a failure at any step of a migration leaves the file byte-identical, and a table rebuild keeps its rows', async () => {
   const { app, failEachStep } = await createFaultInjectingApp(/^(?!select|rollback|pragma foreign_keys)/);
   const doseCount = addMedicine(app).listDoses().length;
   await app.runtime.stop();

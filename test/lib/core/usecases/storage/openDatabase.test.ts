@@ -69,7 +69,7 @@ test('an inactive cipher closes the connection before any statement runs', async
   expect(connection.close).toHaveBeenCalled();
 });
 
-test('a start succeeds again once the key store answers', async () => {
+test('a start succeeds again once the key store responds', async () => {
   const app = await createTestApp();
   const metformin = addMedicine(app);
   jest

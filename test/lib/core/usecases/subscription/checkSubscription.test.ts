@@ -50,7 +50,7 @@ test.each([
   ['an unreachable store', 'offline', true],
   ['a refusing store', 'refused', true],
   ['a cached "active" answer', 'active', false],
-  ['an "inactive" answer from an empty cache', 'expired', false],
+  ['an "inactive" response from an empty cache', 'expired', false],
 ] as const)(
   'with %s, Today warns from day 5, the Paywall shows after day 7 and reminders continue',
   async (_, status, isConnected) => {
@@ -88,7 +88,7 @@ test('after a month unopened, start-up has full access without waiting for the s
   expect(readAccessLevel(app.context)).toBe('full');
 });
 
-test('an "inactive" answer that was requested before a purchase does not undo it', async () => {
+test('an "inactive" response that was requested before a purchase does not undo it', async () => {
   const app = await createTestApp({ isFreshInstall: true });
   const resolvers: ((entitlement) => void)[] = [];
   app.services.entitlements.current = () => new Promise((resolve) => resolvers.push(resolve));
@@ -111,7 +111,7 @@ test('a lapse starts only while the user can see the app', async () => {
 });
 
 test.each(['2027-06-10 07:00', '2025-06-10 07:00'])(
-  'offline, a clock set to %s and corrected costs no offline day',
+  'offline, a clock set to %s and corrected does not shorten the grace period',
   async (wrongTime) => {
     const app = await createTestApp();
     await setStoreStatus(app, 'offline');

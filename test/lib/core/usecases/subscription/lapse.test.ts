@@ -55,7 +55,7 @@ test('the last notice gives the end date when the limit on pending reminders com
   });
 });
 
-test('a lapse is not retroactive: it starts at the answer and keeps earlier missed doses', async () => {
+test('a lapse is not retroactive: it starts at the response and keeps earlier missed doses', async () => {
   const app = await createTestApp();
   const medicine = addMedicine(app);
   await app.runtime.stop();
@@ -92,7 +92,7 @@ test.each(['in the app', 'in the store'])(
   },
 );
 
-test('renewing in answer to a reminder keeps that dose open', async () => {
+test('renewing in response to a reminder keeps that dose open', async () => {
   const { app, medicine } = await createLapsedApp();
   await relaunchAndCheck(app, '2026-06-12 08:02');
   await renewSubscription(app);
@@ -228,7 +228,7 @@ test('after a check made with the clock a year ahead, a lapse still has 14 days 
   expect(medicine.countMissedDoses()).toBe(0);
 });
 
-test('moving the time of a dose that the lapse removed does not bring it back that day', async () => {
+test('moving the time of a dose that the lapse removed does not regenerate it that day', async () => {
   const { app, medicine } = await createLapsedApp();
   await relaunchAndCheck(app, '2026-07-01 09:00');
   await renewSubscription(app);

@@ -55,8 +55,13 @@ test('blood pressure has one target per value', () => {
   expect(describeTarget('bloodPressure')).toBe('diastolic at least 65 mmHg');
   editVitalType(app, 'bloodPressure', { targetMin: '110', targetMax: '135', target2Max: '85' });
   expect(describeTarget('bloodPressure')).toBe('110–135 over 65–85 mmHg');
-  const isOutside = (value1, value2) => isReadingOutsideTarget({ value1, value2 }, getVital('bloodPressure'));
-  expect([isOutside(135, 65), isOutside(136, 70), isOutside(120, 86)]).toEqual([false, true, true]);
+  const isOutsideTarget = (value1, value2) =>
+    isReadingOutsideTarget({ value1, value2 }, getVital('bloodPressure'));
+  expect([isOutsideTarget(135, 65), isOutsideTarget(136, 70), isOutsideTarget(120, 86)]).toEqual([
+    false,
+    true,
+    true,
+  ]);
 });
 
 test.each([

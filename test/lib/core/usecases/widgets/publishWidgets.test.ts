@@ -40,7 +40,7 @@ test('the widgets have a message for each state without open doses', async () =>
   expect(await publishAndReadMessage(app)).toBe('Nothing scheduled today: No doses coming up');
 });
 
-test('the widgets list the last dose of a course after midnight, and later say that it is over', async () => {
+test('the widgets list the last dose of a course after midnight, and later show the ended message', async () => {
   const app = await createTestApp();
   addMedicine(app, { times: ['23:50'], endDate: '2026-06-10' });
   app.clock.setTime('2026-06-11 00:10');
