@@ -123,7 +123,8 @@ export const medicines = {
     taken: 'You took a dose {{neighborTime}}.\nA new dose would be due {{newTime}}.',
     open: 'One dose is due {{neighborTime}}.\nA new dose would be due {{newTime}}.',
     midnightTitle: 'This time moves across midnight',
-    midnight: 'A new dose would be due {{newTime}}.\nThat day would have one dose more than usual.',
+    midnight:
+      'A new dose would be due {{newTime}}.\nWith it, that day has one dose more than usual. Without it, that night has one dose fewer.',
     question: 'Do you want to keep the new dose?',
     keepDose: 'Keep it',
     excludeDose: 'Start with the one after',

@@ -33,7 +33,7 @@ test('the form and the question name the added dose', () => {
   ]);
   const [conflict] = medicine.saveEdit({ times: ['23:30'] }).conflicts;
   expect(describeConflict(app.context, conflict)).toBe(
-    'A new dose would be due today at 23:30.\nThat day would have one dose more than usual.',
+    'A new dose would be due today at 23:30.\nWith it, that day has one dose more than usual. Without it, that night has one dose fewer.',
   );
 });
 
