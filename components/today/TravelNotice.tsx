@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { formatTimeZoneName } from '@/lib/core/domain/time/timeZoneName';
-import { readTravelStatus, type TravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
+import { readTravelPromptStatus, type TravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme/layout';
@@ -28,7 +28,7 @@ function getPromptText({
 
 /** Asks which time zone the schedules follow, while the phone's differs and the user has not answered. */
 export function TravelBanner(): ReactNode {
-  const status = useReadModel(readTravelStatus);
+  const status = useReadModel(readTravelPromptStatus);
   if (!status || status.isSwitchDeclined) return null;
 
   const { city, title, message } = getPromptText(status);
@@ -41,7 +41,7 @@ export function TravelBanner(): ReactNode {
 
 /** Lets the user switch after choosing to keep the schedule's time zone. */
 export const KeptTimeZoneLine = memo(function KeptTimeZoneLine(): ReactNode {
-  const status = useReadModel(readTravelStatus);
+  const status = useReadModel(readTravelPromptStatus);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (!status?.isSwitchDeclined) return null;
 

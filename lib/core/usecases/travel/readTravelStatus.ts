@@ -1,4 +1,5 @@
 import { selectSettings } from '@/lib/core/db/settings';
+import { selectNextPendingInstant } from '@/lib/core/db/todayDoses';
 import { hasSameUtcOffset, type TimeZone } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 
@@ -16,4 +17,12 @@ export function readTravelStatus({ database, services: { clock } }: UseCaseConte
   const now = clock.getTime();
   if (hasSameUtcOffset(now, phoneTimeZone, scheduleTimeZone)) return null;
   return { scheduleTimeZone, phoneTimeZone, isSwitchDeclined: declinedTimeZone !== null };
+}
+
+/** Without an upcoming dose, as during a pause, the prompt could not show what a switch changes. */
+export function readTravelPromptStatus(context: UseCaseContext): TravelStatus | null {
+  const status = readTravelStatus(context);
+  if (!status) return null;
+  const nextDoseAt = selectNextPendingInstant(context.database, context.services.clock.getTime());
+  return nextDoseAt === undefined ? null : status;
 }

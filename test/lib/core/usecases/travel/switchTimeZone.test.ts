@@ -1,6 +1,6 @@
 import { reconcileDoses } from '@/lib/core/usecases/doses/reconcileDoses';
 import { previewTimeZoneSwitch } from '@/lib/core/usecases/travel/previewTimeZoneSwitch';
-import { readTravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
+import { readTravelPromptStatus, readTravelStatus } from '@/lib/core/usecases/travel/readTravelStatus';
 import { keepScheduleTimeZone, switchToPhoneTimeZone } from '@/lib/core/usecases/travel/switchTimeZone';
 import { addMedicine, formatPhoneTime } from '@/test/support/medicines';
 import { createTestApp } from '@/test/support/testApp';
@@ -83,6 +83,17 @@ test('without a running schedule the time zone follows the phone', async () => {
   addMedicine(app, { times: [] });
   changePhoneTimeZone(app, 'Asia/Tokyo');
   expect(readTravelStatus(app.context)).toBeNull();
+});
+
+test('the travel prompt waits for a resume while every medicine is paused', async () => {
+  const app = await createTestApp();
+  const medicine = addMedicine(app);
+  medicine.setStatus('paused');
+  changePhoneTimeZone(app, 'Asia/Tokyo');
+  expect(readTravelPromptStatus(app.context)).toBeNull();
+
+  medicine.setStatus('active');
+  expect(readTravelPromptStatus(app.context)).toMatchObject({ scheduleTimeZone: 'Europe/Berlin' });
 });
 
 test('a kept time zone follows the phone once the last course has ended', async () => {
