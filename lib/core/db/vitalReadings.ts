@@ -1,9 +1,10 @@
-import { and, count, desc, eq, getTableColumns, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 
 import type { InstantRange } from '@/lib/core/domain/time/instantRange';
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 
 import type { Database } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { createRowMapper } from './rowMapper';
 import { vitalReadings } from './schema/vitals';
 
@@ -12,9 +13,27 @@ const rowId = sql`rowid`;
 
 const toReading = createRowMapper(getTableColumns(vitalReadings));
 
-function isTakenIn({ startAt, endAt }: InstantRange): SQL | undefined {
-  return and(gte(vitalReadings.takenAt, startAt), lt(vitalReadings.takenAt, endAt));
-}
+const isInRange = and(
+  eq(vitalReadings.typeId, sql.placeholder('typeId')),
+  gte(vitalReadings.takenAt, sql.placeholder('startAt')),
+  lt(vitalReadings.takenAt, sql.placeholder('endAt')),
+);
+const ALL_TIME: InstantRange = { startAt: Number.MIN_SAFE_INTEGER, endAt: Number.MAX_SAFE_INTEGER };
+
+const getLatestQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(vitalReadings)
+    .where(isInRange)
+    .orderBy(desc(vitalReadings.takenAt), desc(rowId))
+    .limit(sql.placeholder('limit')),
+);
+const getRangeQuery = definePreparedQuery((database) =>
+  database.select().from(vitalReadings).where(isInRange).orderBy(vitalReadings.takenAt, rowId),
+);
+const getCountQuery = definePreparedQuery((database) =>
+  database.select({ readingCount: count() }).from(vitalReadings).where(isInRange),
+);
 
 export function selectReading(database: Database, readingId: string): VitalReading | undefined {
   return database.select().from(vitalReadings).where(eq(vitalReadings.id, readingId)).get();
@@ -25,16 +44,11 @@ export function selectLatestReadings(
   database: Database,
   typeId: string,
   limit: number,
-  endAt = Number.MAX_SAFE_INTEGER,
+  endAt = ALL_TIME.endAt,
 ): VitalReading[] {
-  const rows = database
-    .select()
-    .from(vitalReadings)
-    .where(and(eq(vitalReadings.typeId, typeId), lt(vitalReadings.takenAt, endAt)))
-    .orderBy(desc(vitalReadings.takenAt), desc(rowId))
-    .limit(limit)
-    .values();
-  return rows.map(toReading);
+  return getLatestQuery(database)
+    .values({ ...ALL_TIME, typeId, endAt, limit })
+    .map(toReading);
 }
 
 /** Returns the readings with `startAt <= takenAt < endAt`, oldest first. */
@@ -42,22 +56,13 @@ export function selectReadingsBetween(
   database: Database,
   typeId: string,
   startAt: number,
-  endAt = Number.MAX_SAFE_INTEGER,
+  endAt = ALL_TIME.endAt,
 ): VitalReading[] {
-  const rows = database
-    .select()
-    .from(vitalReadings)
-    .where(and(eq(vitalReadings.typeId, typeId), isTakenIn({ startAt, endAt })))
-    .orderBy(vitalReadings.takenAt, rowId)
-    .values();
-  return rows.map(toReading);
+  return getRangeQuery(database).values({ typeId, startAt, endAt }).map(toReading);
 }
 
-export function countReadings(database: Database, typeId: string, range?: InstantRange): number {
-  const isCounted = and(eq(vitalReadings.typeId, typeId), range && isTakenIn(range));
-  return (
-    database.select({ readingCount: count() }).from(vitalReadings).where(isCounted).get()?.readingCount ?? 0
-  );
+export function countReadings(database: Database, typeId: string, range = ALL_TIME): number {
+  return getCountQuery(database).get({ typeId, ...range })?.readingCount ?? 0;
 }
 
 /** Divides time into intervals of `intervalMs`, and returns the earliest `takenAt` in each, in order. */
