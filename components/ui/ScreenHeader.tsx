@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/lib/hooks/navigateBack';
 import { translateText } from '@/lib/i18n';
 import { GUTTER, SPACING } from '@/lib/theme/layout';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,8 +26,17 @@ export function ScreenHeader({
   headerAction,
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactNode {
+  const heading =
+    title && !isLongTitle(title) ? (
+      <AppText role="heading" variant={isRoot ? 'title' : 'heading'}>
+        {title}
+      </AppText>
+    ) : null;
+  // Between Back and an action, large text would break within a word.
+  const isHeadingBelow = useIsNarrowLayout() && !isRoot && Boolean(headerAction);
+
   return (
-    <View style={[styles.header, isRoot && styles.rootHeader]}>
+    <View style={[styles.header, (isRoot || isHeadingBelow) && styles.wrappingHeader]}>
       {!isRoot && (
         <IconButton
           icon="arrow-back"
@@ -35,14 +45,9 @@ export function ScreenHeader({
           style={styles.backButton}
         />
       )}
-      <View style={isRoot ? styles.rootTitle : styles.title}>
-        {title && !isLongTitle(title) ? (
-          <AppText role="heading" variant={isRoot ? 'title' : 'heading'}>
-            {title}
-          </AppText>
-        ) : null}
-      </View>
+      <View style={isRoot ? styles.rootTitle : styles.title}>{!isHeadingBelow && heading}</View>
       {headerAction}
+      {isHeadingBelow && <View style={styles.titleBelow}>{heading}</View>}
     </View>
   );
 }
@@ -56,8 +61,9 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  rootHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  wrappingHeader: { flexWrap: 'wrap', alignContent: 'center' },
   backButton: { marginLeft: -SPACING.md },
   title: { flex: 1, paddingRight: SPACING.sm },
+  titleBelow: { width: '100%' },
   rootTitle: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.sm },
 });

@@ -136,6 +136,9 @@ test('the alarm screen, logged doses, banners and the travel prompt are accessib
   await auditState(app, 'Reminders follow Berlin time');
   await auditDialog(app, 'Change the time that reminders follow');
 
+  await app.openLinkWithoutRestart('/vitals/bloodPressure');
+  await auditState(app, /^Target: 110/);
+  await expect(app.screen.getByRole('heading', { name: 'Blood pressure' })).toHaveCSS('width', '284px');
   await app.openLinkWithoutRestart('/progress');
   await auditDialog(app, /Choose a month$/);
   await app.openLinkWithoutRestart('/progress/day/2026-06-09');
