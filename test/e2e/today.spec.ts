@@ -71,8 +71,11 @@ test('a double tap logs one dose, and taps on two rows log both', async ({ app, 
 });
 
 test('a swipe takes or skips, and a short one presses no button', async ({ app }) => {
+  await app.page.clock.install();
   await app.launch({ fixture: 'demo', now: '2026-06-10T08:00' });
   await swipeFrom(app, app.getButton('Skip Metformin 500 mg, 08:00'), 36);
+  // A short swipe locks every row for the double-tap window.
+  await app.page.clock.runFor(500);
   await swipeFrom(app, app.getButton('Skip Metformin 500 mg, 08:00'), 200);
   await expect(app.getText(/^Taken at/)).toBeVisible();
   await swipeFrom(app, app.getButton(TAKE_RAMIPRIL), -200);
