@@ -28,6 +28,12 @@ body {
   user-select: none;
 }
 
+/* As on a phone, a covered screen keeps its layout. A list whose rows measure zero would render all of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #dev-panel {
   display: contents;
   font:
