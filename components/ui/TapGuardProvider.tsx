@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { DOUBLE_TAP_WINDOW_MS, type TapGuard, TapGuardContext } from '@/lib/hooks/tapGuardContext';
 
@@ -7,6 +8,12 @@ import { DOUBLE_TAP_WINDOW_MS, type TapGuard, TapGuardContext } from '@/lib/hook
 const AREA_MARGIN = 12;
 
 type Area = Record<'left' | 'top' | 'width' | 'height', number>;
+
+interface Block {
+  /** The area of the last pressed control. */
+  area: Area | null;
+  isActive: boolean;
+}
 
 function measureArea(control: View, container: View): Area {
   const { left, top, width, height } = control.getBoundingClientRect();
@@ -29,31 +36,37 @@ function containsPoint({ left, top, width, height }: Area, x: number, y: number)
  */
 export function TapGuardProvider({ children }: { children: ReactNode }): ReactNode {
   const containerRef = useRef<View>(null);
-  const [block, setBlock] = useState<{ area: Area; isActive: boolean }>();
+  // A store, because React Native dispatches queued touches in one batch, with no render between them.
+  const [blockStore] = useState(() => createStore<Block>(() => ({ area: null, isActive: false })));
+  const block = useStore(blockStore);
 
   const tapGuard = useMemo<TapGuard>(
     () => ({
       blockControlArea(control) {
         if (containerRef.current)
-          setBlock({ area: measureArea(control, containerRef.current), isActive: true });
+          blockStore.setState({ area: measureArea(control, containerRef.current), isActive: true });
       },
-      blockLastArea: () => setBlock((lastBlock) => lastBlock && { ...lastBlock, isActive: true }),
+      blockLastArea: () => blockStore.setState(({ area }) => ({ isActive: area !== null })),
     }),
-    [],
+    [blockStore],
   );
 
   // The window starts after the commit, so a slow render does not shorten it.
   useEffect(() => {
-    if (!block?.isActive) return;
-    const timer = setTimeout(() => setBlock({ ...block, isActive: false }), DOUBLE_TAP_WINDOW_MS);
+    if (!block.isActive) return;
+    const timer = setTimeout(() => {
+      // A newer block may not have rendered yet.
+      if (blockStore.getState() === block) blockStore.setState({ isActive: false });
+    }, DOUBLE_TAP_WINDOW_MS);
     return () => clearTimeout(timer);
-  }, [block]);
+  }, [block, blockStore]);
 
   /** A phone picks a touch's target on the UI thread, which can be before the covering view is mounted. */
   function shouldCaptureTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
-    if (!block?.isActive || !containerRef.current) return false;
+    const { area, isActive } = blockStore.getState();
+    if (!isActive || !area || !containerRef.current) return false;
     const origin = containerRef.current.getBoundingClientRect();
-    return containsPoint(block.area, pageX - origin.left, pageY - origin.top);
+    return containsPoint(area, pageX - origin.left, pageY - origin.top);
   }
 
   return (
@@ -64,7 +77,7 @@ export function TapGuardProvider({ children }: { children: ReactNode }): ReactNo
       style={styles.container}
     >
       <TapGuardContext value={tapGuard}>{children}</TapGuardContext>
-      {block?.isActive && <View collapsable={false} style={[styles.blockedArea, block.area]} />}
+      {block.isActive && <View collapsable={false} style={[styles.blockedArea, block.area]} />}
     </View>
   );
 }

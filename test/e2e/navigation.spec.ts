@@ -1,16 +1,11 @@
 import { LONG_NAME_IDS } from '@/dev/fixtures/longNames';
 
-import type { PreviewApp } from './support/previewApp';
 import { listRoutePaths } from './support/routes';
-import { tapRepeatedly } from './support/taps';
+import { getCenter, tapRepeatedly } from './support/taps';
 import { expect, test } from './support/test';
 
 /** The tabs, and the routes that redirect a subscriber to Today. */
 const ROOT_PATH = /^\/(|medicines|progress|vitals|more|home|paywall|onboarding.*)$/;
-
-/** Presses as a screen reader does, which needs no wait for the double-tap guard. */
-const activateButton = (app: PreviewApp, name: string | RegExp) =>
-  app.getButton(name).first().dispatchEvent('click');
 
 test('Back leads from every route to a tab, and a link to a missing record says so', async ({ app }) => {
   await app.launch({ fixture: 'subscribed' });
@@ -22,31 +17,31 @@ test('Back leads from every route to a tab, and a link to a missing record says 
     await expect(app.getText('This is no longer here'), path).toHaveCount(
       /unknown-id|not-found/.test(path) ? 1 : 0,
     );
-    await activateButton(app, 'Back');
+    await app.activateButton('Back');
     await expect(app.screen.getByRole('tablist'), path).toBeVisible();
   }
 });
 
 test('typed text survives the browser’s Back, a reminder’s link and a lapse', async ({ app, page }) => {
   await app.launch({ fixture: 'demo', now: '2026-06-10T07:50', reminders: 'visible' }, '/medicines');
-  for (const buttonName of [/^Metformin/, 'Edit', /^20:00/]) await activateButton(app, buttonName);
+  for (const buttonName of [/^Metformin/, 'Edit', /^20:00/]) await app.activateButton(buttonName);
   const instructionField = app.getField('Instruction (optional)');
   await instructionField.fill('after supper');
 
   await page.evaluate(() => history.back());
-  await activateButton(app, 'Keep editing');
+  await app.activateButton('Keep editing');
   await expect(page).toHaveURL(/\/edit$/);
 
   await app.pressPanelButton('Jump to next reminder');
   await app.systemUi.getByRole('button', { name: /^Choose/ }).click();
-  await activateButton(app, 'Keep editing');
+  await app.activateButton('Keep editing');
 
   await app.selectPanelOption('Store state', 'expired');
   await expect(instructionField).toHaveValue('after supper');
-  await activateButton(app, 'Done');
-  await activateButton(app, 'Save');
+  await app.activateButton('Done');
+  await app.activateButton('Save');
   await expect(app.getText('Subscription ended')).toBeVisible();
-  await activateButton(app, 'Subscribe');
+  await app.activateButton('Subscribe');
   await expect(app.getText(/after supper/)).toBeVisible();
 });
 
@@ -119,10 +114,24 @@ test('repeated taps on every Save store one record and reach nothing else', asyn
 
   for (const { path, buttonNames, fields, expectedText } of SAVE_CASES) {
     await app.openLinkWithoutRestart(path);
-    for (const buttonName of buttonNames) await activateButton(app, buttonName);
+    for (const buttonName of buttonNames) await app.activateButton(buttonName);
     for (const [label, value] of Object.entries(fields)) await app.getField(label).fill(value);
     expect(await tapRepeatedly(app, app.getButton('Save')), path).toEqual(['Save']);
     await expect(app.getButton('Save'), path).toBeHidden();
     await expect(app.getText(expectedText), path).toHaveCount(1);
   }
+
+  await test.step('a touch that arrives before the previous tap has rendered starts no press', async () => {
+    await app.openLinkWithoutRestart('/more');
+    const tab = app.screen.getByRole('tab', { name: 'More' });
+    await tab.evaluate(
+      (element: HTMLElement, [clientX, clientY]) => {
+        element.click();
+        element.dispatchEvent(new MouseEvent('mousedown', { bubbles: true, buttons: 1, clientX, clientY }));
+      },
+      await getCenter(tab),
+    );
+    await page.clock.runFor(100);
+    expect(await tab.evaluate((element) => getComputedStyle(element).opacity)).toBe('1');
+  });
 });

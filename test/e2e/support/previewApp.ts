@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 /** The preview's query parameters. `now` is `YYYY-MM-DDTHH:mm`. */
-export type LaunchOptions = Partial<
+type LaunchOptions = Partial<
   Record<'fixture' | 'now' | 'zone' | 'locale' | 'textScale' | 'reminders' | 'profile', string>
 >;
 
@@ -69,6 +69,11 @@ export class PreviewApp {
 
   async pressButton(name: string | RegExp) {
     await this.getButton(name).click();
+  }
+
+  /** Presses the first match as a screen reader does, which needs no wait for the double-tap guard. */
+  async activateButton(name: string | RegExp) {
+    await this.getButton(name).first().dispatchEvent('click');
   }
 
   async openTab(name: string) {

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { PreviewApp } from './previewApp';
 
@@ -8,11 +8,16 @@ export async function getCenter(target: Locator) {
   return [box.x + box.width / 2, box.y + box.height / 2] as const;
 }
 
+/** `pauseAt` rejects a time that has passed while the call was in transit, so this also skips ahead. */
+async function pauseClock(page: Page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+}
+
 /** Taps where both targets were before the first tap, exactly 150 ms apart on the page's clock. */
 export async function tapTwice({ page }: PreviewApp, firstTarget: Locator, secondTarget = firstTarget) {
   await firstTarget.click({ trial: true });
   const points = [await getCenter(firstTarget), await getCenter(secondTarget)];
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+  await pauseClock(page);
   for (const point of points) {
     await page.mouse.click(...point);
     await page.clock.runFor(150);
@@ -34,7 +39,7 @@ export async function tapRepeatedly({ page }: PreviewApp, target: Locator) {
     addEventListener('click', recordClick, { capture: true });
     return texts;
   });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+  await pauseClock(page);
   for (const delayToNextTapMs of [0, 150, 250, 1_000]) {
     await page.mouse.click(...point);
     await page.clock.runFor(delayToNextTapMs);
