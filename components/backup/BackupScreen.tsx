@@ -6,6 +6,7 @@ import { generatePasscode } from '@/lib/core/crypto/passcode';
 import type { PasscodeKind } from '@/lib/core/crypto/passcodeForm';
 import type { BackupFile } from '@/lib/core/usecases/backup/createBackup';
 import { useServices } from '@/lib/hooks/useAppContext';
+import { useHasUnsavedChanges } from '@/lib/hooks/useUnsavedChanges';
 import { translateText } from '@/lib/i18n';
 
 import { ChoosePasscodeStep } from './ChoosePasscodeStep';
@@ -22,8 +23,10 @@ export function BackupScreen(): ReactNode {
   // The key makes each step start scrolled to the top.
   const stepName = backupFile ? 'share' : chosenPasscode === null ? 'choose' : 'retype';
   const clearChosenPasscode = (): void => setChosenPasscode(null);
+  // `PasscodeForm` handles Back while it holds a typed passphrase.
+  const hasUnsavedChanges = useHasUnsavedChanges();
   // Reopening the screen would generate another passcode than the one that the user has written down.
-  usePreventRemove(stepName === 'retype', clearChosenPasscode);
+  usePreventRemove(stepName === 'retype' && !hasUnsavedChanges, clearChosenPasscode);
 
   return (
     <ScreenContainer key={stepName} title={translateText('backup.title')}>

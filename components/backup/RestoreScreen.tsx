@@ -14,12 +14,12 @@ import { ConfirmRestoreStep, type OpenedBackup } from './ConfirmRestoreStep';
 import { showRestoreFailure } from './showRestoreFailure';
 import { UnlockBackupStep } from './UnlockBackupStep';
 
-interface RestoreScreenProps extends Omit<ScreenHeaderProps, 'title'> {
+interface RestoreScreenProps extends Pick<ScreenHeaderProps, 'onBack'> {
   /** Null during recovery. */
   database: Database | null;
 }
 
-export function RestoreScreen({ database, ...headerProps }: RestoreScreenProps): ReactNode {
+export function RestoreScreen({ database, onBack }: RestoreScreenProps): ReactNode {
   const services = useServices();
   const [selection, setSelection] = useState<{ fileBytes: Bytes } | OpenedBackup | null>(null);
   const clearSelection = (): void => setSelection(null);
@@ -37,7 +37,7 @@ export function RestoreScreen({ database, ...headerProps }: RestoreScreenProps):
   const stepName = !selection ? 'pick' : 'fileBytes' in selection ? 'unlock' : 'confirm';
 
   return (
-    <ScreenContainer key={stepName} title={translateText('restore.title')} {...headerProps}>
+    <ScreenContainer key={stepName} title={translateText('restore.title')} onBack={onBack}>
       {!selection ? (
         <EmptyState
           icon="folder-open-outline"

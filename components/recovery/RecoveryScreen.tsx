@@ -8,15 +8,23 @@ import { OverlayHost } from '@/components/ui/Overlay';
 import { PromptHost } from '@/components/ui/PromptHost';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import type { StorageErrorCode } from '@/lib/core/db/storageError';
+import { confirmDiscard } from '@/lib/hooks/prompts';
 import { useDeleteAllData } from '@/lib/hooks/useDeleteAllData';
 import { useHardwareBackPress } from '@/lib/hooks/useHardwareBackPress';
 import { useRestartRuntime } from '@/lib/hooks/useRestartRuntime';
+import { useHasUnsavedChanges } from '@/lib/hooks/useUnsavedChanges';
 import { translateText } from '@/lib/i18n';
 
+/** Without a navigator, `useFormExit` receives no Back, and Android's Back would close the app. */
 function RecoveryRestoreScreen({ onBack }: { onBack: () => void }): ReactNode {
-  // Without a navigator, Android's Back would close the app.
-  useHardwareBackPress(onBack);
-  return <RestoreScreen database={null} onBack={onBack} />;
+  const hasUnsavedChanges = useHasUnsavedChanges();
+
+  async function handleBack(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onBack();
+  }
+
+  useHardwareBackPress(handleBack);
+  return <RestoreScreen database={null} onBack={handleBack} />;
 }
 
 /** Replaces the whole app, navigator included, while the database cannot be opened. */

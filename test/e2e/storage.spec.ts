@@ -13,6 +13,13 @@ async function submitPasscode(app: PreviewApp, passcode: string) {
   await app.getField('Passcode').press('Enter');
 }
 
+async function expectBackToKeepPassphrase(app: PreviewApp) {
+  await app.getField('Passphrase').fill('half typed');
+  await app.activateButton('Back');
+  await app.activateButton('Keep editing');
+  await expect(app.getField('Passphrase')).toHaveValue('half typed');
+}
+
 /** Records whether a tap at `point` would reach the step with the button `label` when it is first rendered. */
 function observeFirstHitTest(app: PreviewApp, label: string, point: readonly [number, number]) {
   return app.screen.evaluateHandle(
@@ -61,6 +68,13 @@ test('a backup with a photo restores in another profile, and nothing readable is
   await app.openLink('/settings/export');
   expect(String(await receiveSharedFile(app, 'Export doses'))).toContain('2026-06-09,08:00,Metformin,500 mg');
   await app.pressButton('Back up now');
+  await app.activateButton('Use my own passphrase');
+  await app.getField('Passphrase').fill('a long enough passphrase');
+  await app.activateButton('Continue');
+  await expect(app.getText('Type the passphrase again')).toBeVisible();
+  await expectBackToKeepPassphrase(app);
+  await app.activateButton('Choose another passphrase');
+  await app.activateButton(/^Use .*passcode/);
   const passcode = await app.getText(/^\d{3} \d{3}$/).innerText();
   const wrongPasscode = passcode.replace(/\d/, (digit) => String((Number(digit) + 1) % 10));
   await app.pressButton('I’ve written it down');
@@ -116,6 +130,9 @@ test('a lost key leads to the recovery screen, a backup recovers, and Delete all
 
   await app.pressButton('Restore a backup');
   await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
+  await app.activateButton('I used my own passphrase');
+  await expectBackToKeepPassphrase(app);
+  await app.activateButton('I used a 6-digit passcode');
   const tapPoint = await getCenter(app.getButton('Open backup'));
   const observation = await observeFirstHitTest(app, 'Replace and restore', tapPoint);
   await app.getField('Passcode').fill('048 213');
