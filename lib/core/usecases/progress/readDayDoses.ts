@@ -13,6 +13,9 @@ import { getStartOfDay, toLocalDate } from '@/lib/core/domain/time/wallTime';
 import type { UseCaseContext } from '@/lib/core/usecases/context';
 import { readScheduleTime } from '@/lib/core/usecases/scheduleTime';
 
+/** The Unix epoch. No phone's clock reports an earlier date. */
+const MIN_DATE: LocalDate = '1970-01-01';
+
 export interface NamedDoseRecord extends DoseRecord {
   medicineName: string;
 }
@@ -25,11 +28,11 @@ export interface DayDoses {
   asNeededDoses: NamedAsNeededDose[];
 }
 
-/** `date` comes from a link. Returns null unless it is a valid date up to today. */
+/** `date` comes from a link. Returns null unless it is a valid date from `MIN_DATE` to today. */
 export function readDayDoses(context: UseCaseContext, date: string): DayDoses | null {
   const { database } = context;
   const { now, today } = readScheduleTime(context);
-  if (!z.iso.date().safeParse(date).success || date > today) return null;
+  if (!z.iso.date().safeParse(date).success || date < MIN_DATE || date > today) return null;
 
   const records = selectDosesBetween(database, date, date)
     .filter(({ dose }) => !isExpired(dose, now))

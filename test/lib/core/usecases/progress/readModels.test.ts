@@ -84,9 +84,9 @@ test('a day lists as-needed doses by their local date and omits expired doses', 
 
 test('a link to an invalid or future date has no day', async () => {
   const context = await createHistory(1);
-  for (const date of ['2026-06-11', '2026-02-30', '2026-6-1', '', 'today'])
+  for (const date of ['2026-06-11', '2026-02-30', '2026-6-1', '0000-01-01', '', 'today'])
     expect(readDayDoses(context, date)).toBeNull();
-  expect(readDayDoses(context, '0001-01-01')).toMatchObject({ counts: null, records: [] });
+  expect(readDayDoses(context, '1970-01-01')).toMatchObject({ counts: null, records: [] });
 });
 
 test('Progress is empty until a medicine has a schedule', async () => {
