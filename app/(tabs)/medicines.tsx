@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
+import { createSection } from '@/components/ui/SectionedList';
 import { readMedicineList } from '@/lib/core/usecases/medicines/readMedicineList';
 import { useReadModel } from '@/lib/hooks/useReadModel';
 import { translateText } from '@/lib/i18n';
@@ -18,9 +19,9 @@ function openNewMedicine(): void {
 
 export default function MedicinesScreen(): ReactNode {
   const groups = useReadModel(readMedicineList);
-  const sections = (['paused', 'ended'] as const)
-    .filter((group) => groups[group].length > 0)
-    .flatMap((group) => [translateText(`medicines.groups.${group}`), ...groups[group]]);
+  const sections = (['paused', 'ended'] as const).flatMap((group) =>
+    createSection(translateText(`medicines.groups.${group}`), groups[group]),
+  );
   const items = [...groups.active, ...sections];
   const isEmpty = items.length === 0;
   const archiveLink =

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { getChoiceStateStyle } from '@/components/ui/ChoiceChip';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import {
@@ -20,10 +21,7 @@ interface OfferOptionProps {
 }
 
 export function OfferOption({ offer, isChecked, onPress }: OfferOptionProps): ReactNode {
-  const colors = useColors();
-  const stateStyle = isChecked
-    ? { backgroundColor: colors.actionContainer, borderColor: colors.action }
-    : { backgroundColor: colors.surface, borderColor: colors.surface };
+  const stateStyle = getChoiceStateStyle(isChecked, useColors());
 
   return (
     <PressableSurface

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import type { Colors } from '@/lib/theme/colors';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/layout';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -16,6 +17,12 @@ interface ChoiceChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export function getChoiceStateStyle(isChecked: boolean, colors: Colors): ViewStyle {
+  return isChecked
+    ? { backgroundColor: colors.actionContainer, borderColor: colors.action }
+    : { backgroundColor: colors.surface, borderColor: colors.surface };
+}
+
 export function ChoiceChip({
   label,
   role,
@@ -24,10 +31,7 @@ export function ChoiceChip({
   accessibilityLabel,
   style,
 }: ChoiceChipProps): ReactNode {
-  const colors = useColors();
-  const stateStyle = isChecked
-    ? { backgroundColor: colors.actionContainer, borderColor: colors.action }
-    : { backgroundColor: colors.surface, borderColor: colors.surface };
+  const stateStyle = getChoiceStateStyle(isChecked, useColors());
   return (
     <PressableSurface
       role={role}

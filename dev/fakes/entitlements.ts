@@ -41,7 +41,7 @@ export const SANDBOX_OFFERS = [
   },
 ] satisfies [Offer, Offer];
 
-export interface FakeEntitlements extends Entitlements {
+interface FakeEntitlements extends Entitlements {
   setState: (changes: Partial<FakeStoreState>) => void;
 }
 

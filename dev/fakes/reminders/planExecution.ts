@@ -19,13 +19,13 @@ export interface Reminder extends DoseGroup {
 }
 
 /** Stored between executions. */
-export interface DeliveryState {
+interface DeliveryState {
   /** The `now` of the previous execution, even if the clock has since been set back. Null before the first. */
   executedAt: number | null;
   displayedGroups: DoseGroup[];
 }
 
-export interface PlanExecution {
+interface PlanExecution {
   /** To deliver now, with sound. */
   dueReminders: Reminder[];
   /** What remains of `displayedGroups`, to update silently. A group that is absent here is withdrawn. */

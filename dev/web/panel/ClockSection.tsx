@@ -58,7 +58,6 @@ export function ClockSection(): ReactNode {
       <form action={submitWallTime}>
         <input
           type="datetime-local"
-          name="wallTime"
           aria-label="Date and time"
           value={inputText}
           onChange={({ target }) => setEditedText(target.value)}
