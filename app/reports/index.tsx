@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { SelectionRow } from '@/components/reports/SelectionRow';
 import { useReportStore } from '@/components/reports/useReportStore';
 import { Button } from '@/components/ui/Button';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldContainer';
 import { PeriodSelector } from '@/components/ui/PeriodSelector';
@@ -98,7 +98,7 @@ export default function ReportsScreen(): ReactNode {
         ]}
         getRowKey={({ id }) => id}
         renderRow={({ id, ...text }) => (
-          <SelectionRow {...text} isChecked={includedIds.includes(id)} onPress={() => toggleItem(id)} />
+          <CheckboxRow {...text} isChecked={includedIds.includes(id)} onPress={() => toggleItem(id)} />
         )}
         header={header}
       />

@@ -14,7 +14,7 @@ export const DAY_COLORS: Record<Status, Record<'fill' | 'border' | 'text', Color
   future: { fill: 'background', border: 'background', text: 'textSecondary' },
 };
 
-/** Filled, outlined and dashed shapes keep the statuses distinct without colour. */
+/** Filled, outlined and dashed shapes keep the statuses distinct without color. */
 export function getDayShapeStyle(status: Status, colors: Colors): ViewStyle {
   return {
     backgroundColor: colors[DAY_COLORS[status].fill],

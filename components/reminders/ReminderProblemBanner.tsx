@@ -26,7 +26,7 @@ function UrgentProblemBanner({ status }: { status: ReminderStatus }): ReactNode 
   );
 }
 
-/** Shows the most serious thing that can stop one of the user's reminders, if there is any. */
+/** Shows the most severe problem that can stop one of the user's reminders, if there is any. */
 export function ReminderProblemBanner(): ReactNode {
   const { hasFailed, reminderStatus } = useReminderStatus();
   if (hasFailed) return <SynchronizationFailureBanner />;

@@ -10,7 +10,7 @@ interface OffersQuery {
   reloadOffers: () => void;
 }
 
-/** Each load also checks the subscription, so that "Try again" lets an existing subscriber in. */
+/** Each load also checks the subscription, so that "Try again" restores an existing subscriber's access. */
 export function useOffers(): OffersQuery {
   const { context } = useRuntime();
   const [result, setResult] = useState<OffersResult | null>(null);
@@ -23,7 +23,7 @@ export function useOffers(): OffersQuery {
 
   useEffect(() => {
     let isCurrent = true;
-    // It rejects when the answer cannot be stored; the next check requests it again.
+    // It rejects when the response cannot be stored; the next check requests it again.
     checkSubscription(context).catch(() => undefined);
     void loadOffers(context).then((loadedResult) => {
       if (isCurrent) setResult(loadedResult);

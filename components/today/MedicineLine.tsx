@@ -12,7 +12,7 @@ interface MedicineLineProps {
   label: string;
   /** One line each, below the label. Empty values are omitted. */
   captions?: (string | false | null)[];
-  /** A button at the end of the line. It moves below when the text needs the room. */
+  /** A button at the end of the line. It moves below when the text needs the width. */
   control?: ReactNode;
   /** Shown below the captions. */
   children?: ReactNode;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/layout';
 
-/** Gives its children about equal widths, and wraps them onto more lines when their text needs the room. */
+/** Gives its children about equal widths, and wraps them onto more lines when their text does not fit. */
 export function WrappingRow({ children }: { children: ReactNode }): ReactNode {
   const minWidth = `${80 / Children.toArray(children).length}%` as const;
   return (

@@ -15,7 +15,7 @@ interface SparklineProps {
   height: number;
 }
 
-/** Maps the extent of `values` onto `length`, leaving room for the marker. Equal values map to the centre. */
+/** Maps the extent of `values` onto `length`, inset by `MARKER_RADIUS`. Equal values map to the center. */
 function createScale(values: number[], length: number): (value: number) => number {
   const { min, max } = calculateExtent(values);
   return (value) =>

@@ -7,6 +7,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { runTool } from './runTool';
 
 export const MODULE_SOURCE_DIRECTORY = 'modules/dose-alarms/android/src/main';
+export const MODULE_KOTLIN_DIRECTORY = `${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms`;
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 

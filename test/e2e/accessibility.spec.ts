@@ -1,12 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import { LONG_NAME_IDS } from '@/dev/fixtures/longNames';
 
 import { auditElement, auditScreen } from './support/auditScreen';
 import { openMedicine, selectRadio } from './support/medicines';
 import type { PreviewApp } from './support/previewApp';
 import { listRoutePaths } from './support/routes';
-import { pickFile } from './support/storageFlows';
+import { FIXTURE_PASSCODE, getPasscodeText, pickFile, readFixtureFile } from './support/storageFlows';
 import { expect, test } from './support/test';
 
 /** 12-hour times are the widest. */
@@ -25,7 +23,7 @@ async function auditState(app: PreviewApp, expectedText: string | RegExp) {
 
 /** Opens the dialog of the first button named `buttonName`, audits it and closes it. */
 async function auditDialog(app: PreviewApp, buttonName: string | RegExp) {
-  await app.getButton(buttonName).first().dispatchEvent('click');
+  await app.activateButton(buttonName);
   await expect(app.screen.locator('[role=dialog] [role=heading]').first()).toBeFocused();
   await auditScreen(app, `dialog of ${buttonName}`);
   await app.getField('Close').dispatchEvent('click');
@@ -104,9 +102,9 @@ test('onboarding, the Paywall, the empty tabs, the lock, recovery and restore ar
   await app.page.getByText('Delete the database key').dispatchEvent('click');
   await auditState(app, 'Dosewren can’t open your records');
   await app.pressButton('Restore a backup');
-  await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
+  await pickFile(app, 'Choose file', readFixtureFile('backup'));
   await auditState(app, 'Enter the backup’s passcode');
-  await app.getField('Passcode').fill('048213');
+  await app.getField('Passcode').fill(FIXTURE_PASSCODE);
   await app.pressButton('Open backup');
   await auditState(app, 'Replace and restore');
 });
@@ -126,13 +124,10 @@ test('the alarm screen, logged doses, banners and the travel prompt are accessib
 
   await app.selectPanelOption('notifications', 'blocked');
   await app.selectPanelOption('Time zone', 'America/Los_Angeles');
-  await app
-    .getButton(/^Show \d more/)
-    .first()
-    .dispatchEvent('click');
+  await app.activateButton(/^Show \d more/);
   await expect(app.getText('You may miss a reminder')).toBeVisible();
   await auditState(app, /^Taken at/);
-  await app.getButton('Keep Berlin time').dispatchEvent('click');
+  await app.activateButton('Keep Berlin time');
   await auditState(app, 'Reminders follow Berlin time');
   await auditDialog(app, 'Change the time that reminders follow');
 
@@ -162,7 +157,7 @@ test('the report, the backup steps, field errors and the dialogs of a form are a
   await reportPage.close();
 
   await app.openLinkWithoutRestart('/settings/backup');
-  const passcode = await app.getText(/^\d{3} \d{3}$/).innerText();
+  const passcode = await getPasscodeText(app).innerText();
   await app.pressButton('I’ve written it down');
   await app.getField('Passcode').press('Enter');
   await auditState(app, 'The passcode has 6 digits.');

@@ -1,12 +1,13 @@
-import { readFileSync } from 'node:fs';
-
 import { PreviewApp } from './support/previewApp';
-import { pickFile, readBrowserStorage, receiveSharedFile } from './support/storageFlows';
+import {
+  FIXTURE_PASSCODE,
+  getPasscodeText,
+  pickFile,
+  readBrowserStorage,
+  readFixtureFile,
+  receiveSharedFile,
+} from './support/storageFlows';
 import { expect, test } from './support/test';
-
-const FIXTURE_PASSCODE = '048213';
-const readFixture = (name: string) => readFileSync(`test/fixtures/version-1/${name}.dosewren`);
-const getPasscodeText = (app: PreviewApp) => app.getText(/^\d{3} \d{3}$/);
 
 /** Shares only weight as "Mum" from the Sharing screen, and sends the first update. */
 async function shareWeight(app: PreviewApp) {
@@ -99,7 +100,7 @@ test('an older package and a second sender with one name each ask first, and bot
   await expect(app.getText('Replace with an older update?')).toBeVisible();
   await app.pressButton('Keep the newer one');
 
-  await pickFile(app, 'Choose file', readFixture('package'));
+  await pickFile(app, 'Choose file', readFixtureFile('package'));
   await submitPasscode(app, FIXTURE_PASSCODE);
   await app.pressButton('Keep both');
   await expect(app.getText('Mum (2)')).toBeVisible();
@@ -113,10 +114,10 @@ test('a backup picked for Follow and a package picked for Restore are named as w
   app,
 }) => {
   await app.launch({ fixture: 'subscribed' }, '/sharing/follow');
-  await pickFile(app, 'Choose file', readFixture('backup'));
+  await pickFile(app, 'Choose file', readFixtureFile('backup'));
   await expect(app.getText(/^This is a backup, not an update/)).toBeVisible();
 
   await app.openLink('/settings/restore');
-  await pickFile(app, 'Choose file', readFixture('package'));
+  await pickFile(app, 'Choose file', readFixtureFile('package'));
   await expect(app.getText(/^This is someone’s update, not a backup/)).toBeVisible();
 });

@@ -1,7 +1,12 @@
-import { readFileSync } from 'node:fs';
-
 import { PreviewApp } from './support/previewApp';
-import { drawPhoto, pickFile, readBrowserStorage, receiveSharedFile } from './support/storageFlows';
+import {
+  drawPhoto,
+  getPasscodeText,
+  pickFile,
+  readBrowserStorage,
+  readFixtureFile,
+  receiveSharedFile,
+} from './support/storageFlows';
 import { getCenter } from './support/taps';
 import { expect, test } from './support/test';
 
@@ -75,7 +80,7 @@ test('a backup with a photo restores in another profile, and nothing readable is
   await expectBackToKeepPassphrase(app);
   await app.activateButton('Choose another passphrase');
   await app.activateButton(/^Use .*passcode/);
-  const passcode = await app.getText(/^\d{3} \d{3}$/).innerText();
+  const passcode = await getPasscodeText(app).innerText();
   const wrongPasscode = passcode.replace(/\d/, (digit) => String((Number(digit) + 1) % 10));
   await app.pressButton('I’ve written it down');
   await app.pressButton('Back');
@@ -129,7 +134,7 @@ test('a lost key leads to the recovery screen, a backup recovers, and Delete all
   await expect(app.getText(/The key that protects them is missing/)).toBeVisible();
 
   await app.pressButton('Restore a backup');
-  await pickFile(app, 'Choose file', readFileSync('test/fixtures/version-1/backup.dosewren'));
+  await pickFile(app, 'Choose file', readFixtureFile('backup'));
   await app.activateButton('I used my own passphrase');
   await expectBackToKeepPassphrase(app);
   await app.activateButton('I used a 6-digit passcode');

@@ -12,7 +12,6 @@ import { createDirectoryFileStore } from './fileStore';
 import { createFakeKeyStore } from './keyStore';
 import { LOCALES } from './locales';
 import { createFakeNetworkStatus } from './networkStatus';
-import { createFakePdfPrinter } from './pdfPrinter';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakeReminderServices } from './reminders';
 import { createSqlCipherConnectionFactory } from './sqlConnection';
@@ -51,7 +50,7 @@ export function createTestServices(
     keyStore: createFakeKeyStore(),
     localeProvider: { getLocaleSettings: () => LOCALES[languageTag] },
     networkStatus: createFakeNetworkStatus(),
-    pdfPrinter: createFakePdfPrinter(),
+    pdfPrinter: { async sharePdf() {} },
     photoPicker: createFakePhotoPicker(),
     sqlConnectionFactory: createSqlCipherConnectionFactory(
       join(dataDirectory, 'dosewren.db'),

@@ -5,7 +5,6 @@ export function createDirectoryFileStore(dataDirectory: string) {
   const fileDirectory = join(dataDirectory, 'files');
   const cacheDirectory = join(dataDirectory, 'cache');
   return {
-    fileDirectory,
     cacheDirectory,
     async writeFile(fileName: string, bytes: Uint8Array) {
       mkdirSync(fileDirectory, { recursive: true });

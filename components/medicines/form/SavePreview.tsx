@@ -50,7 +50,7 @@ export const SavePreview = memo(function SavePreview({
 const styles = StyleSheet.create({
   preview: {
     flexGrow: 0,
-    // Leaves room for the fields above the keyboard.
+    // Keeps the fields visible above the keyboard.
     maxHeight: 148,
     marginTop: -SPACING.md,
     paddingTop: SPACING.sm,

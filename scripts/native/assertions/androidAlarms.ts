@@ -4,7 +4,11 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
-import { MODULE_SOURCE_DIRECTORY, type NativeProject } from '@/scripts/native/nativeProject';
+import {
+  MODULE_KOTLIN_DIRECTORY,
+  MODULE_SOURCE_DIRECTORY,
+  type NativeProject,
+} from '@/scripts/native/nativeProject';
 
 const APP_SOURCE_DIRECTORY = 'android/app/src/main/java/app/dosewren';
 const DIRECT_BOOT_COMPONENT_NAMES = [
@@ -56,7 +60,7 @@ function assertDeferredStartup({ readText }: NativeProject): void {
 
 /** Every alarm registration builds this intent, and MainActivity cannot be queried before the first unlock. */
 function assertTodayIntent(project: NativeProject): void {
-  const source = project.readText(`${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/Intents.kt`);
+  const source = project.readText(`${MODULE_KOTLIN_DIRECTORY}/Intents.kt`);
   assert.doesNotMatch(source, /packageManager/, 'Intents.kt must not query packageManager');
   const scheme = /Uri\.parse\("(\w+):/.exec(source)?.[1] ?? '';
   assert.ok(
@@ -70,10 +74,7 @@ function assertHeadlessTaskName({ readText }: NativeProject): void {
     /HEADLESS_TASK_NAME = ['"](\w+)/.exec(readText(path))?.[1];
   const taskName = readTaskName('modules/dose-alarms/index.ts');
   assert.ok(taskName, 'modules/dose-alarms/index.ts does not define HEADLESS_TASK_NAME');
-  assert.equal(
-    readTaskName(`${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/SynchronizationService.kt`),
-    taskName,
-  );
+  assert.equal(readTaskName(`${MODULE_KOTLIN_DIRECTORY}/SynchronizationService.kt`), taskName);
 }
 
 function assertScreenColors({ readText }: NativeProject): void {

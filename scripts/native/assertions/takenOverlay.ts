@@ -3,7 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { COLOR_SCHEMES } from '@/lib/theme/colors';
 import { listCaptures } from '@/scripts/native/listCaptures';
-import { MODULE_SOURCE_DIRECTORY, type NativeProject } from '@/scripts/native/nativeProject';
+import {
+  MODULE_KOTLIN_DIRECTORY,
+  MODULE_SOURCE_DIRECTORY,
+  type NativeProject,
+} from '@/scripts/native/nativeProject';
 
 const LIBRARY_DIRECTORY = 'node_modules/react-native-android-widget/android';
 const JAVA_DIRECTORY = 'src/main/java/com/reactnativeandroidwidget';
@@ -59,7 +63,7 @@ function assertOverlayColors({ readText }: NativeProject): void {
 }
 
 function assertClickDataKeys({ readText }: NativeProject): void {
-  const providerPath = `${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/widgets/DoseWidgetProvider.kt`;
+  const providerPath = `${MODULE_KOTLIN_DIRECTORY}/widgets/DoseWidgetProvider.kt`;
   assert.deepEqual(
     listCaptures(readText(providerPath), /clickData\.getString\("(\w+)"/g),
     listCaptures(readFileSync('widgets/DoseRow.tsx', 'utf8'), /(\w+): JSON\.stringify/g),

@@ -2,14 +2,18 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { NativeProject } from '@/scripts/native/nativeProject';
+import {
+  MODULE_KOTLIN_DIRECTORY,
+  MODULE_SOURCE_DIRECTORY,
+  type NativeProject,
+} from '@/scripts/native/nativeProject';
 
 /** In the order of `alarmTone`. */
 const TONE_NAMES = ['morning_chime', 'soft_marimba', 'wren_song', 'calm_pulse'];
 const BUNDLE_DIRECTORIES = ['android/app/src/main/res/raw', 'ios/Dosewren'];
 const TONE_LIST_PATHS = [
-  'modules/dose-alarms/android/src/main/java/app/dosewren/alarms/core/ReminderPlan.kt',
-  'modules/dose-alarms/android/src/main/res/raw/dose_alarms_keep.xml',
+  `${MODULE_KOTLIN_DIRECTORY}/core/ReminderPlan.kt`,
+  `${MODULE_SOURCE_DIRECTORY}/res/raw/dose_alarms_keep.xml`,
   'modules/dose-alarms/ios/Core/ReminderPlan.swift',
 ];
 

@@ -8,7 +8,11 @@ import { COLOR_SCHEMES, type ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 import { findAndroidComponent } from '@/scripts/native/findAndroidComponent';
 import { listCaptures } from '@/scripts/native/listCaptures';
-import { MODULE_SOURCE_DIRECTORY, type NativeProject } from '@/scripts/native/nativeProject';
+import {
+  MODULE_KOTLIN_DIRECTORY,
+  MODULE_SOURCE_DIRECTORY,
+  type NativeProject,
+} from '@/scripts/native/nativeProject';
 
 const LIBRARY_PACKAGE = 'com.reactnativeandroidwidget';
 
@@ -38,7 +42,7 @@ export function assertAndroidWidgets(project: NativeProject): void {
   const listService = findAndroidComponent(project, `${LIBRARY_PACKAGE}.RNWidgetCollectionService`);
   assert.equal(listService.$['android:permission'], 'android.permission.BIND_REMOTEVIEWS');
 
-  const providerPath = `${MODULE_SOURCE_DIRECTORY}/java/app/dosewren/alarms/widgets/DoseWidgetProvider.kt`;
+  const providerPath = `${MODULE_KOTLIN_DIRECTORY}/widgets/DoseWidgetProvider.kt`;
   const widgetNames = readCaptures(providerPath, /class (\w+) : DoseWidgetProvider/g);
   assert.deepEqual(readCaptures('widgets/renderWidget.tsx', /(?:small|medium): '(\w+)'/g), widgetNames);
   for (const className of [...widgetNames, 'WidgetRedrawReceiver']) {

@@ -2,6 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import type { PreviewApp } from './previewApp';
 
+export const FIXTURE_PASSCODE = '048213';
+
+export function readFixtureFile(name: 'backup' | 'package') {
+  return readFileSync(`test/fixtures/version-1/${name}.dosewren`);
+}
+
+export function getPasscodeText(app: PreviewApp) {
+  return app.getText(/^\d{3} \d{3}$/);
+}
+
 /** Presses a button that opens the file dialog, and picks a file with that content. */
 export async function pickFile(
   app: PreviewApp,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
 
-export function SelectionRow(
+export function CheckboxRow(
   props: Pick<ListRowProps, 'title' | 'subtitle' | 'isChecked' | 'onPress'>,
 ): ReactNode {
   const icon = props.isChecked ? (

@@ -1,9 +1,0 @@
-import type { PrintableDocument } from '@/lib/core/services/pdfPrinter';
-
-export function createFakePdfPrinter() {
-  const sharedDocuments: PrintableDocument[] = [];
-  return {
-    sharedDocuments,
-    sharePdf: async (document: PrintableDocument) => void sharedDocuments.push(document),
-  };
-}
