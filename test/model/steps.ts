@@ -188,6 +188,8 @@ export const STEPS = {
           state: step.state,
           takenAt: step.state === 'taken' ? clock.getTime() : null,
         });
+      if (dose && step.state === 'pending' && dose.deadlineAt <= clock.getTime())
+        simulation.subscriptionModel.doseIdsCorrectedToMissed.push(dose.id);
       return { correctedDoseId: dose?.id };
     },
   },

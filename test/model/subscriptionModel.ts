@@ -9,7 +9,14 @@ import { stopReminders } from '@/lib/core/usecases/subscription/entitlementState
 
 /** An independent statement of the subscription rules. It is exact until the clock is set back. */
 export function createSubscriptionModel(now) {
-  return { storeAnswer: 'active', lastActiveAt: now, lastOpenedAt: now, lapses: [], isExact: true };
+  return {
+    storeAnswer: 'active',
+    lastActiveAt: now,
+    lastOpenedAt: now,
+    lapses: [],
+    doseIdsCorrectedToMissed: [],
+    isExact: true,
+  };
 }
 
 const findCurrentLapse = ({ lapses }) => lapses.find(({ endedAt }) => endedAt === Infinity);
@@ -72,6 +79,7 @@ export function assertSubscriptionRules(model, { subscriptionStatus, doses, noti
   assert.equal(hasAccess(subscriptionStatus), !lapse && now - model.lastActiveAt <= 7 * DAY_MS);
   assert.equal(remindersEndAt, lapse?.isStopped ? -Infinity : (lapse?.startedAt ?? Infinity) + 14 * DAY_MS);
   for (const dose of doses.filter((candidate) => getDoseState(candidate, now) === 'missed')) {
+    if (model.doseIdsCorrectedToMissed.includes(dose.id)) continue;
     const isInLapse = model.lapses.some(
       ({ startedAt, endedAt }) => startedAt <= dose.scheduledAt && dose.scheduledAt < endedAt,
     );
