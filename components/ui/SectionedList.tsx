@@ -1,11 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/layout';
 
 import { listContentStyle } from './ScreenContainer';
 import { Section } from './Section';
+
+/** In viewport heights. */
+const WINDOW_SIZE = 3;
 
 interface SectionedListProps<Row> {
   /** A string is a section heading, and must be unique. */
@@ -21,7 +23,10 @@ export function createSection<Row>(title: string, rows: Row[]): (Row | string)[]
   return rows.length === 0 ? [] : [title, ...rows];
 }
 
-/** Renders only the rows near the viewport. It scrolls itself, so its `ScreenContainer` must not. */
+/**
+ * Renders only the rows near the viewport. It scrolls itself, so its `ScreenContainer` must not. FlashList would
+ * mount an inserted row last, so the focus order would differ from the visual order.
+ */
 export function SectionedList<Row extends object>({
   items,
   getRowKey,
@@ -39,13 +44,11 @@ export function SectionedList<Row extends object>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : getRowKey(item))}
-      getItemType={(item) => typeof item}
-      // By default the list scrolls to keep its former first row in place, which hides a row added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContentStyle}
       ListHeaderComponent={header}

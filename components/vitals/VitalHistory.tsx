@@ -60,7 +60,8 @@ export function VitalHistory({
   return (
     <FlashList
       data={listedReadings}
-      keyExtractor={({ id }) => id}
+      // With IDs as keys, a new reading is mounted last, so the focus order differs from the visual order.
+      keyExtractor={(_reading, index) => String(index)}
       renderItem={({ item }) => (
         <ReadingRow
           reading={item}

@@ -15,6 +15,17 @@ test('acceptance check 2: Metformin at 08:00 and 20:00 gives two pending doses o
   await app.openTab('Today');
   await expect(app.getButton(/^Take Metformin/)).toHaveCount(2);
   await expect(app.getText('0/2')).toBeVisible();
+
+  await test.step('the document order of the list is its visual order', async () => {
+    await app.openTab('Medicines');
+    await app.pressButton('Add medicine');
+    await app.getField('Name').fill('Aspirin');
+    await app.pressButton('Once');
+    await app.pressButton('Save');
+    await expect(app.getButton('Edit')).toBeVisible();
+    await app.pressButton('Back');
+    await expect(app.getButton(/Every day/)).toHaveText([/^Aspirin/, /^Metformin/]);
+  });
 });
 
 test('the form shows each error beside its field, keeps the input and saves every setting', async ({

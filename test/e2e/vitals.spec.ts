@@ -65,6 +65,14 @@ test('acceptance check 8: a custom reading is charted outside its target band', 
   }).toPass({ timeout: 10_000 });
   await expect(app.getButton(/^350 L\/min Today, .* Outside target$/)).toBeVisible();
 
+  await test.step('the document order of the readings is their visual order', async () => {
+    await app.setTime('2026-06-10T09:00');
+    await app.pressButton(/^Add/);
+    await app.getField('Peak flow (L/min)').fill('450');
+    await app.pressButton('Save');
+    await expect(app.getButton(/^\d+ L\/min/)).toHaveText([/^450/, /^350/]);
+  });
+
   await app.pressButton('Change the target');
   await expect(app.getField('Unit (optional)')).not.toBeEditable();
   await app.pressButton('Delete vital');
