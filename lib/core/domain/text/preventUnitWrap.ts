@@ -3,8 +3,11 @@ const MAX_UNWRAPPED_LENGTH = 12;
 const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';
 
-/** A number with the next word ("5 mg"), a word with a closing number ("June 7"), or the space before "·". */
-const UNWRAPPED_PATTERN = /(?<!\S)(\S*\d [^\d\s]\S*|\S+ \d\d?(?=, |$))| ·/g;
+/**
+ * A number other than a time with the next word ("5 mg"), a word with a closing number ("June 7"), or the space
+ * before "·".
+ */
+const UNWRAPPED_PATTERN = /(?<!\S)(\S*\d(?<!:\d\d) [^\d\s]\S*|\S+ \d\d?(?=, |$))| ·/g;
 const RANGE_PATTERN = /(?<!\S)\S*\d–\d\S*/g;
 
 function replaceInShortMatches(

@@ -4,6 +4,7 @@ test.each([
   'Vitamin B12 500_mcg',
   'Taken as needed_· 2_puffs',
   '08:00, 2_tablets_· 20:00_· 0,5_ml',
+  'Taken at 08:00 from the reminder',
   'Sunday, June_7',
   'June_7, 2026',
   '10/160/12.5 mg',
