@@ -26,9 +26,10 @@ type DateStyle = keyof typeof DATE_STYLES;
 /** Any Sunday: adding an ISO weekday number to it gives a date with that weekday. */
 const REFERENCE_SUNDAY = '2023-12-31';
 const GREGORIAN_UTC_OPTIONS = { calendar: 'gregory', timeZone: 'UTC' };
-const FALLBACK_LANGUAGE_TAG = 'en-GB';
+const DAY_FIRST_LANGUAGE_TAG = 'en-GB';
+const MONTH_FIRST_LANGUAGE_TAG = 'en-US';
 
-/** Formats dates, times and numbers as the phone's locale writes them. */
+/** Formats in English, with the date order, clock and decimal separator of the phone's locale. */
 export interface DisplayFormatter {
   locale: LocaleSettings;
   formatTime: (time: LocalTime) => string;
@@ -47,22 +48,32 @@ export interface DisplayFormatter {
   formatNumber: (value: number, decimalCount: number) => string;
 }
 
+/** Weekday and month names appear in English sentences, so another language supplies only its date order. */
+function selectEnglishLanguageTag(languageTag: string): string {
+  if (languageTag.split('-')[0] === 'en') return languageTag;
+  const date = new Date(REFERENCE_SUNDAY);
+  const options = { ...GREGORIAN_UTC_OPTIONS, month: 'numeric', day: 'numeric' } as const;
+  const dateText = new Intl.DateTimeFormat(languageTag, options).format(date);
+  const isMonthFirst = dateText.startsWith(String(date.getUTCMonth() + 1));
+  return isMonthFirst ? MONTH_FIRST_LANGUAGE_TAG : DAY_FIRST_LANGUAGE_TAG;
+}
+
 /**
  * Hermes does not apply `calendar: 'gregory'`, because it passes that name to system APIs that expect
- * `gregorian`. A Persian or Thai locale would then label Gregorian months and years with its own.
+ * `gregorian`. A locale with another calendar would then label Gregorian months and years with its own.
  */
 function selectGregorianLanguageTag(languageTag: string): string {
   const date = new Date(REFERENCE_SUNDAY);
   const yearFormat = new Intl.DateTimeFormat(languageTag, { ...GREGORIAN_UTC_OPTIONS, year: 'numeric' });
   const expectedYearText = date.getUTCFullYear().toLocaleString(languageTag, { useGrouping: false });
-  return yearFormat.format(date).includes(expectedYearText) ? languageTag : FALLBACK_LANGUAGE_TAG;
+  return yearFormat.format(date).includes(expectedYearText) ? languageTag : DAY_FIRST_LANGUAGE_TAG;
 }
 
 export function createDisplayFormatter(
   locale: LocaleSettings,
   translateText: TranslateText,
 ): DisplayFormatter {
-  const languageTag = selectGregorianLanguageTag(locale.languageTag);
+  const languageTag = selectGregorianLanguageTag(selectEnglishLanguageTag(locale.languageTag));
   // Both caches avoid repeated `Intl` calls, which are native calls on Hermes.
   const formatByStyle = new Map<string, Intl.DateTimeFormat>();
   const textByKey = new Map<string, string>();
