@@ -12,6 +12,7 @@ import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { formatDoseTime } from './doseText';
 import { ProgressRing } from './ProgressRing';
+import { TravelProgressLine } from './TravelProgressLine';
 
 export const TodaySummary = memo(function TodaySummary({ model }: { model: TodayModel }): ReactNode {
   const { summary, nextReminderAt, display } = model;
@@ -32,6 +33,7 @@ export const TodaySummary = memo(function TodaySummary({ model }: { model: Today
                 time: formatDoseTime(nextReminderAt, display, context),
               })}
         </AppText>
+        <TravelProgressLine summary={summary} />
         <StreakLine />
       </View>
     </View>

@@ -11,6 +11,7 @@ export const travel = {
   excludedDoses: 'Left out {{time}}',
   showMore_one: 'Show {{count}} more medicine',
   showMore_other: 'Show {{count}} more medicines',
+  progress: '{{takenCount}} of {{scheduledCount}} taken on {{weekday}}, {{city}} time',
   declined: 'Reminders follow {{city}} time',
   change: 'Change',
   changeLabel: 'Change the time that reminders follow',
