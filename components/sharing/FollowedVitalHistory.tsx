@@ -27,13 +27,16 @@ export function FollowedVitalHistory({
   readings,
 }: FollowedVitalHistoryProps): ReactNode {
   const { name, packageDateText, today } = person;
-  const { dateRange } = person.content;
+  const { dateRange, hasOtherUtcOffset } = person.content;
   const chartReadings = useMemo(() => listChartReadings(readings, dateRange), [readings, dateRange]);
 
   const header = (
     <View style={{ gap: SPACING.md }}>
       <LongTitle title={vital.name} />
       <FactRow icon="person-outline" text={`${name} · ${packageDateText}`} />
+      {hasOtherUtcOffset && (
+        <FactRow icon="globe-outline" text={translateText('sharing.person.otherTimeZone')} />
+      )}
       <ReadingFigure reading={latestReading} vital={vital} today={today} />
       <VitalChart
         vital={vital}

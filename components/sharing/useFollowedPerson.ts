@@ -32,5 +32,8 @@ export function useFollowedPerson(personId: string): FollowedPersonView | null {
   if (!person || !content) return null;
 
   const today = toLocalDate(person.now + getTimestampOffset(content.created), DISPLAY_TIME_ZONE);
-  return { id: personId, name: person.name, packageDateText: person.packageDateText, today, content };
+  const packageDateText = content.hasOtherUtcOffset
+    ? context.translateText('sharing.person.inPhoneTimeZone', { dateText: person.packageDateText })
+    : person.packageDateText;
+  return { id: personId, name: person.name, packageDateText, today, content };
 }

@@ -93,6 +93,7 @@ export const sharing = {
   },
   person: {
     asOf: 'As of {{time}}',
+    inPhoneTimeZone: '{{dateText}} your time',
     snapshot: 'Anything logged since then comes with their next update.',
     openUpdate: 'Open a new update',
     otherTimeZone: 'They are in another time zone. Doses and readings show their local time.',
