@@ -86,13 +86,15 @@
     sans-serif;
 }
 
+/* As on Android, a button's label follows the text size only while it fits one line. */
 .alarm {
+  --spacing: 16px;
   position: absolute;
   inset: 0;
   display: flex;
   flex-direction: column;
-  gap: 14px;
-  padding: 0 18px min(36px, 3vh);
+  gap: var(--spacing);
+  padding: 0 18px 24px;
   background: var(--background);
   color: var(--textSecondary);
   color-scheme: dark;
@@ -102,12 +104,12 @@
 
 .alarm-content {
   flex: 1;
-  padding-top: clamp(24px, 25vh - 118px, 94px);
+  padding-top: 72px;
   overflow-y: auto;
 }
 
 .alarm-time {
-  margin-bottom: min(28px, 2vh);
+  margin-bottom: var(--spacing);
   color: var(--textPrimary);
   font:
     min(76px, 21cqw) / 1.25 GolosText_500Medium,
@@ -117,7 +119,7 @@
 }
 
 .alarm li {
-  padding: 16px 0;
+  padding: var(--spacing) 0;
   border-bottom: 1px solid var(--divider);
   list-style: none;
   text-align: left;
@@ -131,7 +133,7 @@
   min-height: 76px;
   background: var(--action);
   color: var(--onAction);
-  font-size: 1.3em;
+  font-size: min(1.3em, 14cqw);
 }
 
 .alarm-take::before {
@@ -150,6 +152,38 @@
   background: var(--surface);
   color: var(--textPrimary);
   font:
-    1.18em GolosText_500Medium,
+    min(1.18em, 10cqw) GolosText_500Medium,
     sans-serif;
+}
+
+.alarm .system-actions {
+  font-size: min(1em, 6.6cqw);
+}
+
+@media (height < 700px) {
+  .alarm {
+    --spacing: 8px;
+    padding-bottom: 8px;
+  }
+
+  .alarm-content {
+    padding-top: 24px;
+  }
+
+  .alarm-title {
+    font-size: 20px;
+  }
+
+  .alarm-time {
+    font-size: 45px;
+    letter-spacing: -1px;
+  }
+
+  .alarm-take {
+    min-height: 64px;
+  }
+
+  .alarm-snooze {
+    min-height: 56px;
+  }
 }

@@ -23,7 +23,7 @@ export function AlarmScreen({ notification, plan }: NotificationProps): ReactNod
     <section className="alarm" role="alertdialog" aria-modal aria-label={title}>
       {alarmTone !== null && <ToneAudio tone={alarmTone} />}
       <div className="alarm-content" tabIndex={0}>
-        <p>{title}</p>
+        <p className="alarm-title">{title}</p>
         <p className="alarm-time">{formatter.formatInstantTime(scheduledAt, browserClock.getTimeZone())}</p>
         {doseTexts ? (
           <ul>
