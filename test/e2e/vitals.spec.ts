@@ -76,7 +76,7 @@ test('acceptance check 8: a custom reading is charted outside its target band', 
   await app.pressButton('Change the target');
   await expect(app.getField('Unit (optional)')).not.toBeEditable();
   await app.pressButton('Delete vital');
-  await expect(app.getText(/^Its reading will be deleted too/)).toBeVisible();
+  await expect(app.getText(/^Its 2 readings will be deleted too/)).toBeVisible();
   await app.pressButton('Delete');
   await expect(app.getText('Weight')).toBeVisible();
   await expect(app.getText('Peak flow')).toBeHidden();
