@@ -8,6 +8,7 @@ import { isReadingOutsideTarget, type Vital } from '@/lib/core/domain/vitals/res
 import type { VitalReading } from '@/lib/core/domain/vitals/vital';
 import { useFormatter } from '@/lib/hooks/useAppContext';
 import { translateText } from '@/lib/i18n';
+import { useIsNarrowLayout } from '@/lib/theme/useIsNarrowLayout';
 
 import { OutsideTargetLabel } from './OutsideTargetLabel';
 
@@ -20,6 +21,7 @@ interface ReadingRowProps {
 
 export function ReadingRow({ reading, vital, today, onPress }: ReadingRowProps): ReactNode {
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       title={formatReading(reading, vital.unit, formatter)}
@@ -29,6 +31,8 @@ export function ReadingRow({ reading, vital, today, onPress }: ReadingRowProps):
       ]
         .filter(Boolean)
         .join(' · ')}
+      // A chevron would leave too little width for the longest unit.
+      trailing={isNarrow ? null : undefined}
       onPress={onPress}
     >
       {isReadingOutsideTarget(reading, vital) && <OutsideTargetLabel />}
