@@ -118,9 +118,12 @@ test('the alarm screen, logged doses, banners and the travel prompt are accessib
   });
   await app.setTime('2026-06-10T08:00');
   const alarm = app.systemUi.getByRole('alertdialog');
+  const takeButton = alarm.getByRole('button', { name: 'Take all' });
   await expect(alarm.getByText('1 tablet')).toHaveCSS('font-size', '34px');
+  const [listBox, takeBox] = [await alarm.getByRole('list').boundingBox(), await takeButton.boundingBox()];
+  expect(takeBox.y - listBox.y, 'height available to the medicine names').toBeGreaterThan(300);
   await auditElement(alarm, 'alarm screen');
-  await alarm.getByRole('button', { name: 'Take all' }).click();
+  await takeButton.click();
 
   await app.selectPanelOption('notifications', 'blocked');
   await app.selectPanelOption('Time zone', 'America/Los_Angeles');
@@ -140,6 +143,9 @@ test('the alarm screen, logged doses, banners and the travel prompt are accessib
   await auditDialog(app, /^Amlodipine/);
   await app.openLinkWithoutRestart(`/sharing/profiles/${LONG_NAME_IDS.profile}`);
   await auditDialog(app, 'Stop sharing');
+  await app.openLinkWithoutRestart(`/sharing/people/${LONG_NAME_IDS.profile}/0`);
+  await expect(app.getText(/As of today at 10:55 PM your time$/)).toBeVisible();
+  await auditState(app, /^They are in another time zone/);
 });
 
 test('the report, the backup steps, field errors and the dialogs of a form are accessible', async ({
