@@ -90,7 +90,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, borderBottomWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, borderBottomWidth: 1 },
   content: {
     flex: 1,
     flexDirection: 'row',
