@@ -6,6 +6,7 @@ import { selectMedicines } from '@/lib/core/db/medicines';
 import { insertMonthSummaries } from '@/lib/core/db/monthSummaries';
 import { replacePhotoFileNames } from '@/lib/core/db/photos';
 import { countRows, insertRowPage, iterateRowPages, type RowPage } from '@/lib/core/db/rawRows';
+import { runWithoutTriggers } from '@/lib/core/db/runWithoutTriggers';
 import { selectSettings, updateSettings } from '@/lib/core/db/settings';
 import { isConstraintViolation } from '@/lib/core/db/storageError';
 import { createTransactionRunner } from '@/lib/core/db/transaction';
@@ -78,12 +79,17 @@ export async function populateStagingDatabase(
   const database = createDatabase(connection);
   const reportProgress = createProgressReporter(backup.pages.length, onProgress);
   connection.execute(`pragma cache_size = -${STAGING_CACHE_KIB}`);
-  for (const pages of splitIntoChunks(backup.pages, PAGES_PER_TRANSACTION)) {
-    await runInterruptibleTransaction(connection, pages, (page) => {
-      insertBackupPage(database, page);
-      return reportProgress();
-    });
-  }
+  // An incomplete staging database is deleted, so it needs no journal file.
+  connection.execute('pragma journal_mode = memory');
+  // The triggers only invalidate month summaries, and there are none yet.
+  await runWithoutTriggers(connection, async () => {
+    for (const pages of splitIntoChunks(backup.pages, PAGES_PER_TRANSACTION)) {
+      await runInterruptibleTransaction(connection, pages, (page) => {
+        insertBackupPage(database, page);
+        return reportProgress();
+      });
+    }
+  });
 
   // No constraint requires a medicine to have a schedule, and one without would be invisible and silent.
   if (countRows(database, 'medicines') !== countRows(database, 'schedules')) {

@@ -47,6 +47,19 @@ test('every field and photo is equal on a device with another key', async () => 
   expect(app.services.keyStore.keys).not.toEqual(sourceApp.services.keyStore.keys);
 });
 
+test('a restored database has the tables, indexes, triggers and journal mode of a new one', async () => {
+  const app = await createFastCryptoApp();
+  const readSchema = () =>
+    ['select name, sql from sqlite_schema order by name', 'pragma journal_mode'].map((sqlText) =>
+      app.context.database.values(sqlText),
+    );
+  const expectedSchema = readSchema();
+
+  await restoreBackup(app, await createBackupBytes(app));
+  expect(readSchema()).toEqual(expectedSchema);
+  expect(JSON.stringify(expectedSchema)).toContain('CREATE TRIGGER');
+});
+
 test.each([true, false])(
   'a restore keeps the entitlement and lockEnabled = %s, and never reveals names',
   async (lockEnabled) => {
