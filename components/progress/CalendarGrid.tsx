@@ -67,24 +67,19 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
         <WeekdayLabel key={weekday} text={formatter.formatWeekday(weekday, 'narrow')} />
       ))}
       <View style={{ width: `${weekdays.indexOf(getWeekday(month)) * COLUMN_PERCENTAGE}%` }} />
-      {visibleDays.map((day, dayIndex) => {
-        const shape = <DayShape dayNumber={dayIndex + 1} status={day.status} />;
-        // Keyed by index, so that a change of month updates the cells instead of mounting them again.
-        return day.status === 'future' ? (
-          <View key={dayIndex} aria-hidden style={styles.cell}>
-            {shape}
-          </View>
-        ) : (
-          <PressableSurface
-            key={dayIndex}
-            aria-label={`${formatter.formatDate(day.localDate, 'long')}, ${formatCounts(day)}`}
-            onPress={() => router.navigate(`/progress/day/${day.localDate}`)}
-            style={styles.cell}
-          >
-            {shape}
-          </PressableSurface>
-        );
-      })}
+      {visibleDays.map((day, dayIndex) => (
+        // One element type, keyed by index, so that a change of month updates the cells instead of mounting them.
+        <PressableSurface
+          key={dayIndex}
+          disabled={day.status === 'future'}
+          aria-hidden={day.status === 'future'}
+          aria-label={`${formatter.formatDate(day.localDate, 'long')}, ${formatCounts(day)}`}
+          onPress={() => router.navigate(`/progress/day/${day.localDate}`)}
+          style={styles.cell}
+        >
+          <DayShape dayNumber={dayIndex + 1} status={day.status} />
+        </PressableSurface>
+      ))}
     </View>
   );
 }
@@ -92,7 +87,14 @@ export function CalendarGrid({ month, days }: Pick<CalendarMonth, 'month' | 'day
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: `${COLUMN_PERCENTAGE}%`, paddingBottom: SPACING.xs },
-  cell: { width: `${COLUMN_PERCENTAGE}%`, minWidth: 0, height: MIN_TOUCH_SIZE, padding: CELL_PADDING },
+  // A future day is disabled, but its number keeps its contrast.
+  cell: {
+    width: `${COLUMN_PERCENTAGE}%`,
+    minWidth: 0,
+    height: MIN_TOUCH_SIZE,
+    padding: CELL_PADDING,
+    opacity: 1,
+  },
   shape: {
     flex: 1,
     alignItems: 'center',

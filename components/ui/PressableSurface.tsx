@@ -37,7 +37,7 @@ export function PressableSurface({
         if (controlRef.current && !allowsRepeatedTaps) blockControlArea(controlRef.current);
         onPress?.(event);
       }}
-      style={({ pressed }) => [styles.surface, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.surface, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );
