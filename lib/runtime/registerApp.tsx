@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import type { AppServices } from '@/lib/core/services/appServices';
+import { ColorsProvider } from '@/lib/theme/ColorsProvider';
 
 import { PlatformViewsContext, ServicesContext } from './contexts';
 import type { PlatformViews } from './platformViews';
@@ -17,7 +18,9 @@ export function registerApp(services: AppServices, platformViews: PlatformViews)
     return (
       <ServicesContext value={services}>
         <PlatformViewsContext value={platformViews}>
-          <ExpoRoot context={routeModules} />
+          <ColorsProvider>
+            <ExpoRoot context={routeModules} />
+          </ColorsProvider>
         </PlatformViewsContext>
       </ServicesContext>
     );

@@ -1,7 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { COLOR_SCHEMES, type Colors } from './colors';
 
+export const ColorsContext = createContext<Colors>(COLOR_SCHEMES.light);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;
+  return use(ColorsContext);
 }
