@@ -105,6 +105,7 @@ export const DoseRow = memo(function DoseRow({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '26%' },
-  takeButton: { flexGrow: 4, minWidth: '34%' },
+  // The three minimum widths fit one line of a 320 dp screen.
+  button: { flexGrow: 1, minWidth: 86 },
+  takeButton: { flexGrow: 4, minWidth: 94 },
 });
